@@ -1,1 +1,5 @@
-//! unicode-normalization.
+//! Reads field proposals from photos of equipment and its nameplate.
+
+mod types;
+
+pub use types::*;
