@@ -1,0 +1,88 @@
+//! Greedy CTC decoding of the recogniser's output.
+
+use unicode_normalization::UnicodeNormalization;
+
+use super::result::RecognisedCharacter;
+
+const BLANK_CLASS: usize = 0;
+const UNIT_SYMBOLS: &str = "℃ΩΔΦφμ№";
+
+/// The recogniser's classes: the blank, then the lines of the key file, then the space.
+pub struct Alphabet {
+    /// The classes that decoding may choose: Latin-1 characters and unit symbols.
+    allowed_classes: Vec<(usize, char)>,
+    pub class_count: usize,
+}
+
+impl Alphabet {
+    pub fn parse(key_file: &str) -> Self {
+        let keys: Vec<&str> = key_file.lines().chain([" "]).collect();
+        let allowed_classes = (1..)
+            .zip(&keys)
+            .filter_map(|(class, key)| Some((class, to_half_width(key.chars().next()?))))
+            .filter(|(_, value)| *value <= 'ÿ' || UNIT_SYMBOLS.contains(*value))
+            .collect();
+        Self {
+            allowed_classes,
+            class_count: keys.len() + 1,
+        }
+    }
+
+    /// Decodes `probabilities`, which holds `class_count` values for each time step. `step_width`
+    /// is the fraction of the line's width that one time step covers.
+    pub fn decode_steps(&self, probabilities: &[f32], step_width: f32) -> Vec<RecognisedCharacter> {
+        let mut characters: Vec<RecognisedCharacter> = Vec::new();
+        let mut previous_value = None;
+        let mut space_probability = 0.0_f32;
+        for (step_index, step) in probabilities.chunks_exact(self.class_count).enumerate() {
+            space_probability = space_probability.max(step[self.class_count - 1]);
+            let best_value = self.find_best_value(step).filter(|value| *value != ' ');
+            if let Some(value) = best_value {
+                let probability = self.sum_probability(step, value);
+                match characters.last_mut() {
+                    Some(last) if best_value == previous_value => {
+                        last.probability = last.probability.max(probability);
+                    }
+                    _ => characters.push(RecognisedCharacter {
+                        value,
+                        probability,
+                        position: ((step_index as f32 + 0.5) * step_width).min(1.0),
+                        space_probability,
+                    }),
+                }
+                space_probability = 0.0;
+            }
+            previous_value = best_value;
+        }
+        characters
+    }
+
+    fn find_best_value(&self, step: &[f32]) -> Option<char> {
+        let (class, value) = self
+            .allowed_classes
+            .iter()
+            .max_by(|a, b| step[a.0].total_cmp(&step[b.0]))?;
+        (step[*class] > step[BLANK_CLASS]).then_some(*value)
+    }
+
+    /// Adds up the classes that differ from `value` only in case or width.
+    fn sum_probability(&self, step: &[f32], value: char) -> f32 {
+        let variants = self
+            .allowed_classes
+            .iter()
+            .filter(|(_, other)| other.eq_ignore_ascii_case(&value));
+        variants
+            .map(|(class, _)| step[*class])
+            .sum::<f32>()
+            .min(1.0)
+    }
+}
+
+/// The model was trained on Chinese text and often prefers full-width punctuation.
+fn to_half_width(value: char) -> char {
+    match value {
+        '！'..='～' => value.nfkc().next().unwrap_or(value),
+        '—' | '–' => '-',
+        _ => value,
+    }
+}

@@ -1,0 +1,76 @@
+//! Decoding, cropping and resizing of images.
+
+use std::io::Cursor;
+
+use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
+use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage};
+use imageproc::geometric_transformations::{Border, Interpolation, Projection, warp_into};
+use rten_tensor::NdTensor;
+
+use crate::error::AnalysisError;
+use crate::geometry::RotatedBox;
+
+/// Bounds the memory and the barcode search time for one photo.
+const MAX_PHOTO_SIDE: f32 = 2560.0;
+
+/// Decodes a JPEG or PNG file and applies its EXIF orientation.
+pub fn decode_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
+    let reader = ImageReader::new(Cursor::new(bytes)).with_guessed_format();
+    let mut decoder = reader.map_err(ImageError::from)?.into_decoder()?;
+    let orientation = decoder.orientation()?;
+    let mut image = DynamicImage::from_decoder(decoder)?;
+    image.apply_orientation(orientation);
+    let image = image.into_rgb8();
+
+    let (width, height) = (image.width() as f32, image.height() as f32);
+    let scale = MAX_PHOTO_SIDE / width.max(height);
+    if scale >= 1.0 {
+        return Ok(image);
+    }
+    resize_image(
+        &image,
+        to_pixel_count(width * scale),
+        to_pixel_count(height * scale),
+    )
+}
+
+pub fn resize_image(image: &RgbImage, width: u32, height: u32) -> Result<RgbImage, AnalysisError> {
+    let mut resized = RgbImage::new(width, height);
+    let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
+    Resizer::new().resize(image, &mut resized, &options)?;
+    Ok(resized)
+}
+
+/// Copies `region` at its natural size, rotated so that the region's x axis is horizontal.
+pub fn crop_region(image: &RgbImage, region: RotatedBox, interpolation: Interpolation) -> RgbImage {
+    let mut crop = RgbImage::new(to_pixel_count(region.width), to_pixel_count(region.height));
+    // Box coordinates refer to pixel edges, and the projection's to pixel centers.
+    let projection = Projection::translate(region.width / 2.0 - 0.5, region.height / 2.0 - 0.5)
+        * Projection::rotate(-region.angle)
+        * Projection::translate(0.5 - region.center[0], 0.5 - region.center[1]);
+    warp_into(
+        image,
+        projection,
+        interpolation,
+        Border::Replicate,
+        &mut crop,
+    );
+    crop
+}
+
+/// Converts `image` to a BGR tensor of `(value / 255 - mean) / deviation`.
+pub fn build_tensor(image: &RgbImage, mean: [f32; 3], deviation: [f32; 3]) -> NdTensor<f32, 4> {
+    let mut values = Vec::with_capacity(image.len());
+    for channel in 0..3 {
+        let normalise = |value: u8| (f32::from(value) / 255.0 - mean[channel]) / deviation[channel];
+        values.extend(image.pixels().map(|pixel| normalise(pixel[2 - channel])));
+    }
+    NdTensor::from_data(
+        [1, 3, image.height() as usize, image.width() as usize],
+        values,
+    )
+}
+
+pub fn to_pixel_count(length: f32) -> u32 {
+    (length.round() as u32).max(1)
+}
