@@ -1,0 +1,3 @@
+//! Photo analyses and what they cost.
+
+pub mod dto;

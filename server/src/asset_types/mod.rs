@@ -1,0 +1,3 @@
+//! Asset types and their custom fields.
+
+pub mod dto;

@@ -1,0 +1,3 @@
+//! Assets and their history.
+
+pub mod dto;

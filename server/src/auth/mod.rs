@@ -1,0 +1,3 @@
+//! Sign-in by e-mail code, and sessions.
+
+pub mod dto;

@@ -1,0 +1,3 @@
+//! The folders of an inventory's tree.
+
+pub mod dto;

@@ -1,0 +1,3 @@
+//! Incidents.
+
+pub mod dto;

@@ -1,0 +1,3 @@
+//! QR labels.
+
+pub mod dto;

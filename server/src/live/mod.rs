@@ -1,0 +1,3 @@
+//! Change notices over a WebSocket.
+
+pub mod dto;

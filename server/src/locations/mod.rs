@@ -1,0 +1,3 @@
+//! The locations of an inventory's tree.
+
+pub mod dto;

@@ -1,0 +1,3 @@
+//! Photo uploads and downloads.
+
+pub mod dto;

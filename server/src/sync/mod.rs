@@ -1,0 +1,3 @@
+//! The change feed that devices follow.
+
+pub mod dto;
