@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import {
+  createThemedStyles,
+  DISABLED_OPACITY,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  type ColorName,
+} from './theme';
+import { useHasElapsed } from './useHasElapsed';
+
+const SPINNER_DELAY_MS = 150;
+
+const LABEL_COLORS = {
+  filled: 'onPrimary',
+  outlined: 'textPrimary',
+  text: 'textPrimary',
+  danger: 'danger',
+  outlinedDanger: 'danger',
+} satisfies Record<string, ColorName>;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconComponent;
+  /** Drawn 40 high for use inside a row or card; the touch target stays 48. */
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  /** Ignores presses, and adds a spinner if the wait lasts. */
+  isLoading?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isLoading = false,
+  'aria-label': accessibleName = label,
+  style,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS, isLoading);
+  const labelColor = LABEL_COLORS[variant];
+  const pressedStyle = variant === 'filled' ? styles.pressedFilled : styles.pressed;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      hitSlop={isCompact ? spacing.xs : undefined}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        pressed && pressedStyle,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isSpinnerVisible && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {icon && !isSpinnerVisible && <Icon icon={icon} size={20} color={labelColor} />}
+      <Text variant="button" color={labelColor} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  filled: { backgroundColor: colors.primary },
+  outlined: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.surface },
+  text: { paddingHorizontal: spacing.md },
+  danger: { paddingHorizontal: spacing.md },
+  outlinedDanger: {
+    borderWidth: 1,
+    borderColor: colors.danger,
+    backgroundColor: colors.dangerBackground,
+  },
+  compact: { minHeight: 40, paddingHorizontal: 14 },
+  pressed: { backgroundColor: colors.surfaceSelected },
+  pressedFilled: { opacity: 0.8 },
+  disabled: { opacity: DISABLED_OPACITY },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

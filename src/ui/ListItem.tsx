@@ -1,0 +1,176 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles, DISABLED_OPACITY, sizes, spacing, useIsLargeText } from './theme';
+
+interface ListItemContentProps {
+  /** A string, or inline text such as highlighted matches. */
+  title: ReactNode;
+  subtitle?: ReactNode;
+  /** A caption above the title. */
+  overline?: string;
+  icon?: IconComponent;
+  /** A thumbnail or IconTile. */
+  leading?: ReactNode;
+  /** A badge at the end of the title line. */
+  titleAccessory?: ReactNode;
+  /** Badges under the text. */
+  badges?: ReactNode;
+  /** A count or current setting at the trailing edge. */
+  value?: string;
+  /** An indicator at the trailing edge. A button belongs in `action`. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDanger?: boolean;
+  /** Applies to title and subtitle; 0 removes the limit. */
+  maxLineCount?: number;
+}
+
+export interface ListItemProps
+  extends
+    ListItemContentProps,
+    Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> {
+  onPress?(): void;
+  onLongPress?(): void;
+  /** Buttons beside the row, which a screen reader focuses separately. */
+  action?: ReactNode;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListItem(props: ListItemProps): ReactNode {
+  const { onPress, onLongPress, action, leading, isSelected, isDisabled } = props;
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const rowStyle = [
+    styles.row,
+    !!leading && styles.thumbnailRow,
+    !isStacked && styles.fill,
+    isDisabled && styles.disabled,
+  ];
+
+  return (
+    <View style={[!isStacked && styles.container, isSelected && styles.highlighted]}>
+      {isSelected && <View style={styles.selectionIndicator} />}
+      {onPress ? (
+        <Pressable
+          role={props.role ?? 'button'}
+          aria-label={props['aria-label']}
+          aria-checked={props['aria-checked']}
+          aria-expanded={props['aria-expanded']}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [rowStyle, pressed && styles.highlighted]}
+        >
+          <ListItemContent {...props} />
+        </Pressable>
+      ) : (
+        <View accessible aria-label={props['aria-label']} style={rowStyle}>
+          <ListItemContent {...props} />
+        </View>
+      )}
+      {!!action && <View style={[styles.action, isStacked && styles.stackedAction]}>{action}</View>}
+    </View>
+  );
+}
+
+function ListItemContent({
+  title,
+  subtitle,
+  overline,
+  icon,
+  leading,
+  titleAccessory,
+  badges,
+  value,
+  trailing,
+  hasChevron,
+  isDanger,
+  maxLineCount = 2,
+}: ListItemContentProps): ReactNode {
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  const color = isDanger ? 'danger' : 'textPrimary';
+  const numberOfLines = isStacked ? 0 : maxLineCount;
+  const valueText = !!value && (
+    <Text variant="secondary" color="textSecondary" style={!isStacked && styles.value}>
+      {value}
+    </Text>
+  );
+
+  return (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={color} />}
+      <View style={styles.text}>
+        {!!overline && (
+          <Text variant="caption" color="textSecondary">
+            {overline}
+          </Text>
+        )}
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" color={color} numberOfLines={numberOfLines} style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        {!!subtitle && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        )}
+        {isStacked && valueText}
+        {!!badges && <View style={styles.badges}>{badges}</View>}
+      </View>
+      {!isStacked && valueText}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  row: {
+    minHeight: sizes.optionRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  thumbnailRow: { minHeight: sizes.row, paddingHorizontal: spacing.md },
+  highlighted: { backgroundColor: colors.surfaceSelected },
+  disabled: { opacity: DISABLED_OPACITY },
+  selectionIndicator: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: colors.primary,
+  },
+  text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
+  action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  stackedAction: { paddingLeft: spacing.md, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useColors, type ColorName } from './theme';
+import { getTextStyle, type FontWeight, type TextVariant } from './typography';
+
+/** Titles start large, so at full scale a single word would not fit a narrow phone. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  tabTitle: 1.15,
+  screenTitle: 1.4,
+  tabLabel: 1.15,
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[getTextStyle(variant, weight), { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import tokens from '@platemark/core/tokens.json';
+import type { Tone } from '@platemark/core/format/tone';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+
+export const { spacing, radii, sizes, durationsMs } = tokens;
+
+export type Colors = typeof tokens.colors.light;
+export type ColorName = keyof Colors;
+
+export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+  neutral: { foreground: 'textSecondary', background: 'surfaceSelected' },
+  info: { foreground: 'info', background: 'infoBackground' },
+  success: { foreground: 'success', background: 'successBackground' },
+  warning: { foreground: 'warning', background: 'warningBackground' },
+  danger: { foreground: 'danger', background: 'dangerBackground' },
+};
+
+export const DISABLED_OPACITY = 0.45;
+
+const LARGE_TEXT_FONT_SCALE = 1.35;
+
+export function useThemeName(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return tokens.colors[useThemeName()];
+}
+
+/** Builds a style sheet for each theme once, and returns a hook that selects the current one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByTheme = {
+    light: StyleSheet.create(buildStyles(tokens.colors.light)),
+    dark: StyleSheet.create(buildStyles(tokens.colors.dark)),
+  };
+  return function useStyles() {
+    return stylesByTheme[useThemeName()];
+  };
+}
+
+/** True when the system font is so large that side-by-side content must stack. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
+}
