@@ -82,7 +82,8 @@ export function SelectField<Value extends string>({
           maxHeight={MAX_LIST_HEIGHT}
           disableBorderRadius={false}
           props={{
-            role: 'combobox',
+            // The library's TouchableOpacity does not forward `role`.
+            accessibilityRole: 'combobox',
             'aria-label': fieldProps.label,
             'aria-valuetext': selectedLabel ?? placeholder,
             'aria-expanded': isOpen,
