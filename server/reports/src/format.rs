@@ -1,0 +1,44 @@
+//! Numbers, dates and paths as reports print them.
+
+use chrono::NaiveDate;
+
+/// Separates the names in a folder path. Unlike `/`, it is unlikely to occur within a name.
+pub const PATH_SEPARATOR: &str = " › ";
+
+/// `9 January 2027`
+pub fn format_date(date: NaiveDate) -> String {
+    date.format("%-d %B %Y").to_string()
+}
+
+/// `12,345`
+pub fn format_count(count: usize) -> String {
+    group_thousands(&count.to_string())
+}
+
+/// `-1,234.50`
+pub fn format_amount(amount: f64) -> String {
+    let sign = if amount < 0.0 { "-" } else { "" };
+    let digits = format!("{:.2}", amount.abs());
+    let (integer, fraction) = digits.split_at(digits.len() - ".00".len());
+    format!("{sign}{}{fraction}", group_thousands(integer))
+}
+
+pub fn join_non_empty(parts: &[&str], separator: &str) -> String {
+    let parts: Vec<&str> = parts
+        .iter()
+        .copied()
+        .filter(|part| !part.is_empty())
+        .collect();
+    parts.join(separator)
+}
+
+fn group_thousands(digits: &str) -> String {
+    let mut grouped = String::new();
+    for (index, digit) in digits.char_indices() {
+        if index > 0 && (digits.len() - index).is_multiple_of(3) {
+            grouped.push(',');
+        }
+        grouped.push(digit);
+    }
+    grouped
+}
