@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+const PHONE_VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 430, height: 932 },
+];
+
+export const DESKTOP_VIEWPORTS = [
+  { width: 900, height: 900 },
+  { width: 1440, height: 900 },
+];
+
+const RENDER_DELAY_MS = 300;
+
+/** Writes `screenshots/<name>.<width>.<color scheme>.png` for each viewport, light and dark. */
+export async function takeScreenshots(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
+  const originalViewport = page.viewportSize()!;
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of viewports) {
+      await page.setViewportSize(viewport);
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
+    }
+  }
+  await page.setViewportSize(originalViewport);
+}
