@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const productionConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = productionConfig.resolver.blockList;
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

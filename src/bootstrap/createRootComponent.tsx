@@ -1,0 +1,19 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+
+import { DependenciesContext } from '@/hooks/useDependencies';
+import type { AppDependencies } from '@/services/dependencies';
+
+export function createRootComponent(dependencies: AppDependencies): ComponentType {
+  // The root layout hides the splash screen once the fonts and the session have loaded.
+  void preventAutoHideAsync();
+
+  return function Root() {
+    return (
+      <DependenciesContext value={dependencies}>
+        <ExpoRoot context={require.context('../../app')} />
+      </DependenciesContext>
+    );
+  };
+}

@@ -1,0 +1,77 @@
+import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from 'expo-image-manipulator';
+
+import type { FileService, PhotoPurpose, PhotoService, RandomService } from './dependencies';
+
+interface PhotoBudget {
+  maxLongSide: number;
+  maxByteCount: number;
+}
+
+// On Android the request timeout covers a whole upload, so each file must stay small.
+const NAMEPLATE_BUDGET: PhotoBudget = { maxLongSide: 2048, maxByteCount: 600_000 };
+const DEFAULT_BUDGET: PhotoBudget = { maxLongSide: 1600, maxByteCount: 300_000 };
+
+/** Tried in order at each size. Below the last one, fewer pixels read better than more artefacts. */
+const JPEG_QUALITIES = [0.8, 0.65, 0.5];
+const DOWNSCALE_FACTOR = 0.8;
+
+/** Access to the encoder's output, which lies outside the document directory. */
+export interface TemporaryFiles {
+  getByteCount(uri: string): Promise<number>;
+  deleteFile(uri: string): void;
+}
+
+function getBudget(purpose: PhotoPurpose): PhotoBudget {
+  return purpose === 'nameplate' ? NAMEPLATE_BUDGET : DEFAULT_BUDGET;
+}
+
+/** Decoding applies the EXIF orientation, so the result has upright dimensions. */
+async function renderImage(source: string | ImageRef, size?: { width: number } | { height: number }): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (size) context.resize(size);
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+async function encodeWithinByteCount(image: ImageRef, maxByteCount: number, temporaryFiles: TemporaryFiles): Promise<ImageResult | null> {
+  for (const quality of JPEG_QUALITIES) {
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    if ((await temporaryFiles.getByteCount(jpeg.uri)) <= maxByteCount) return jpeg;
+    temporaryFiles.deleteFile(jpeg.uri);
+  }
+  return null;
+}
+
+async function encodeWithinBudget(original: ImageRef, budget: PhotoBudget, temporaryFiles: TemporaryFiles): Promise<ImageResult> {
+  const isLandscape = original.width >= original.height;
+  let longSide = Math.min(Math.max(original.width, original.height), budget.maxLongSide);
+  while (true) {
+    const image = await renderImage(original, isLandscape ? { width: longSide } : { height: longSide });
+    try {
+      const jpeg = await encodeWithinByteCount(image, budget.maxByteCount, temporaryFiles);
+      if (jpeg) return jpeg;
+    } finally {
+      image.release();
+    }
+    longSide = Math.round(longSide * DOWNSCALE_FACTOR);
+  }
+}
+
+export function createPhotoService(files: FileService, temporaryFiles: TemporaryFiles, random: RandomService): PhotoService {
+  return {
+    async storePhoto(sourceUri, purpose) {
+      const original = await renderImage(sourceUri);
+      try {
+        const { uri, width, height } = await encodeWithinBudget(original, getBudget(purpose), temporaryFiles);
+        const path = `photos/${random.generateUuid()}.jpg`;
+        await files.importFile(uri, path);
+        return { path, width, height };
+      } finally {
+        original.release();
+      }
+    },
+  };
+}
