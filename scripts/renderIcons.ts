@@ -11,9 +11,17 @@ function renderMark(size: number): sharp.Sharp {
 }
 
 async function renderIcons(): Promise<void> {
-  await renderMark(ICON_SIZE).flatten({ background: tokens.colors.light.primary }).toFile('assets/icon.png');
+  await renderMark(ICON_SIZE)
+    .flatten({ background: tokens.colors.light.primary })
+    .toFile('assets/icon.png');
   await renderMark(ICON_SIZE - 2 * ADAPTIVE_MARGIN)
-    .extend({ top: ADAPTIVE_MARGIN, right: ADAPTIVE_MARGIN, bottom: ADAPTIVE_MARGIN, left: ADAPTIVE_MARGIN, background: 'transparent' })
+    .extend({
+      top: ADAPTIVE_MARGIN,
+      right: ADAPTIVE_MARGIN,
+      bottom: ADAPTIVE_MARGIN,
+      left: ADAPTIVE_MARGIN,
+      background: 'transparent',
+    })
     .toFile('assets/adaptive-icon.png');
 }
 

@@ -3,7 +3,12 @@ import Constants from 'expo-constants';
 import { TextInput } from 'react-native';
 
 import { deviceAppState } from '@/services/appState';
-import type { AppDependencies, ConnectivityService, LinkingService, SecureStore } from '@/services/dependencies';
+import type {
+  AppDependencies,
+  ConnectivityService,
+  LinkingService,
+  SecureStore,
+} from '@/services/dependencies';
 import { deviceImagePicker } from '@/services/imagePicker';
 import { getDeviceLocale } from '@/services/locale';
 import { createPhotoService } from '@/services/photos';
@@ -35,7 +40,8 @@ const connectivity: ConnectivityService = {
 };
 
 const linking: LinkingService = {
-  openSettings: async () => window.alert('Change the permission in the site settings of the browser.'),
+  openSettings: async () =>
+    window.alert('Change the permission in the site settings of the browser.'),
   openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
 };
 

@@ -51,7 +51,8 @@ export async function loadBrowserFiles(): Promise<BrowserFiles> {
     writeFile,
     getUri: (path) => filesByPath.get(path)?.uri ?? 'data:,',
     hasFile: (path) => filesByPath.has(path),
-    listFiles: (directory) => [...filesByPath.keys()].filter((path) => path.slice(0, path.lastIndexOf('/')) === directory),
+    listFiles: (directory) =>
+      [...filesByPath.keys()].filter((path) => path.slice(0, path.lastIndexOf('/')) === directory),
     importFile: async (sourceUri, path) => writeFile(path, await fetchBlob(sourceUri)),
     copyFile: async (sourcePath, path) => writeFile(path, readFile(sourcePath)),
     async deleteFile(path) {

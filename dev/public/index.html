@@ -7,12 +7,25 @@
     <link rel="icon" href="data:," />
     <title>Platemark</title>
     <style>
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
       /* As on a phone: a field draws its own focus border, and scroll bars take no room. */
-      input, textarea { outline: none; }
-      * { scrollbar-width: none; }
+      input,
+      textarea {
+        outline: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
     </style>
   </head>
   <body>

@@ -8,14 +8,26 @@ import type { DatePickerProps } from './dependencies';
 function IosDatePicker({ value, onSelect }: DatePickerProps): ReactNode {
   const colors = tokens.colors[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
-    <DateTimePicker mode="date" display="inline" value={value} accentColor={colors.info} style={{ alignSelf: 'center' }} onValueChange={(_, date) => onSelect(date)} />
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={value}
+      accentColor={colors.info}
+      style={{ alignSelf: 'center' }}
+      onValueChange={(_, date) => onSelect(date)}
+    />
   );
 }
 
 /** Uses the imperative API, because the component resets its dialog on each render. */
 function AndroidDatePicker({ value, onSelect, onDismiss }: DatePickerProps): ReactNode {
   const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({ mode: 'date', value, onDismiss, onValueChange: (_, date) => onSelect(date) }),
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value,
+      onDismiss,
+      onValueChange: (_, date) => onSelect(date),
+    }),
   );
 
   useEffect(() => {

@@ -20,7 +20,9 @@ import { devicePrinting } from './printing';
 import { deviceRandom } from './random';
 
 /** The services of a phone. `apiUrl` defaults to the address that the app was built with. */
-export function createAppDependencies(apiUrl = parseApiUrl(Constants.expoConfig?.extra?.apiUrl)): AppDependencies {
+export function createAppDependencies(
+  apiUrl = parseApiUrl(Constants.expoConfig?.extra?.apiUrl),
+): AppDependencies {
   return {
     apiUrl,
     appVersion: Constants.expoConfig?.version ?? '',
@@ -28,7 +30,10 @@ export function createAppDependencies(apiUrl = parseApiUrl(Constants.expoConfig?
     secureStore: {
       getItem: SecureStore.getItemAsync,
       // iOS may launch the app while the phone is locked, and it must still find its session.
-      setItem: (key, value) => SecureStore.setItemAsync(key, value, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+      setItem: (key, value) =>
+        SecureStore.setItemAsync(key, value, {
+          keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        }),
       removeItem: SecureStore.deleteItemAsync,
     },
     files: deviceFiles,

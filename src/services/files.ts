@@ -22,7 +22,13 @@ async function importFile(sourceUri: string, path: string): Promise<void> {
   await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
 }
 
-async function downloadFile({ url, path, token, signal, onProgress }: DownloadRequest): Promise<void> {
+async function downloadFile({
+  url,
+  path,
+  token,
+  signal,
+  onProgress,
+}: DownloadRequest): Promise<void> {
   // Android streams into the target, so an interrupted download would leave a partial file there.
   const temporaryUri = new File(Paths.cache, randomUUID()).uri;
   try {
@@ -53,7 +59,8 @@ export const deviceFiles: FileService = {
   hasFile: (path) => getFile(path).exists,
   listFiles,
   importFile,
-  copyFile: async (sourcePath, path) => getFile(sourcePath).copy(prepareDestination(path), { overwrite: true }),
+  copyFile: async (sourcePath, path) =>
+    getFile(sourcePath).copy(prepareDestination(path), { overwrite: true }),
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   downloadFile,
   createUploadPart(path, mimeType) {

@@ -1,4 +1,9 @@
-import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type ImageResult,
+} from 'expo-image-manipulator';
 
 import type { FileService, PhotoPurpose, PhotoService, RandomService } from './dependencies';
 
@@ -26,7 +31,10 @@ function getBudget(purpose: PhotoPurpose): PhotoBudget {
 }
 
 /** Decoding applies the EXIF orientation, so the result has upright dimensions. */
-async function renderImage(source: string | ImageRef, size?: { width: number } | { height: number }): Promise<ImageRef> {
+async function renderImage(
+  source: string | ImageRef,
+  size?: { width: number } | { height: number },
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (size) context.resize(size);
@@ -36,7 +44,11 @@ async function renderImage(source: string | ImageRef, size?: { width: number } |
   }
 }
 
-async function encodeWithinByteCount(image: ImageRef, maxByteCount: number, temporaryFiles: TemporaryFiles): Promise<ImageResult | null> {
+async function encodeWithinByteCount(
+  image: ImageRef,
+  maxByteCount: number,
+  temporaryFiles: TemporaryFiles,
+): Promise<ImageResult | null> {
   for (const quality of JPEG_QUALITIES) {
     const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     if ((await temporaryFiles.getByteCount(jpeg.uri)) <= maxByteCount) return jpeg;
@@ -45,11 +57,18 @@ async function encodeWithinByteCount(image: ImageRef, maxByteCount: number, temp
   return null;
 }
 
-async function encodeWithinBudget(original: ImageRef, budget: PhotoBudget, temporaryFiles: TemporaryFiles): Promise<ImageResult> {
+async function encodeWithinBudget(
+  original: ImageRef,
+  budget: PhotoBudget,
+  temporaryFiles: TemporaryFiles,
+): Promise<ImageResult> {
   const isLandscape = original.width >= original.height;
   let longSide = Math.min(Math.max(original.width, original.height), budget.maxLongSide);
   while (true) {
-    const image = await renderImage(original, isLandscape ? { width: longSide } : { height: longSide });
+    const image = await renderImage(
+      original,
+      isLandscape ? { width: longSide } : { height: longSide },
+    );
     try {
       const jpeg = await encodeWithinByteCount(image, budget.maxByteCount, temporaryFiles);
       if (jpeg) return jpeg;
@@ -60,12 +79,20 @@ async function encodeWithinBudget(original: ImageRef, budget: PhotoBudget, tempo
   }
 }
 
-export function createPhotoService(files: FileService, temporaryFiles: TemporaryFiles, random: RandomService): PhotoService {
+export function createPhotoService(
+  files: FileService,
+  temporaryFiles: TemporaryFiles,
+  random: RandomService,
+): PhotoService {
   return {
     async storePhoto(sourceUri, purpose) {
       const original = await renderImage(sourceUri);
       try {
-        const { uri, width, height } = await encodeWithinBudget(original, getBudget(purpose), temporaryFiles);
+        const { uri, width, height } = await encodeWithinBudget(
+          original,
+          getBudget(purpose),
+          temporaryFiles,
+        );
         const path = `photos/${random.generateUuid()}.jpg`;
         await files.importFile(uri, path);
         return { path, width, height };
