@@ -1,5 +1,5 @@
 const sharedConfig = {
-  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/packages/core'],
+  roots: ['<rootDir>/src', '<rootDir>/packages/core'],
 };
 
 function createScreenProject(displayName) {
