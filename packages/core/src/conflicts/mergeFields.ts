@@ -1,0 +1,164 @@
+import type { Asset, AssetType, Collection, FieldDefinition, PhotoSlot } from '../api/records';
+import { findPhoto, PHOTO_SLOTS, removePhoto, setPhoto } from '../assets/photos';
+
+/** The unit in which two versions of a record are compared and merged. */
+export interface MergeField<Item = object> {
+  /**
+   * A property name, `position`, `fieldOrder`, `customFields.<key>`, `photos.<slot>` or
+   * `fieldDefs.<key>`.
+   */
+  key: string;
+  isEqual(first: Item, second: Item): boolean;
+  /** Returns the properties that give `target` this field's value in `source`. */
+  getPatch(source: Item, target: Item): Partial<Item>;
+}
+
+interface ComparablePhoto {
+  slot: PhotoSlot;
+  storageKey?: string;
+  localPath?: string;
+}
+
+type Properties = Record<string, unknown>;
+type WithPhotos = { photos: ComparablePhoto[] };
+type WithCustomFields = Pick<Asset, 'customFields'>;
+type WithFieldDefs = Pick<AssetType, 'fieldDefs'>;
+
+const EDITABLE_PROPERTIES: Record<Collection, string[]> = {
+  members: ['role', 'status', 'inventoryIds'],
+  assetTypes: ['name', 'icon'],
+  inventories: ['name', 'clientLabel', 'siteKind'],
+  folders: ['name', 'parentId', 'sortIndex'],
+  locations: ['name', 'note', 'folderId', 'sortIndex'],
+  assets: [
+    'name',
+    'typeId',
+    'condition',
+    'brand',
+    'model',
+    'serialNumber',
+    'barcode',
+    'tag',
+    'description',
+    'isPublic',
+  ],
+  analyses: [],
+  incidents: ['status', 'priority', 'description', 'note'],
+  labels: ['assetId', 'inventoryId'],
+};
+
+function createPropertyField(key: string, names = [key]): MergeField<Properties> {
+  // The JSON comparison covers arrays, and treats an absent value as null.
+  const isEqualValue = (first: unknown, second: unknown): boolean =>
+    first === second || JSON.stringify([first]) === JSON.stringify([second]);
+  return {
+    key,
+    isEqual: (first, second) => names.every((name) => isEqualValue(first[name], second[name])),
+    getPatch: (source) => Object.fromEntries(names.map((name) => [name, source[name]])),
+  };
+}
+
+const POSITION_FIELD = createPropertyField('position', ['folderId', 'locationId']);
+
+/** Compared as instants, because the server formats a timestamp differently from the device. */
+const CAPTURED_AT_FIELD: MergeField<Pick<Asset, 'capturedAt'>> = {
+  key: 'capturedAt',
+  isEqual: (first, second) =>
+    Object.is(Date.parse(first.capturedAt ?? ''), Date.parse(second.capturedAt ?? '')),
+  getPatch: ({ capturedAt }) => ({ capturedAt }),
+};
+
+function createCustomField(key: string): MergeField<WithCustomFields> {
+  return {
+    key: `customFields.${key}`,
+    isEqual: (first, second) => first.customFields[key] === second.customFields[key],
+    getPatch(source, target) {
+      const { [key]: _replacedValue, ...otherValues } = target.customFields;
+      const value = source.customFields[key];
+      return { customFields: value === undefined ? otherValues : { ...otherValues, [key]: value } };
+    },
+  };
+}
+
+/** A photo is identified by its `localPath` until it is uploaded, and then by its `storageKey`. */
+function isSamePhoto(first?: ComparablePhoto, second?: ComparablePhoto): boolean {
+  if (!first || !second) {
+    return first === second;
+  }
+  return first.localPath && second.localPath
+    ? first.localPath === second.localPath
+    : first.storageKey === second.storageKey;
+}
+
+const PHOTO_FIELDS = PHOTO_SLOTS.map(
+  (slot): MergeField<WithPhotos> => ({
+    key: `photos.${slot}`,
+    isEqual: (first, second) =>
+      isSamePhoto(findPhoto(first.photos, slot), findPhoto(second.photos, slot)),
+    getPatch(source, { photos }) {
+      const photo = findPhoto(source.photos, slot);
+      return { photos: photo ? setPhoto(photos, photo) : removePhoto(photos, slot) };
+    },
+  }),
+);
+
+function listDefinitionKeys({ fieldDefs }: WithFieldDefs): string[] {
+  return fieldDefs.map(({ key }) => key);
+}
+
+function createDefinitionField(key: string): MergeField<WithFieldDefs> {
+  const hasKey = (definition: FieldDefinition): boolean => definition.key === key;
+  const serializeDefinition = ({ fieldDefs }: WithFieldDefs): string => {
+    const { label, kind, required, options } = fieldDefs.find(hasKey) ?? {};
+    return JSON.stringify([label, kind, required, options ?? []]);
+  };
+  return {
+    key: `fieldDefs.${key}`,
+    isEqual: (first, second) => serializeDefinition(first) === serializeDefinition(second),
+    getPatch(source, target) {
+      const targetIndex = target.fieldDefs.findIndex(hasKey);
+      const index = targetIndex >= 0 ? targetIndex : source.fieldDefs.findIndex(hasKey);
+      const fieldDefs = target.fieldDefs.filter((definition) => !hasKey(definition));
+      fieldDefs.splice(index, 0, ...source.fieldDefs.filter(hasKey));
+      return { fieldDefs };
+    },
+  };
+}
+
+/** Returns the keys that both types define, in the order of `first`. */
+function listSharedKeys(first: WithFieldDefs, second: WithFieldDefs): string[] {
+  const secondKeys = listDefinitionKeys(second);
+  return listDefinitionKeys(first).filter((key) => secondKeys.includes(key));
+}
+
+const FIELD_ORDER_FIELD: MergeField<WithFieldDefs> = {
+  key: 'fieldOrder',
+  isEqual: (first, second) =>
+    JSON.stringify(listSharedKeys(first, second)) === JSON.stringify(listSharedKeys(second, first)),
+  getPatch(source, target) {
+    const keys = [...listDefinitionKeys(source), ...listDefinitionKeys(target)];
+    const fieldDefs = [...target.fieldDefs].sort(
+      (first, second) => keys.indexOf(first.key) - keys.indexOf(second.key),
+    );
+    return { fieldDefs };
+  },
+};
+
+function listAssetFields(versions: WithCustomFields[]): MergeField[] {
+  const keys = new Set(versions.flatMap(({ customFields }) => Object.keys(customFields)));
+  return [POSITION_FIELD, ...[...keys].map(createCustomField), ...PHOTO_FIELDS, CAPTURED_AT_FIELD];
+}
+
+function listAssetTypeFields(versions: WithFieldDefs[]): MergeField[] {
+  const keys = new Set(versions.flatMap(listDefinitionKeys));
+  return [...[...keys].map(createDefinitionField), FIELD_ORDER_FIELD];
+}
+
+/** Returns the fields that occur in any of `versions`, which are versions of one record. */
+export function listMergeFields(collection: Collection, versions: object[]): MergeField[] {
+  return [
+    ...EDITABLE_PROPERTIES[collection].map((name) => createPropertyField(name)),
+    ...(collection === 'assets' ? listAssetFields(versions as WithCustomFields[]) : []),
+    ...(collection === 'assetTypes' ? listAssetTypeFields(versions as WithFieldDefs[]) : []),
+  ];
+}

@@ -1,0 +1,60 @@
+import type { LocalAsset, RecordValues } from '../localRecords';
+import type { SideEffect } from '../outbox/operation';
+import { getRecord } from '../queries/records';
+import type { Transaction } from '../storage/transaction';
+import type { WorkspaceStore } from '../workspaceStore';
+import { enqueueAnalysis, hasUnfinishedAnalysis, setNoCreditAnalysis } from './analyses';
+import { enqueueBinding } from './labels';
+import { enqueueSave } from './saveRecords';
+
+/** Each option is stored in the same transaction as the asset. */
+export interface SaveAssetOptions {
+  requestAnalysis?: boolean;
+  /** Marks an analysis of any status as reviewed, which removes the asset from To review. */
+  reviewedAnalysisId?: string;
+  /** A blank label to bind to the asset. */
+  labelToken?: string;
+  /** Local values to set; undefined removes one, such as the capture draft. */
+  localValues?: Record<string, unknown>;
+}
+
+function reviewAnalysis(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  assetId: string,
+  analysisId: string,
+): SideEffect[] {
+  const isUnknownToServer = store.noCreditAnalyses.entries.get(assetId)?.analysis.id === analysisId;
+  setNoCreditAnalysis(store, transaction, assetId, undefined);
+  const patch = { reviewedAt: store.getTimestamp() };
+  return isUnknownToServer ? [] : [{ collection: 'analyses', recordIds: [analysisId], patch }];
+}
+
+/** Like `saveRecord`, with the steps that can accompany saving an asset. */
+export async function saveAsset(
+  store: WorkspaceStore,
+  values: RecordValues<'assets'>,
+  base: LocalAsset | null,
+  { requestAnalysis, reviewedAnalysisId, labelToken, localValues = {} }: SaveAssetOptions = {},
+): Promise<LocalAsset> {
+  if (labelToken) {
+    await store.cache.loadRecords('labels');
+  }
+  return store.runTransaction((transaction) => {
+    const isNew = !getRecord(store, 'assets', values.id);
+    const sideEffects = reviewedAnalysisId
+      ? reviewAnalysis(store, transaction, values.id, reviewedAnalysisId)
+      : [];
+    const asset = enqueueSave(store, transaction, 'assets', { values, base }, sideEffects);
+    if (requestAnalysis && (isNew || !hasUnfinishedAnalysis(store, asset.id))) {
+      enqueueAnalysis(store, transaction, asset);
+    }
+    if (labelToken) {
+      enqueueBinding(store, transaction, labelToken, asset);
+    }
+    for (const [key, value] of Object.entries(localValues)) {
+      store.localValues.setValue(transaction, key, value);
+    }
+    return getRecord(store, 'assets', asset.id) ?? asset;
+  });
+}
