@@ -1,3 +1,5 @@
+import type { LiveSocket } from '@platemark/core/api/live';
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
@@ -6,6 +8,8 @@ export interface AppDependencies {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   appVersion: string;
+  /** Replaces the platform's HTTP and WebSocket transports. */
+  network?: NetworkTransports;
   /** Opens the database `name`, creating it if absent. `name` must be a valid file name. */
   openStorage(name: string): KeyValueStorage;
   secureStore: SecureStore;
@@ -25,6 +29,11 @@ export interface AppDependencies {
 }
 
 export type Unsubscribe = () => void;
+
+export interface NetworkTransports {
+  adapter?: AxiosAdapter;
+  createSocket?(url: string): LiveSocket;
+}
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

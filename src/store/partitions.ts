@@ -24,7 +24,9 @@ export async function findWorkspaceWithUnsentWork(
 ): Promise<string | undefined> {
   const prefix = `${userId}/`;
   const keys = await openStorage(INDEX_STORAGE_NAME).getAllKeys();
-  const knownIds = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  const knownIds = keys
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => key.slice(prefix.length));
 
   for (const workspaceId of new Set([preferredId, ...knownIds])) {
     const storage = await openJsonStorage(openStorage(getStorageName({ userId, workspaceId })));

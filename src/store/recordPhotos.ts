@@ -40,7 +40,11 @@ export function mapRecordPhotos(
   if ('photoKey' in record) {
     const photo = getIncidentPhoto(record);
     const reference = photo && mapPhoto(photo);
-    return { ...record, photoKey: reference?.storageKey ?? null, photoLocalPath: reference?.localPath };
+    return {
+      ...record,
+      photoKey: reference?.storageKey ?? null,
+      photoLocalPath: reference?.localPath,
+    };
   }
   return record;
 }

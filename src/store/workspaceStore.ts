@@ -49,6 +49,7 @@ export interface NoCreditAnalysis {
 
 /** A photo file that no longer waits for upload. */
 export interface ReleasedPhoto {
+  assetId: string;
   localPath: string;
   storageKey?: string;
   releasedAt: string;
@@ -106,7 +107,8 @@ export async function openWorkspaceStore({
   }
 
   const state = createStore<StoreState>(() => ({ revision: 0, uploadingOperationId: null }));
-  const notifyListeners = (): void => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  const notifyListeners = (): void =>
+    state.setState(({ revision }) => ({ revision: revision + 1 }));
   const runTransaction = createTransactionRunner(storage, notifyListeners);
   const revisions = createRevisions();
   let isClosed = false;
@@ -115,7 +117,12 @@ export async function openWorkspaceStore({
     ...options,
     state,
     revisions,
-    cache: new Cache(storage, await loadStoredMap(storage, 'manifests'), revisions, notifyListeners),
+    cache: new Cache(
+      storage,
+      await loadStoredMap(storage, 'manifests'),
+      revisions,
+      notifyListeners,
+    ),
     outbox: new Outbox(await loadOperations(storage), revisions),
     discardedChanges: await loadStoredMap(storage, 'discardedChanges'),
     noCreditAnalyses: await loadStoredMap(storage, 'noCreditAnalyses'),

@@ -42,7 +42,12 @@ export function enqueueAnalysis(
     deletedAt: null,
   };
   setNoCreditAnalysis(store, transaction, asset.id, undefined);
-  enqueueOperation(store, transaction, { action: 'save', collection: 'analyses', base: null, record });
+  enqueueOperation(store, transaction, {
+    action: 'save',
+    collection: 'analyses',
+    base: null,
+    record,
+  });
 }
 
 /** Searches the loaded analyses. */

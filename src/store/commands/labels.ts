@@ -11,7 +11,10 @@ function createBlankValues(store: WorkspaceStore, token: string): RecordValues<'
   return { id: store.generateUuid(), token, assetId: null, inventoryId: null };
 }
 
-export function createBlankLabels(store: WorkspaceStore, tokens: readonly string[]): Promise<Label[]> {
+export function createBlankLabels(
+  store: WorkspaceStore,
+  tokens: readonly string[],
+): Promise<Label[]> {
   const edits = tokens.map((token) => ({ values: createBlankValues(store, token), base: null }));
   return saveRecords(store, 'labels', edits);
 }

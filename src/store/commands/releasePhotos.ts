@@ -9,9 +9,9 @@ export function releasePhotos(
   transaction: Transaction,
   record: LocalRecord,
 ): void {
-  for (const { localPath, storageKey } of listRecordPhotos(record)) {
+  for (const { assetId, localPath, storageKey } of listRecordPhotos(record)) {
     if (localPath) {
-      const photo = { localPath, storageKey, releasedAt: store.getTimestamp() };
+      const photo = { assetId, localPath, storageKey, releasedAt: store.getTimestamp() };
       store.releasedPhotos.setValue(transaction, storageKey ?? localPath, photo);
     }
   }

@@ -60,7 +60,9 @@ export function listInventoryIdsWithOpenAnalyses(store: WorkspaceStore): string[
   const manifests = store.cache
     .listManifests('analyses')
     .filter(({ counters }) => counters.unfinished || counters.unreviewed);
-  const noCreditAnalyses = [...store.noCreditAnalyses.entries.values()].map((each) => each.analysis);
+  const noCreditAnalyses = [...store.noCreditAnalyses.entries.values()].map(
+    (each) => each.analysis,
+  );
   const inventoryIds = [...manifests, ...noCreditAnalyses, ...listRequestedAnalyses(store)].flatMap(
     ({ inventoryId }) => inventoryId ?? [],
   );

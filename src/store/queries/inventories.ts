@@ -42,7 +42,9 @@ export function countAssets(store: WorkspaceStore, inventoryId: string): number 
   const isLoaded = cache.isLoaded('assets', inventoryId);
   let assetCount = cache.listManifests('assets', inventoryId)[0]?.counters.active ?? 0;
   for (const [id, change] of getExistenceChanges(listInventoryOperations(store, inventoryId))) {
-    const isCounted = isLoaded ? cache.getRecord('assets', id)?.deletedAt === null : change.wasActive;
+    const isCounted = isLoaded
+      ? cache.getRecord('assets', id)?.deletedAt === null
+      : change.wasActive;
     assetCount += Number(change.isActive) - Number(isCounted);
   }
   return Math.max(assetCount, 0);

@@ -14,7 +14,10 @@ export function findLabel(store: WorkspaceStore, token: string): Label | undefin
 }
 
 /** Also finds an asset by the token that an unsent label binding has replaced. */
-async function findAssetIdByToken(store: WorkspaceStore, token: string): Promise<string | undefined> {
+async function findAssetIdByToken(
+  store: WorkspaceStore,
+  token: string,
+): Promise<string | undefined> {
   await store.cache.loadRecords('assets');
   const unsentRecords = store.outbox.listOperations().map(({ record }) => record);
   return [...unsentRecords, ...store.cache.listRecords('assets')].find(

@@ -63,11 +63,14 @@ export function listAllRecords<C extends Collection>(
 ): readonly LocalRecord<C>[] {
   const { cache, outbox, revisions } = store;
   return revisions.memoize(`all/${collection}/${inventoryId}`, [collection], () => {
-    const getOverlaid = (id: string): LocalRecord<C> | undefined => getRecord(store, collection, id);
+    const getOverlaid = (id: string): LocalRecord<C> | undefined =>
+      getRecord(store, collection, id);
     return cache
       .listRecords(collection, inventoryId)
       .map((record) => (outbox.hasChanges(record.id) && getOverlaid(record.id)) || record)
-      .concat(listUncachedIds(store, collection, inventoryId).flatMap((id) => getOverlaid(id) ?? []));
+      .concat(
+        listUncachedIds(store, collection, inventoryId).flatMap((id) => getOverlaid(id) ?? []),
+      );
   });
 }
 

@@ -8,7 +8,9 @@ export interface Transaction {
   persistValue(storageKey: string, getValue: () => unknown): void;
 }
 
-export type RunTransaction = <Result>(body: (transaction: Transaction) => Result) => Promise<Result>;
+export type RunTransaction = <Result>(
+  body: (transaction: Transaction) => Result,
+) => Promise<Result>;
 
 interface MapChange {
   map: Map<unknown, unknown>;

@@ -1,10 +1,10 @@
 import type { ApiClient } from './client';
-import type { paths } from './schema';
+import type { Schemas } from './records';
 
-type VerifyOperation = paths['/auth/verify']['post'];
-
-export type CodeVerification = VerifyOperation['requestBody']['content']['application/json'];
-export type Session = VerifyOperation['responses'][200]['content']['application/json'];
+export type CodeVerification = Schemas['VerifyCodeInput'];
+export type Invitation = Schemas['Invitation'];
+export type Session = Schemas['Session'];
+export type SessionDetails = Schemas['SessionDetails'];
 
 export async function requestCode(client: ApiClient, email: string): Promise<void> {
   await client.post('/auth/code', { email });
@@ -21,4 +21,8 @@ export async function selectWorkspace(client: ApiClient, workspaceId: string): P
 
 export async function revokeSession(client: ApiClient): Promise<void> {
   await client.post('/auth/sign-out');
+}
+
+export async function getSessionDetails(client: ApiClient): Promise<SessionDetails> {
+  return (await client.get<SessionDetails>('/auth/session')).data;
 }

@@ -1,18 +1,18 @@
 import type { ApiClient } from './client';
-import type { Photo, PhotoSlot } from './records';
+import type { Schemas } from './records';
 
 export type PhotoSize = 'thumbnail' | 'full';
 
 export interface PhotoUpload {
   assetId: string;
-  slot: PhotoSlot | 'incident';
+  slot: Schemas['UploadSlot'];
   file: Blob;
 }
 
 export async function uploadPhoto(
   client: ApiClient,
   { assetId, slot, file }: PhotoUpload,
-): Promise<Omit<Photo, 'slot'>> {
+): Promise<Schemas['UploadedPhoto']> {
   const form = new FormData();
   form.append('assetId', assetId);
   form.append('slot', slot);

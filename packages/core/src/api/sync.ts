@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
-import type { paths } from './schema';
+import type { Schemas } from './records';
 
-export type SyncPage = paths['/sync']['get']['responses'][200]['content']['application/json'];
+export type SyncPage = Schemas['SyncPage'];
 
 export interface SyncQuery {
   /** The previous page's `nextCursor`, or null for the first page. */

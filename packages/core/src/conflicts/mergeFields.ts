@@ -90,17 +90,15 @@ function isSamePhoto(first?: ComparablePhoto, second?: ComparablePhoto): boolean
     : first.storageKey === second.storageKey;
 }
 
-const PHOTO_FIELDS = PHOTO_SLOTS.map(
-  (slot): MergeField<WithPhotos> => ({
-    key: `photos.${slot}`,
-    isEqual: (first, second) =>
-      isSamePhoto(findPhoto(first.photos, slot), findPhoto(second.photos, slot)),
-    getPatch(source, { photos }) {
-      const photo = findPhoto(source.photos, slot);
-      return { photos: photo ? setPhoto(photos, photo) : removePhoto(photos, slot) };
-    },
-  }),
-);
+const PHOTO_FIELDS = PHOTO_SLOTS.map((slot): MergeField<WithPhotos> => ({
+  key: `photos.${slot}`,
+  isEqual: (first, second) =>
+    isSamePhoto(findPhoto(first.photos, slot), findPhoto(second.photos, slot)),
+  getPatch(source, { photos }) {
+    const photo = findPhoto(source.photos, slot);
+    return { photos: photo ? setPhoto(photos, photo) : removePhoto(photos, slot) };
+  },
+}));
 
 function listDefinitionKeys({ fieldDefs }: WithFieldDefs): string[] {
   return fieldDefs.map(({ key }) => key);

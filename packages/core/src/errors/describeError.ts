@@ -19,3 +19,9 @@ export function describeError(error: unknown): ErrorText {
     ? GENERAL_TEXTS.offline
     : describeProblem(error.status, error.problem?.code);
 }
+
+/** Returns the title and the message of `describeError` as one paragraph. */
+export function formatError(error: unknown): string {
+  const { title, message } = describeError(error);
+  return `${title}. ${message}`;
+}

@@ -71,6 +71,42 @@ export const PROBLEM_TEXTS: Partial<Record<ProblemCode, ErrorText>> = {
     title: 'Too many folder levels',
     message: 'Folders can be 20 levels deep. Choose a folder nearer the top.',
   },
+  invalid_code: {
+    title: 'That code isn’t right',
+    message: 'Check the latest e-mail and try again.',
+  },
+  code_expired: { title: 'That code has expired', message: 'Ask for a new code.' },
+  too_many_attempts: { title: 'Too many wrong codes', message: 'Ask for a new code.' },
+  mail_unavailable: { title: 'The e-mail couldn’t be sent', message: 'Try again in a moment.' },
+  record_deleted: {
+    title: 'It was deleted',
+    message: 'Restore it from Recently deleted, then try again.',
+  },
+  label_already_bound: {
+    title: 'This label is already in use',
+    message: 'It belongs to another asset. Stick on a new label and scan that one.',
+  },
+  member_exists: {
+    title: 'Already a member',
+    message: 'This address is already in the member list.',
+  },
+  last_owner: {
+    title: 'The workspace needs an owner',
+    message: 'Its only owner can’t leave it or change role.',
+  },
+  photo_required: {
+    title: 'A photo is needed',
+    message: 'Add a photo of the equipment or its nameplate, then analyse.',
+  },
+  unsupported_image: {
+    title: 'This file isn’t a supported photo',
+    message: 'Choose a JPEG or PNG photo.',
+  },
+  invalid_image: { title: 'The photo is damaged', message: 'Take it again, or choose another.' },
+  image_too_large: {
+    title: 'The photo is too large',
+    message: 'Choose a photo of at most 52 megapixels.',
+  },
   photo_expired: {
     title: 'A photo is no longer available',
     message: 'Add the photo again, or continue without it.',
