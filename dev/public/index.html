@@ -26,6 +26,10 @@
       * {
         scrollbar-width: none;
       }
+      /* Focusing an input must not scroll a sheet that is still sliding in. */
+      [role='dialog'] > * {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { use, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import DropDownPicker, { type RenderListItemPropsInterface } from 'react-native-dropdown-picker';
 
 import { commonStrings } from '@/i18n/common';
@@ -74,7 +74,7 @@ export function SelectField<Value extends string>({
           open={isOpen}
           setOpen={setIsOpen}
           onOpen={Keyboard.dismiss}
-          closeOnBackPressed
+          closeOnBackPressed={Platform.OS === 'android'}
           placeholder={placeholder}
           translation={{ NOTHING_TO_SHOW: commonStrings.noOptions }}
           listMode="SCROLLVIEW"

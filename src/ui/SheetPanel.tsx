@@ -4,8 +4,8 @@ import GorhomBottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '@/i18n/common';
@@ -15,6 +15,7 @@ import { layoutStyles } from './layout';
 import { IsInSheetContext, type SheetContent } from './sheetContexts';
 import { Text } from './Text';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from './theme';
+import { useHardwareBack } from './useHardwareBack';
 
 const ANIMATION = { duration: durationsMs.long };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -81,18 +82,6 @@ export function SheetPanel({
       </GorhomBottomSheet>
     </View>
   );
-}
-
-function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isEnabled) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
 }
 
 /** A sibling before the sheet, so that its effect runs before an input in the sheet autofocuses. */

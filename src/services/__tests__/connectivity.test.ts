@@ -1,0 +1,48 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createConnectivityService } from '../connectivity';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+function subscribeToConnectivity() {
+  const listener = jest.fn();
+  createConnectivityService('https://api.example.test').subscribe(listener);
+  return {
+    listener,
+    configuration: NetInfo.configure.mock.lastCall[0],
+    emitState: NetInfo.addEventListener.mock.lastCall[0],
+  };
+}
+
+it('probes the health route of its own server', () => {
+  const { configuration } = subscribeToConnectivity();
+
+  expect(configuration.reachabilityUrl).toBe('https://api.example.test/health');
+});
+
+it('does not take the HTML page of a captive portal for the server', async () => {
+  const { configuration } = subscribeToConnectivity();
+  const response = new Response('', { headers: { 'content-type': 'text/html; charset=utf-8' } });
+
+  expect(await configuration.reachabilityTest(response)).toBe(false);
+});
+
+it('reports Wi-Fi without internet as offline', () => {
+  const { listener, emitState } = subscribeToConnectivity();
+
+  emitState({ isConnected: true, isInternetReachable: false });
+
+  expect(listener.mock.calls).toEqual([[false]]);
+});
+
+it('does not report a network change that keeps the connection', () => {
+  const { listener, emitState } = subscribeToConnectivity();
+
+  emitState({ type: 'wifi', isConnected: true, isInternetReachable: true });
+  emitState({ type: 'cellular', isConnected: true, isInternetReachable: true });
+
+  expect(listener.mock.calls).toEqual([[true]]);
+});
