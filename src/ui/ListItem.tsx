@@ -39,15 +39,18 @@ export interface ListItemProps
   action?: ReactNode;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** The row's depth in a tree. */
+  indentLevel?: number;
 }
 
 export function ListItem(props: ListItemProps): ReactNode {
-  const { onPress, onLongPress, action, leading, isSelected, isDisabled } = props;
+  const { onPress, onLongPress, action, leading, isSelected, isDisabled, indentLevel } = props;
   const styles = useStyles();
   const isStacked = useIsLargeText();
   const rowStyle = [
     styles.row,
     !!leading && styles.thumbnailRow,
+    !!indentLevel && { paddingLeft: spacing.lg * (indentLevel + 1) },
     !isStacked && styles.fill,
     isDisabled && styles.disabled,
   ];

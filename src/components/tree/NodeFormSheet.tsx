@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TreeNodeKind } from '@platemark/core/tree/nodes';
+import { nodeFormSchema, type NodeFormValues } from '@platemark/core/tree/nodeSchema';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { commonStrings } from '@/i18n/common';
+import { treeStrings } from '@/i18n/tree';
+import type { NodeValues } from '@/store/commands/treeNodes';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
+import { ControlledTextField } from '@/ui/ControlledTextField';
+import { InlineAlert } from '@/ui/InlineAlert';
+
+interface NodeFormSheetProps {
+  kind: TreeNodeKind;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  defaultValues: NodeFormValues;
+  /** The sheet closes when this resolves, and shows the error when it rejects. */
+  onSubmit(values: NodeValues): Promise<unknown>;
+  onClose(): void;
+}
+
+/** The form of a folder or location. It is open while it is mounted. */
+export function NodeFormSheet({
+  kind,
+  title,
+  subtitle,
+  submitLabel,
+  defaultValues,
+  onSubmit,
+  onClose,
+}: NodeFormSheetProps): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues,
+    resolver: zodResolver(nodeFormSchema),
+  });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const submission = useAsyncAction(async (values: NodeValues) => {
+    await onSubmit(values);
+    onClose();
+  });
+  const submitForm = handleSubmit((values) => submission.run(values));
+
+  return (
+    <>
+      <BottomSheet
+        isOpen={!isConfirmingDiscard}
+        title={title}
+        subtitle={subtitle}
+        onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <ControlledTextField
+          control={control}
+          name="name"
+          label={treeStrings.nameLabel}
+          placeholder={treeStrings[kind].namePlaceholder}
+          autoFocus
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+        {kind === 'location' && (
+          <ControlledTextField
+            control={control}
+            name="note"
+            label={treeStrings.noteLabel}
+            labelNote={commonStrings.optional}
+            placeholder={treeStrings.notePlaceholder}
+            multiline
+          />
+        )}
+        <InlineAlert tone="danger" message={submission.errorMessage} />
+        <Button label={submitLabel} isLoading={submission.isPending} onPress={submitForm} />
+      </BottomSheet>
+      <ConfirmationSheet
+        isOpen={isConfirmingDiscard}
+        isDanger
+        title={commonStrings.discard.title}
+        message={commonStrings.discard.message}
+        confirmLabel={commonStrings.discard.confirm}
+        cancelLabel={commonStrings.discard.cancel}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

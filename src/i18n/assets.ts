@@ -1,0 +1,20 @@
+import { formatCount } from '@platemark/core/format/counts';
+
+export const assetStrings = {
+  count: (assetCount: number): string => formatCount(assetCount, 'asset'),
+  serialNumberPrefix: 'S/N ',
+  barcodePrefix: 'Barcode ',
+  openIncidents: (incidentCount: number): string => formatCount(incidentCount, 'open incident'),
+  move: 'Move',
+  moveTitle: (subject: string): string => `Move ${subject}`,
+  moved: (destination: string): string => `Moved to ${destination}.`,
+  quotedName: (name: string): string => `“${name}”`,
+  deleteTitle: (subject: string): string => `Delete ${subject}?`,
+  deleteMessage: (assetCount: number): string =>
+    assetCount === 1
+      ? 'It leaves the inventory for everyone, and its QR label will read “no longer available”. You can restore it from Recently deleted.'
+      : 'They leave the inventory for everyone, and their QR labels will read “no longer available”. You can restore them from Recently deleted.',
+  confirmDelete: (assetCount: number): string =>
+    assetCount === 1 ? 'Delete asset' : `Delete ${formatCount(assetCount, 'asset')}`,
+  deleted: (subject: string): string => `Deleted ${subject}.`,
+} as const;
