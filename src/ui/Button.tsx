@@ -22,6 +22,9 @@ const LABEL_COLORS = {
   text: 'textPrimary',
   danger: 'danger',
   outlinedDanger: 'danger',
+  // The two below are for the dark panel of the camera, in both themes.
+  accent: 'onAccent',
+  overlay: 'onOverlay',
 } satisfies Record<string, ColorName>;
 
 export interface ButtonProps {
@@ -53,7 +56,8 @@ export function Button({
   const colors = useColors();
   const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS, isLoading);
   const labelColor = LABEL_COLORS[variant];
-  const pressedStyle = variant === 'filled' ? styles.pressedFilled : styles.pressed;
+  const isFilled = variant === 'filled' || variant === 'accent' || variant === 'overlay';
+  const pressedStyle = isFilled ? styles.pressedFilled : styles.pressed;
 
   return (
     <Pressable
@@ -101,6 +105,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.danger,
     backgroundColor: colors.dangerBackground,
   },
+  accent: { backgroundColor: colors.accent },
+  overlay: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.overlay },
   compact: { minHeight: 40, paddingHorizontal: 14 },
   pressed: { backgroundColor: colors.surfaceSelected },
   pressedFilled: { opacity: 0.8 },

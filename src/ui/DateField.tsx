@@ -1,7 +1,6 @@
+import { parseCalendarDate, serializeCalendarDate } from '@platemark/core/fields/calendarDate';
 import { formatDate } from '@platemark/core/format/dates';
-import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -23,8 +22,7 @@ interface DateFieldProps extends FormFieldProps {
 export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactNode {
   const { DatePicker } = useDependencies().components;
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
-  // Both conversions use local time, so the day is the same in every time zone.
-  const date = parseISO(value);
+  const date = parseCalendarDate(value);
 
   function closePicker(): void {
     setPickerDate(null);
@@ -32,7 +30,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
 
   function commitDate(selectedDate: Date): void {
     closePicker();
-    onChange(formatISO(selectedDate, { representation: 'date' }));
+    onChange(serializeCalendarDate(selectedDate));
   }
 
   function renderPicker(currentDate: Date): ReactNode {
