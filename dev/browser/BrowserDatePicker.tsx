@@ -1,5 +1,4 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { parseCalendarDate, serializeCalendarDate } from '@platemark/core/fields/calendarDate';
 import type { ReactNode } from 'react';
 
 import type { DatePickerProps } from '@/services/dependencies';
@@ -12,8 +11,8 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps): ReactNo
     <input
       type="date"
       aria-label="Date"
-      defaultValue={formatISO(value, { representation: 'date' })}
-      onChange={({ target }) => target.value && onSelect(parseISO(target.value))}
+      defaultValue={serializeCalendarDate(value)}
+      onChange={({ target }) => target.value && onSelect(parseCalendarDate(target.value))}
       style={{
         padding: spacing.md,
         border: `1px solid ${colors.controlBorder}`,

@@ -2,6 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
+import { SessionProvider } from '@/hooks/SessionProvider';
 import { DependenciesContext } from '@/hooks/useDependencies';
 import type { AppDependencies } from '@/services/dependencies';
 
@@ -12,7 +13,9 @@ export function createRootComponent(dependencies: AppDependencies): ComponentTyp
   return function Root() {
     return (
       <DependenciesContext value={dependencies}>
-        <ExpoRoot context={require.context('../../app')} />
+        <SessionProvider>
+          <ExpoRoot context={require.context('../../app')} />
+        </SessionProvider>
       </DependenciesContext>
     );
   };

@@ -1,6 +1,5 @@
+import { formatError } from '@platemark/core/errors/describeError';
 import { useRef, useState } from 'react';
-
-import { commonStrings } from '@/i18n/common';
 
 import { useDependencies } from './useDependencies';
 
@@ -28,9 +27,9 @@ export function useAsyncAction<Parameters extends unknown[]>(
     setErrorMessage(undefined);
     try {
       await action(...parameters);
-    } catch {
+    } catch (error) {
       haptics.playFeedback('failure');
-      setErrorMessage(commonStrings.actionFailed);
+      setErrorMessage(formatError(error));
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

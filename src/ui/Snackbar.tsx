@@ -1,3 +1,4 @@
+import { formatError } from '@platemark/core/errors/describeError';
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -26,8 +27,8 @@ export function Snackbar(): ReactNode {
     showSnackbar(null);
     try {
       await action?.onPress();
-    } catch {
-      showSnackbar({ message: commonStrings.actionFailed });
+    } catch (error) {
+      showSnackbar({ message: formatError(error) });
     }
   }
 

@@ -1,0 +1,25 @@
+import { formatCount } from '@platemark/core/format/counts';
+
+export const settingsStrings = {
+  title: 'Settings',
+  workspace: 'Workspace',
+  assetTypes: 'Asset types',
+  recentlyDeleted: 'Recently deleted',
+  device: 'This phone',
+  syncStatus: 'Sync status',
+  unsentCount: (count: number): string =>
+    count === 0 ? 'All uploaded' : `${formatCount(count, 'change')} waiting`,
+  version: 'Version',
+  account: 'Account',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Everything is uploaded. To sign in again you need a connection and a new code.',
+    unsentTitle: (count: number): string =>
+      `${formatCount(count, 'change is', 'changes are')} not uploaded yet`,
+    unsentMessage: (email: string): string =>
+      `Your work stays on this phone and uploads when you sign in again as ${email}. Until then your team can’t see it.`,
+    confirmUnsent: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+} as const;
