@@ -2,7 +2,7 @@ import type { Role } from '@platemark/core/api/records';
 
 export const authStrings = {
   email: {
-    title: 'Photograph the plate. Skip the typing.',
+    title: 'Photograph the plate.\nSkip the typing.',
     introduction:
       'Brand, model and serial number are read for you. Capture works without coverage.',
     label: 'E-mail',
