@@ -24,12 +24,16 @@ function useOpenedWorkspace(
     }
     let isCurrent = true;
     const onUnauthorized = (): void => void expireSession(session.token);
-    openWorkspace(dependencies, session, { onUnauthorized }).then(
-      (opened) => isCurrent && setWorkspace(opened),
-      setError,
-    );
+    const opening = openWorkspace(dependencies, session, { onUnauthorized }).then((opened) => {
+      if (isCurrent) {
+        opened.engine.start();
+        setWorkspace(opened);
+      }
+      return opened;
+    }, setError);
     return () => {
       isCurrent = false;
+      void opening.then((opened) => opened?.engine.stop());
     };
   }, [dependencies, session, expireSession]);
 

@@ -1,6 +1,7 @@
 import type { Analysis } from '@platemark/core/api/records';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 
+import { isUnfinishedAnalysis } from '@/store/collections';
 import type { LocalAsset } from '@/store/localRecords';
 import {
   countAvailableCredits,
@@ -9,9 +10,10 @@ import {
   listOpenAnalyses,
   type OpenAnalysis,
 } from '@/store/queries/analyses';
+import { pollAnalysis } from '@/sync/pollAnalysis';
 
 import { type LoadState, useLoader, useLoadState } from './useLoadState';
-import { useStoreQuery, useWorkspaceStore } from './useWorkspaceStore';
+import { useOpenWorkspace, useStoreQuery, useWorkspaceStore } from './useWorkspaceStore';
 
 /** Returns every asset whose latest analysis is not reviewed, oldest first. */
 export function useOpenAnalyses(): LoadState & { openAnalyses: readonly OpenAnalysis[] } {
@@ -35,6 +37,15 @@ export function useOpenAnalysis(
 ): LoadState & { analysis?: Analysis } {
   const loadState = useLoadState('analyses', asset.inventoryId);
   const analysis = useStoreQuery((store) => getOpenAnalysis(store, asset.id));
+  const workspace = useOpenWorkspace();
+  const isOnServer = analysis !== undefined && analysis.version > 0;
+  const polledId = isOnServer && isUnfinishedAnalysis(analysis) ? analysis.id : undefined;
+
+  useEffect(
+    () => (polledId ? pollAnalysis(workspace, polledId) : undefined),
+    [workspace, polledId],
+  );
+
   return { ...loadState, analysis };
 }
 

@@ -23,28 +23,32 @@ export function listRecordPhotos(record: LocalRecord): RecordPhoto[] {
   return [];
 }
 
-/** Replaces each photo reference of `record`. `mapPhoto` returns null to remove the photo. */
-export function mapRecordPhotos(
+/** Replaces the reference of the photo in `slot`, or removes the photo if `reference` is null. */
+export function setRecordPhoto(
   record: LocalRecord,
-  mapPhoto: (photo: PhotoReference) => PhotoReference | null,
+  slot: RecordPhoto['slot'],
+  reference: PhotoReference | null,
 ): LocalRecord {
+  const { localPath, storageKey } = reference ?? {};
   if ('photos' in record) {
-    const photos = record.photos.flatMap((photo) => {
-      const reference = mapPhoto(photo);
-      return reference
-        ? { ...photo, localPath: reference.localPath, storageKey: reference.storageKey }
-        : [];
-    });
+    const photos = record.photos
+      .filter((photo) => photo.slot !== slot || reference !== null)
+      .map((photo) => (photo.slot === slot ? { ...photo, localPath, storageKey } : photo));
     return { ...record, photos };
   }
-  if ('photoKey' in record) {
-    const photo = getIncidentPhoto(record);
-    const reference = photo && mapPhoto(photo);
-    return {
-      ...record,
-      photoKey: reference?.storageKey ?? null,
-      photoLocalPath: reference?.localPath,
-    };
-  }
-  return record;
+  return 'photoKey' in record
+    ? { ...record, photoKey: storageKey ?? null, photoLocalPath: localPath }
+    : record;
+}
+
+/** Returns the name by which a problem's `field` refers to the photo in `slot`. */
+export function getPhotoFieldName(slot: RecordPhoto['slot']): string {
+  return slot === 'incident' ? 'photoKey' : `photos.${slot}`;
+}
+
+export function findRefusedPhoto(
+  record: LocalRecord,
+  field: string | undefined,
+): RecordPhoto | undefined {
+  return listRecordPhotos(record).find(({ slot }) => getPhotoFieldName(slot) === field);
 }

@@ -1,10 +1,10 @@
 import type { Analysis } from '@platemark/core/api/records';
 import { StorageError } from '@platemark/core/errors/storageError';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '@/services/dependencies';
 
 import { Cache } from './cache/cache';
+import { type ChangeNotifier, createChangeNotifier } from './changeNotifier';
 import { COLLECTION_CONFIGS, COLLECTIONS } from './collections';
 import type { LocalRecord } from './localRecords';
 import { FORMAT_VERSION, INITIAL_METADATA, type Metadata } from './metadata';
@@ -61,15 +61,11 @@ export interface Acknowledgement {
   record: LocalRecord;
 }
 
-export interface StoreState {
-  /** Increases after each transaction and each load. */
-  revision: number;
-  uploadingOperationId: string | null;
-}
-
 /** The data of one user in one workspace. Read it with `queries/` and change it with `commands/`. */
 export interface WorkspaceStore extends Omit<WorkspaceStoreOptions, 'storage'> {
-  state: StoreApi<StoreState>;
+  /** Subscribe to it to learn of changes. */
+  state: ChangeNotifier['state'];
+  uploadingOperationId: string | null;
   revisions: Revisions;
   cache: Cache;
   outbox: Outbox;
@@ -83,6 +79,7 @@ export interface WorkspaceStore extends Omit<WorkspaceStoreOptions, 'storage'> {
   localValues: StoredMap<unknown>;
   /** By record id, in memory: it serves the forms that are open during an upload. */
   acknowledgements: Map<string, Acknowledgement>;
+  setUploadingOperationId(operationId: string | null): void;
   getMetadata(): Metadata;
   updateMetadata(transaction: Transaction, changes: Partial<Metadata>): void;
   runTransaction: RunTransaction;
@@ -106,9 +103,8 @@ export async function openWorkspaceStore({
     throw new StorageError('read', `formatVersion is ${formatVersion}, expected ${FORMAT_VERSION}`);
   }
 
-  const state = createStore<StoreState>(() => ({ revision: 0, uploadingOperationId: null }));
-  const notifyListeners = (): void =>
-    state.setState(({ revision }) => ({ revision: revision + 1 }));
+  const operations = await loadOperations(storage);
+  const { state, notifyListeners } = createChangeNotifier(() => operations.entries.size);
   const runTransaction = createTransactionRunner(storage, notifyListeners);
   const revisions = createRevisions();
   let isClosed = false;
@@ -123,12 +119,17 @@ export async function openWorkspaceStore({
       revisions,
       notifyListeners,
     ),
-    outbox: new Outbox(await loadOperations(storage), revisions),
+    outbox: new Outbox(operations, revisions),
     discardedChanges: await loadStoredMap(storage, 'discardedChanges'),
     noCreditAnalyses: await loadStoredMap(storage, 'noCreditAnalyses'),
     releasedPhotos: await loadStoredMap(storage, 'releasedPhotos'),
     localValues: await loadStoredMap(storage, 'localValues'),
     acknowledgements: new Map(),
+    uploadingOperationId: null,
+    setUploadingOperationId(operationId) {
+      store.uploadingOperationId = operationId;
+      notifyListeners();
+    },
     getMetadata,
     updateMetadata: (transaction, changes) =>
       metadata.setValue(transaction, METADATA_KEY, { ...getMetadata(), ...changes }),

@@ -16,6 +16,16 @@ export async function prepareRecords<C extends Collection>(
   return localRecords;
 }
 
+export async function prepareRecord<C extends Collection>(
+  store: WorkspaceStore,
+  collection: C,
+  record: RecordsByCollection[C],
+): Promise<LocalRecord<C>> {
+  const localRecord = toLocalRecord(collection, record);
+  await store.cache.loadRecords(collection, getInventoryId(collection, localRecord) ?? undefined);
+  return localRecord;
+}
+
 /** Caches records that the server returned outside a pull, so that screens show them at once. */
 export async function cacheRecords<C extends Collection>(
   store: WorkspaceStore,

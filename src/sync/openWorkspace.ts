@@ -5,8 +5,11 @@ import { createStore } from 'zustand/vanilla';
 import { getStorageName, openWorkspaceStore } from '@/store/workspaceStore';
 
 import type { SyncContext, SyncDependencies, SyncStatus } from './syncContext';
+import { SyncEngine } from './syncEngine';
 
-export type OpenWorkspace = SyncContext;
+export interface OpenWorkspace extends SyncContext {
+  engine: SyncEngine;
+}
 
 export interface OpenWorkspaceOptions {
   onUnauthorized?(): void;
@@ -43,5 +46,5 @@ export async function openWorkspace(
       uploadProgress: null,
     })),
   };
-  return context;
+  return { ...context, engine: new SyncEngine(context) };
 }

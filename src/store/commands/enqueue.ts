@@ -1,8 +1,7 @@
 import type { Collection } from '@platemark/core/api/records';
-import { mergeVersions } from '@platemark/core/conflicts/merge';
 
-import { type LocalRecord, toLocalRecord } from '../localRecords';
-import type { NewOperation, Operation } from '../outbox/operation';
+import type { LocalRecord } from '../localRecords';
+import type { NewOperation } from '../outbox/operation';
 import { getRecord } from '../queries/records';
 import type { Transaction } from '../storage/transaction';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -39,24 +38,4 @@ export function advanceBase<C extends Collection>(
   const acknowledged = isSuperseded ? (acknowledgement.record as LocalRecord<C>) : base;
   const current = getRecord(store, collection, base.id);
   return current?.version === acknowledged.version ? current : acknowledged;
-}
-
-/** Applies the changes of `operations`, which follow each other on one record, to `newBase`. */
-export function rebaseOperations(
-  store: WorkspaceStore,
-  transaction: Transaction,
-  operations: readonly Operation[],
-  newBase: LocalRecord,
-): void {
-  let base = newBase;
-  for (const operation of operations) {
-    const { action, collection } = operation;
-    const merged =
-      action === 'save'
-        ? mergeVersions(collection, { base: operation.base, local: operation.record, server: base })
-        : { ...base, deletedAt: operation.record.deletedAt };
-    const record = toLocalRecord(collection, merged);
-    store.outbox.putOperation(transaction, { ...operation, base, record });
-    base = record;
-  }
 }

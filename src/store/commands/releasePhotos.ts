@@ -12,6 +12,7 @@ export function releasePhotos(
   for (const { assetId, localPath, storageKey } of listRecordPhotos(record)) {
     if (localPath) {
       const photo = { assetId, localPath, storageKey, releasedAt: store.getTimestamp() };
+      store.releasedPhotos.setValue(transaction, localPath, undefined);
       store.releasedPhotos.setValue(transaction, storageKey ?? localPath, photo);
     }
   }

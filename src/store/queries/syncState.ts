@@ -46,9 +46,8 @@ function getOperationsState(operations: readonly Operation[]): SyncState {
 
 export function getSyncState(store: WorkspaceStore, recordId: string): SyncState {
   const operations = store.outbox.listChanges(recordId).map(({ operation }) => operation);
-  const { uploadingOperationId } = store.state.getState();
   const syncState = getOperationsState(operations);
-  const isUploading = operations.some(({ id }) => id === uploadingOperationId);
+  const isUploading = operations.some(({ id }) => id === store.uploadingOperationId);
   return syncState === 'local' && isUploading ? 'uploading' : syncState;
 }
 

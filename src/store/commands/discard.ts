@@ -1,0 +1,116 @@
+import { getInventoryId } from '../localRecords';
+import { listReferencedIds, type Operation, type SideEffect } from '../outbox/operation';
+import { applyChanges } from '../queries/records';
+import type { Transaction } from '../storage/transaction';
+import type { DiscardReason, WorkspaceStore } from '../workspaceStore';
+import { rebaseChanges, replaceReviewedAnalysis } from './rebase';
+import { releasePhotos } from './releasePhotos';
+
+/** Returns the operations on the records of `roots`, and those that need such a new record. */
+export function listWithDependents(
+  store: WorkspaceStore,
+  roots: readonly Operation[],
+): Operation[] {
+  const recordIds = new Set(roots.map(({ record }) => record.id));
+  const uncreatedIds = new Set<string>();
+  const isAffected = (operation: Operation): boolean =>
+    recordIds.has(operation.record.id) ||
+    (operation.base === null && listReferencedIds(operation).some((id) => uncreatedIds.has(id)));
+
+  let affected: Operation[] = [];
+  let previousCount: number;
+  do {
+    previousCount = affected.length;
+    affected = store.outbox.listOperations().filter(isAffected);
+    for (const { base, record } of affected) {
+      recordIds.add(record.id);
+      if (base === null) {
+        uncreatedIds.add(record.id);
+      }
+    }
+  } while (affected.length > previousCount);
+
+  // An existing record loses only the operations that refer to a record that will not exist.
+  return store.outbox
+    .listOperations()
+    .filter(
+      (each) => isAffected(each) || listReferencedIds(each).some((id) => uncreatedIds.has(id)),
+    );
+}
+
+/** Takes the values of `sideEffect` out of the later operations on the record `recordId`. */
+function revertSideEffect(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  sideEffect: SideEffect,
+  recordId: string,
+): void {
+  const changes = store.outbox.listChanges(recordId);
+  const index = changes.findIndex((change) => change.sideEffect === sideEffect);
+  const laterChanges = changes.slice(index + 1);
+  const nextBase = laterChanges.find((change) => !change.sideEffect)?.operation.base;
+  const cachedRecord = store.cache.getRecord(sideEffect.collection, recordId);
+  const previousRecord = applyChanges(cachedRecord, changes.slice(0, index));
+  if (nextBase && previousRecord) {
+    const previousValues = Object.entries(previousRecord).filter(
+      ([key]) => key in sideEffect.patch,
+    );
+    rebaseChanges(store, transaction, laterChanges, {
+      oldVersion: nextBase.version,
+      newBase: { ...nextBase, ...Object.fromEntries(previousValues) },
+    });
+  }
+}
+
+/** Removes an operation that the server has not applied, and its traces in later operations. */
+export function withdrawOperation(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  operation: Operation,
+): void {
+  for (const sideEffect of operation.sideEffects) {
+    sideEffect.recordIds.forEach((id) => revertSideEffect(store, transaction, sideEffect, id));
+  }
+  store.outbox.removeOperation(transaction, operation.id);
+  if (operation.collection === 'analyses') {
+    replaceReviewedAnalysis(store, transaction, operation.record.id, null);
+  }
+}
+
+/** Moves `operations` and their dependents from the outbox to the list of discarded changes. */
+export async function discardOperations(
+  store: WorkspaceStore,
+  operations: readonly Operation[],
+  reason: DiscardReason,
+): Promise<void> {
+  for (const { collection, record, sideEffects } of operations) {
+    if (sideEffects.length > 0) {
+      await store.cache.loadRecords('assets', getInventoryId(collection, record) ?? undefined);
+    }
+  }
+  await store.runTransaction((transaction) => {
+    const discardedAt = store.getTimestamp();
+    const roots = operations.flatMap(({ id }) => store.outbox.getOperation(id) ?? []);
+    for (const operation of listWithDependents(store, roots).reverse()) {
+      withdrawOperation(store, transaction, operation);
+      store.discardedChanges.setValue(transaction, operation.id, {
+        operation,
+        reason,
+        discardedAt,
+      });
+    }
+  });
+}
+
+export function dismissDiscardedChanges(
+  store: WorkspaceStore,
+  operations: readonly Operation[],
+): Promise<void> {
+  return store.runTransaction((transaction) => {
+    for (const { id, record } of operations) {
+      store.discardedChanges.setValue(transaction, id, undefined);
+      releasePhotos(store, transaction, record);
+    }
+    store.revisions.markChanged('outbox', transaction);
+  });
+}
