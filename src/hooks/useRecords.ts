@@ -3,7 +3,7 @@ import type { Collection } from '@platemark/core/api/records';
 import type { LocalRecord } from '@/store/localRecords';
 import { getRecord, listDeletedRecords, listRecords } from '@/store/queries/records';
 
-import { useStoreQuery } from './useWorkspaceStore';
+import { useMemoizedQuery } from './useWorkspaceStore';
 
 // Assets, analyses and labels load on demand: pair these hooks with `useLoadState` for them.
 
@@ -12,14 +12,14 @@ export function useRecords<C extends Collection>(
   collection: C,
   inventoryId?: string,
 ): readonly LocalRecord<C>[] {
-  return useStoreQuery((store) => listRecords(store, collection, inventoryId));
+  return useMemoizedQuery((store) => listRecords(store, collection, inventoryId));
 }
 
 export function useDeletedRecords<C extends Collection>(
   collection: C,
   inventoryId?: string,
 ): readonly LocalRecord<C>[] {
-  return useStoreQuery((store) => listDeletedRecords(store, collection, inventoryId));
+  return useMemoizedQuery((store) => listDeletedRecords(store, collection, inventoryId));
 }
 
 /** The record may be deleted. */
@@ -27,5 +27,5 @@ export function useRecord<C extends Collection>(
   collection: C,
   id: string | null | undefined,
 ): LocalRecord<C> | undefined {
-  return useStoreQuery((store) => (id ? getRecord(store, collection, id) : undefined));
+  return useMemoizedQuery((store) => (id ? getRecord(store, collection, id) : undefined));
 }

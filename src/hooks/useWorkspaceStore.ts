@@ -25,11 +25,13 @@ export function useApiClient(): ApiClient {
   return useOpenWorkspace().client;
 }
 
+/** Subscribes to a query that returns the same reference until its result changes. */
+export function useMemoizedQuery<Result>(query: (store: WorkspaceStore) => Result): Result {
+  const store = useWorkspaceStore();
+  return useStore(store.state, () => query(store));
+}
+
 /** Subscribes to a query. Results are compared shallowly, so it may return a new array or object. */
 export function useStoreQuery<Result>(query: (store: WorkspaceStore) => Result): Result {
-  const store = useWorkspaceStore();
-  return useStore(
-    store.state,
-    useShallow(() => query(store)),
-  );
+  return useMemoizedQuery(useShallow(query));
 }
