@@ -1,9 +1,9 @@
 import { ApiError } from '../api/apiError';
-import type { ProblemCode } from '../api/records';
+import type { Problem } from '../api/records';
 import { type ErrorText, GENERAL_TEXTS, PROBLEM_TEXTS, STATUS_TEXTS } from './errorTexts';
 import { StorageError } from './storageError';
 
-export function describeProblem(status: number, code?: ProblemCode): ErrorText {
+export function describeProblem({ status = 500, code }: Partial<Problem>): ErrorText {
   return (code && PROBLEM_TEXTS[code]) ?? STATUS_TEXTS[status] ?? GENERAL_TEXTS.server;
 }
 
@@ -17,7 +17,7 @@ export function describeError(error: unknown): ErrorText {
   }
   return error.status === null
     ? GENERAL_TEXTS.offline
-    : describeProblem(error.status, error.problem?.code);
+    : describeProblem({ ...error.problem, status: error.status });
 }
 
 /** Returns the title and the message of `describeError` as one paragraph. */
