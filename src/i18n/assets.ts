@@ -2,12 +2,15 @@ import { formatCount } from '@platemark/core/format/counts';
 
 export const assetStrings = {
   count: (assetCount: number): string => formatCount(assetCount, 'asset'),
-  serialNumberPrefix: 'S/N ',
-  barcodePrefix: 'Barcode ',
+  serialNumber: (value: string): string => `S/N ${value}`,
+  barcode: (value: string): string => `Barcode ${value}`,
   openIncidents: (incidentCount: number): string => formatCount(incidentCount, 'open incident'),
   move: 'Move',
   moveTitle: (subject: string): string => `Move ${subject}`,
   moved: (destination: string): string => `Moved to ${destination}.`,
+  condition: 'Condition',
+  conditionTitle: (subject: string): string => `Condition of ${subject}`,
+  conditionSet: (condition: string): string => `Condition set to ${condition}.`,
   quotedName: (name: string): string => `“${name}”`,
   deleteTitle: (subject: string): string => `Delete ${subject}?`,
   deleteMessage: (assetCount: number): string =>

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TreeNodeKind } from '@platemark/core/tree/nodes';
 import { nodeFormSchema, type NodeFormValues } from '@platemark/core/tree/nodeSchema';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { commonStrings } from '@/i18n/common';
 import { treeStrings } from '@/i18n/tree';
 import type { NodeValues } from '@/store/commands/treeNodes';
-import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
-import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
 import { ControlledTextField } from '@/ui/ControlledTextField';
+import { FormSheet } from '@/ui/FormSheet';
 import { InlineAlert } from '@/ui/InlineAlert';
 
 interface NodeFormSheetProps {
@@ -39,7 +38,6 @@ export function NodeFormSheet({
     defaultValues,
     resolver: zodResolver(nodeFormSchema),
   });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submission = useAsyncAction(async (values: NodeValues) => {
     await onSubmit(values);
     onClose();
@@ -47,45 +45,28 @@ export function NodeFormSheet({
   const submitForm = handleSubmit((values) => submission.run(values));
 
   return (
-    <>
-      <BottomSheet
-        isOpen={!isConfirmingDiscard}
-        title={title}
-        subtitle={subtitle}
-        onClose={formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      >
+    <FormSheet title={title} subtitle={subtitle} isDirty={formState.isDirty} onClose={onClose}>
+      <ControlledTextField
+        control={control}
+        name="name"
+        label={treeStrings.nameLabel}
+        placeholder={treeStrings[kind].namePlaceholder}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {kind === 'location' && (
         <ControlledTextField
           control={control}
-          name="name"
-          label={treeStrings.nameLabel}
-          placeholder={treeStrings[kind].namePlaceholder}
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={() => submitForm()}
+          name="note"
+          label={treeStrings.noteLabel}
+          labelNote={commonStrings.optional}
+          placeholder={treeStrings.notePlaceholder}
+          multiline
         />
-        {kind === 'location' && (
-          <ControlledTextField
-            control={control}
-            name="note"
-            label={treeStrings.noteLabel}
-            labelNote={commonStrings.optional}
-            placeholder={treeStrings.notePlaceholder}
-            multiline
-          />
-        )}
-        <InlineAlert tone="danger" message={submission.errorMessage} />
-        <Button label={submitLabel} isLoading={submission.isPending} onPress={submitForm} />
-      </BottomSheet>
-      <ConfirmationSheet
-        isOpen={isConfirmingDiscard}
-        isDanger
-        title={commonStrings.discard.title}
-        message={commonStrings.discard.message}
-        confirmLabel={commonStrings.discard.confirm}
-        cancelLabel={commonStrings.discard.cancel}
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
-    </>
+      )}
+      <InlineAlert tone="danger" message={submission.errorMessage} />
+      <Button label={submitLabel} isLoading={submission.isPending} onPress={submitForm} />
+    </FormSheet>
   );
 }

@@ -3,9 +3,12 @@ import type { TreeNodeKind } from '@platemark/core/tree/nodes';
 import { getNextSortIndex, getSortIndexChanges } from '@platemark/core/tree/order';
 import type { TreePosition } from '@platemark/core/tree/types';
 
+import type { LocalAsset } from '../localRecords';
+import { getRecord } from '../queries/records';
 import { getInventoryTree } from '../queries/tree';
 import type { WorkspaceStore } from '../workspaceStore';
-import { enqueueSave, saveRecord } from './saveRecords';
+import { restoreFolder, restoreRecords } from './deleteRecords';
+import { enqueueSave, saveRecord, saveRecords } from './saveRecords';
 
 export type NodeRecord = Folder | Location;
 
@@ -74,12 +77,13 @@ export function moveNode(
     : saveRecord(store, 'locations', { ...record, folderId: parentId, sortIndex }, record);
 }
 
-/** Stores the order of one folder's `folders` and `locations`. */
+/** Stores the order of the folders among `siblings`, and that of the locations. */
 export function saveSiblingOrder(
   store: WorkspaceStore,
-  folders: readonly Folder[],
-  locations: readonly Location[],
+  siblings: readonly NodeRecord[],
 ): Promise<void> {
+  const folders = siblings.filter(isFolder);
+  const locations = siblings.filter((sibling): sibling is Location => !isFolder(sibling));
   return store.runTransaction((transaction) => {
     for (const { node, sortIndex } of getSortIndexChanges(folders)) {
       enqueueSave(store, transaction, 'folders', { values: { ...node, sortIndex }, base: node });
@@ -88,4 +92,24 @@ export function saveSiblingOrder(
       enqueueSave(store, transaction, 'locations', { values: { ...node, sortIndex }, base: node });
     }
   });
+}
+
+export function restoreNode(store: WorkspaceStore, record: NodeRecord): Promise<void> {
+  return isFolder(record)
+    ? restoreFolder(store, record)
+    : restoreRecords(store, 'locations', [record]);
+}
+
+/** Restores `record`, and returns `formerAssets` to where they were before its deletion. */
+export async function undoNodeDeletion(
+  store: WorkspaceStore,
+  record: NodeRecord,
+  formerAssets: readonly LocalAsset[],
+): Promise<void> {
+  await restoreNode(store, record);
+  const edits = formerAssets.flatMap(({ id, folderId, locationId }) => {
+    const base = getRecord(store, 'assets', id);
+    return base?.deletedAt === null ? { values: { ...base, folderId, locationId }, base } : [];
+  });
+  await saveRecords(store, 'assets', edits);
 }

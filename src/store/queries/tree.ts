@@ -30,3 +30,12 @@ export function getFullPathNames(
   const pathNames = getPathNames(getInventoryTree(store, inventoryId), position);
   return inventory ? [inventory.name, ...pathNames] : pathNames;
 }
+
+/** Returns the name of the location or folder of `position`, or at the root the inventory's. */
+export function getPositionName(
+  store: WorkspaceStore,
+  inventoryId: string,
+  position: TreePosition,
+): string {
+  return getFullPathNames(store, inventoryId, position).at(-1) ?? '';
+}
