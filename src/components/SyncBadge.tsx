@@ -1,6 +1,5 @@
-import Clock from 'lucide-react-native/icons/clock';
+import Check from 'lucide-react-native/icons/check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import type { ReactNode } from 'react';
@@ -13,8 +12,8 @@ import { StatusBadge, type StatusBadgeProps } from '@/ui/StatusBadge';
 const strings = syncStrings.badge;
 
 const APPEARANCES: Record<SyncState, Pick<StatusBadgeProps, 'icon' | 'tone'>> = {
-  synced: { icon: CloudCheck, tone: 'success' },
-  local: { icon: Clock, tone: 'info' },
+  synced: { icon: Check, tone: 'success' },
+  local: { icon: CloudUpload, tone: 'info' },
   uploading: { icon: CloudUpload, tone: 'info' },
   conflict: { icon: GitCompare, tone: 'warning' },
   failed: { icon: CloudAlert, tone: 'danger' },

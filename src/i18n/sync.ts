@@ -3,7 +3,7 @@ import { formatCount, formatNumber } from '@platemark/core/format/counts';
 export const syncStrings = {
   badge: {
     synced: 'Synced',
-    local: 'On this phone',
+    local: 'On phone',
     uploading: 'Uploading',
     conflict: 'Conflict',
     failed: 'Not uploaded',
