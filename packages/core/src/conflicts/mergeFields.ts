@@ -104,6 +104,16 @@ function listDefinitionKeys({ fieldDefs }: WithFieldDefs): string[] {
   return fieldDefs.map(({ key }) => key);
 }
 
+/** A definition keeps its index in `target`. A new one follows those that precede it in `source`. */
+function getDefinitionIndex(key: string, source: WithFieldDefs, target: WithFieldDefs): number {
+  const sourceKeys = listDefinitionKeys(source);
+  const targetKeys = listDefinitionKeys(target);
+  const precedingKeys = sourceKeys.slice(0, sourceKeys.indexOf(key));
+  return targetKeys.includes(key)
+    ? targetKeys.indexOf(key)
+    : targetKeys.findLastIndex((targetKey) => precedingKeys.includes(targetKey)) + 1;
+}
+
 function createDefinitionField(key: string): MergeField<WithFieldDefs> {
   const hasKey = (definition: FieldDefinition): boolean => definition.key === key;
   const serializeDefinition = ({ fieldDefs }: WithFieldDefs): string => {
@@ -114,10 +124,12 @@ function createDefinitionField(key: string): MergeField<WithFieldDefs> {
     key: `fieldDefs.${key}`,
     isEqual: (first, second) => serializeDefinition(first) === serializeDefinition(second),
     getPatch(source, target) {
-      const targetIndex = target.fieldDefs.findIndex(hasKey);
-      const index = targetIndex >= 0 ? targetIndex : source.fieldDefs.findIndex(hasKey);
       const fieldDefs = target.fieldDefs.filter((definition) => !hasKey(definition));
-      fieldDefs.splice(index, 0, ...source.fieldDefs.filter(hasKey));
+      fieldDefs.splice(
+        getDefinitionIndex(key, source, target),
+        0,
+        ...source.fieldDefs.filter(hasKey),
+      );
       return { fieldDefs };
     },
   };
