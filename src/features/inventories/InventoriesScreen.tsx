@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 
+import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { InventoryLimitSheet } from '@/components/InventoryLimitSheet';
 import { useInventoryUsage } from '@/hooks/useInventoryUsage';
 import { useInventorySummaries, usePermissions, useWorkspace } from '@/hooks/useWorkspace';
@@ -49,6 +50,7 @@ export function InventoriesScreen(): ReactNode {
         />
       }
     >
+      <ConnectionBanner />
       <InventoryList summaries={summaries} onCreate={canEdit ? startNewInventory : undefined} />
       <InventoryLimitSheet isOpen={isLimitSheetOpen} onClose={() => setIsLimitSheetOpen(false)} />
     </Screen>

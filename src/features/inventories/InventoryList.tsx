@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { inventoriesStrings as strings } from '@/i18n/inventories';
 import type { InventorySummary } from '@/store/queries/inventories';
 import { Button } from '@/ui/Button';
@@ -40,6 +41,7 @@ export function InventoryList({ summaries, onCreate }: InventoryListProps): Reac
       data={summaries}
       keyExtractor={({ inventory }) => inventory.id}
       contentContainerStyle={contentStyle}
+      refreshControl={<SyncRefreshControl />}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         hasInventories ? <ListHeader summaries={summaries} onCreate={onCreate} /> : null

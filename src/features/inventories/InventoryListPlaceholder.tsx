@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useIsFirstPullComplete, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useOpenWorkspace } from '@/hooks/useWorkspaceStore';
 import { inventoriesStrings as strings } from '@/i18n/inventories';
 import { EmptyView } from '@/ui/EmptyView';
 import { ErrorView } from '@/ui/ErrorView';
@@ -26,7 +27,16 @@ export function InventoryListPlaceholder({ onCreate }: { onCreate?(): void }): R
 
 function FirstPullState(): ReactNode {
   const { isOnline, isPulling, pullError } = useSyncStatus();
-  if (!isOnline) return <ErrorView icon={CloudOff} {...strings.offline} />;
+  const { engine } = useOpenWorkspace();
+  const retryPull = (): void => void engine.syncNow();
+
+  if (!isOnline) return <ErrorView icon={CloudOff} {...strings.offline} onRetry={retryPull} />;
   if (isPulling || !pullError) return <LoadingPlaceholder />;
-  return <ErrorView title={strings.loadFailed} message={describeError(pullError).message} />;
+  return (
+    <ErrorView
+      title={strings.loadFailed}
+      message={describeError(pullError).message}
+      onRetry={retryPull}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SITE_KIND_ICONS } from '@/components/siteKindIcons';
+import { SyncSummaryBadge } from '@/components/SyncBadge';
 import { inventoriesStrings } from '@/i18n/inventories';
 import type { InventorySummary } from '@/store/queries/inventories';
 import { IconTile } from '@/ui/IconTile';
@@ -15,6 +16,7 @@ export function InventoryRow({ summary }: { summary: InventorySummary }): ReactN
     <ListItem
       leading={<IconTile icon={SITE_KIND_ICONS[siteKind]} />}
       title={name}
+      titleAccessory={<SyncSummaryBadge summary={summary} />}
       subtitle={joinDetails(
         clientLabel || SITE_KIND_LABELS[siteKind],
         inventoriesStrings.assetCount(summary.assetCount),

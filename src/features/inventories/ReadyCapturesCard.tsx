@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AssetThumbnail } from '@/components/photos/AssetThumbnail';
 import { useOpenAnalyses } from '@/hooks/useAnalyses';
 import { usePermissions } from '@/hooks/useWorkspace';
 import { inventoriesStrings } from '@/i18n/inventories';
@@ -9,9 +10,12 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { layoutStyles } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { createThemedStyles, spacing } from '@/ui/theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '@/ui/theme';
 
 const strings = inventoriesStrings.ready;
+
+const THUMBNAIL_COUNT = 3;
+const THUMBNAIL_SIZE = 40;
 
 export function ReadyCapturesCard(): ReactNode {
   const styles = useStyles();
@@ -19,6 +23,7 @@ export function ReadyCapturesCard(): ReactNode {
   const readyAnalyses = useOpenAnalyses().openAnalyses.filter(
     ({ analysis }) => analysis.status === 'done',
   );
+  const previewedAnalyses = useIsLargeText() ? [] : readyAnalyses.slice(0, THUMBNAIL_COUNT);
   if (!canEdit || readyAnalyses.length === 0) return null;
 
   return (
@@ -32,6 +37,13 @@ export function ReadyCapturesCard(): ReactNode {
             {strings.message(readyAnalyses.length)}
           </Text>
         </View>
+        <View style={styles.thumbnails}>
+          {previewedAnalyses.map(({ asset }) => (
+            <View key={asset.id} style={styles.thumbnail}>
+              <AssetThumbnail asset={asset} size={THUMBNAIL_SIZE} />
+            </View>
+          ))}
+        </View>
       </View>
       <Button
         variant="outlined"
@@ -44,7 +56,14 @@ export function ReadyCapturesCard(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const useStyles = createThemedStyles((colors) => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  thumbnails: { flexDirection: 'row', paddingLeft: spacing.md },
+  thumbnail: {
+    marginLeft: -spacing.md,
+    padding: 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
   button: { alignSelf: 'flex-start' },
 }));

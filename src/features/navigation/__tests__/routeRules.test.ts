@@ -1,0 +1,27 @@
+import { canOpenRoute } from '../routeRules';
+
+it.each(['capture', 'to-review', 'inventory/new', 'asset/[id]/edit', 'asset/[id]/review'])(
+  'closes %s to a viewer',
+  (routeName) => {
+    expect(canOpenRoute(routeName, 'viewer')).toBe(false);
+  },
+);
+
+it.each(['search', 'asset/[id]/index', 'inventory/[id]/export'])(
+  'opens %s to a viewer',
+  (routeName) => {
+    expect(canOpenRoute(routeName, 'viewer')).toBe(true);
+  },
+);
+
+it('applies the rule of a directory to the routes inside it', () => {
+  expect(canOpenRoute('settings/asset-types/[id]', 'viewer')).toBe(false);
+});
+
+it('closes Members to an editor', () => {
+  expect(canOpenRoute('settings/members', 'editor')).toBe(false);
+});
+
+it('closes an editing route while the role is unknown', () => {
+  expect(canOpenRoute('capture', null)).toBe(false);
+});
