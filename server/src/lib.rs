@@ -1,8 +1,30 @@
-//! The Platemark server.
+//! The Platemark server: assembles the features' routes and jobs.
 
+// Infrastructure, which imports no feature.
+pub mod access;
+pub mod analyzer;
+pub mod credits;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod idempotency;
+pub mod jobs;
+pub mod mail;
+pub mod media;
+pub mod notifications;
 pub mod problem;
+pub mod rate_limit;
+pub mod records;
+pub mod server;
+pub mod session_token;
+pub mod settings;
+pub mod state;
 pub mod validation;
+pub mod workspace_map;
+pub mod write_request;
+pub mod write_transaction;
 
+// Features.
 pub mod analyses;
 pub mod asset_types;
 pub mod assets;
@@ -18,35 +40,56 @@ pub mod photos;
 pub mod sync;
 pub mod workspaces;
 
+use axum::Router;
 use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
 
+use crate::{jobs::JobRegistry, state::AppState};
+
+/// The schemas that no request or response body refers to.
 #[derive(OpenApi)]
-#[openapi(
-    info(title = "Platemark API"),
-    components(schemas(
-        problem::Problem,
-        sync::dto::SyncPage,
-        analyses::dto::AnalysisInput,
-        asset_types::dto::AssetTypeInput,
-        assets::dto::AssetInput,
-        assets::dto::HistoryEntry,
-        auth::dto::RequestCodeInput,
-        auth::dto::VerifyCodeInput,
-        auth::dto::SwitchWorkspaceInput,
-        auth::dto::Session,
-        auth::dto::SessionDetails,
-        folders::dto::FolderInput,
-        folders::dto::DeleteFolderInput,
-        incidents::dto::IncidentInput,
-        inventories::dto::InventoryInput,
-        labels::dto::LabelInput,
-        labels::dto::SavedLabel,
-        live::dto::LiveCredentials,
-        live::dto::LiveMessage,
-        locations::dto::LocationInput,
-        members::dto::MemberInput,
-        photos::dto::UploadedPhoto,
-        platemark_entity::upload::UploadSlot,
-    ))
-)]
-pub struct ApiDocument;
+#[openapi(components(schemas(
+    problem::Problem,
+    live::dto::LiveCredentials,
+    live::dto::LiveMessage,
+    media::PhotoSize,
+    folders::dto::FolderInput,
+    folders::dto::DeleteFolderInput,
+    incidents::dto::IncidentInput,
+    labels::dto::LabelInput,
+    labels::dto::SavedLabel,
+    locations::dto::LocationInput,
+    members::dto::MemberInput,
+)))]
+struct ExtraSchemas;
+
+fn build_api_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ExtraSchemas::openapi())
+        .merge(analyses::build_router())
+        .merge(asset_types::build_router())
+        .merge(assets::build_router())
+        .merge(auth::build_router())
+        .merge(http::health::build_router())
+        .merge(inventories::build_router())
+        .merge(live::build_router())
+        .merge(photos::build_router())
+        .merge(sync::build_router())
+}
+
+pub fn build_job_registry() -> JobRegistry {
+    JobRegistry::default()
+        .register_job::<analyses::AnalysisJob>()
+        .register_job::<mail::Mail>()
+        .register_cleanup(jobs::remove_expired_rows)
+        .register_cleanup(media::uploads::remove_expired_uploads)
+}
+
+pub fn build_router(state: AppState) -> Router {
+    let dashboard = http::build_dashboard_router(&state.settings.dashboard_directory);
+    let api = Router::from(build_api_router()).with_state(state);
+    http::apply_layers(api.merge(dashboard))
+}
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    http::openapi::complete_document(build_api_router().into_openapi())
+}

@@ -1,16 +1,12 @@
-use std::path::PathBuf;
+//! The production entry point. It has real services only; `dev/` has the stand-ins.
+
+mod commands;
 
 use clap::Parser;
-use utoipa::OpenApi;
+use platemark_server::server::{initialize_logging, report_exit};
 
-#[derive(Parser)]
-enum Command {
-    /// Writes the OpenAPI document.
-    WriteOpenapi { output_path: PathBuf },
-}
-
-fn main() -> anyhow::Result<()> {
-    let Command::WriteOpenapi { output_path } = Command::parse();
-    let document = platemark_server::ApiDocument::openapi().to_pretty_json()?;
-    Ok(std::fs::write(output_path, document + "\n")?)
+#[tokio::main]
+async fn main() -> std::process::ExitCode {
+    initialize_logging();
+    report_exit(commands::Command::parse().run().await)
 }

@@ -29,6 +29,14 @@ pub struct Model {
     pub deleted_at: Option<DateTimeUtc>,
 }
 
+impl Model {
+    pub fn mark_failed(&mut self, reason: AnalysisFailureReason, finished_at: DateTimeUtc) {
+        self.status = AnalysisStatus::Failed;
+        self.failure_reason = Some(reason);
+        self.finished_at = Some(finished_at);
+    }
+}
+
 #[derive(Clone, Copy, Debug, Default, Eq, PartialEq, DeriveActiveEnum, EnumIter)]
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
 #[derive(Deserialize, Serialize, ToSchema)]

@@ -11,7 +11,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::validation::{MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH, check_qr_token};
+use crate::validation::{
+    MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH, check_qr_token, check_timestamp,
+};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -115,11 +117,35 @@ pub struct AssetInput {
     /// Defaults to the stored photos.
     pub photos: Option<Vec<AssetPhoto>>,
     /// Defaults to the stored time.
+    #[garde(inner(custom(check_timestamp)))]
     pub captured_at: Option<DateTime<Utc>>,
     /// The analysis that this write reviews or dismisses.
     pub reviewed_analysis_id: Option<Uuid>,
     /// The version that the client last saw, or 0 to create the record.
     pub version: i32,
+}
+
+/// The input that leaves a stored asset as it is.
+impl From<asset::Model> for AssetInput {
+    fn from(asset: asset::Model) -> Self {
+        Self {
+            inventory_id: asset.inventory_id,
+            folder_id: asset.folder_id,
+            location_id: asset.location_id,
+            type_id: asset.type_id,
+            name: asset.name,
+            description: asset.description,
+            brand: asset.brand,
+            model: asset.model,
+            serial_number: asset.serial_number,
+            barcode: asset.barcode,
+            condition: asset.condition,
+            custom_fields: asset.custom_fields.0,
+            is_public: asset.is_public,
+            version: asset.version,
+            ..Self::default()
+        }
+    }
 }
 
 #[derive(Debug, Serialize, ToSchema)]

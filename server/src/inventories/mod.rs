@@ -1,3 +1,11 @@
 //! Inventories and the limit that a plan puts on their number.
 
+mod active;
 pub mod dto;
+mod routes;
+mod save;
+
+pub use self::{
+    active::{count_active_inventories, get_active_inventory, require_active_inventory},
+    routes::build_router,
+};

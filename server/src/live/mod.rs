@@ -1,3 +1,7 @@
 //! Change notices over a WebSocket.
 
 pub mod dto;
+mod routes;
+mod socket;
+
+pub use routes::build_router;

@@ -1,12 +1,37 @@
-use serde::Serialize;
-use utoipa::ToSchema;
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Deserializer, Serialize, de::IntoDeserializer};
+use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
+use super::collections::Collection;
 use crate::{
     analyses::dto::Analysis, asset_types::dto::AssetType, assets::dto::Asset, folders::dto::Folder,
     incidents::dto::Incident, inventories::dto::Inventory, labels::dto::Label,
     locations::dto::Location, members::dto::Member, workspaces::dto::Workspace,
 };
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncQuery {
+    /// The `nextCursor` of the previous page. Without it, the pull starts at the beginning.
+    pub since: Option<DateTime<Utc>>,
+    /// Omits the records of other inventories.
+    pub inventory_id: Option<Uuid>,
+    /// The collections to fill, such as `inventories,folders`. Defaults to all.
+    #[serde(default, deserialize_with = "deserialize_collections")]
+    #[param(value_type = Option<String>)]
+    pub collections: Option<Vec<Collection>>,
+}
+
+fn deserialize_collections<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<Vec<Collection>>, D::Error> {
+    let names = String::deserialize(deserializer)?;
+    let collections = names
+        .split(',')
+        .map(|name| Collection::deserialize(name.into_deserializer()));
+    collections.collect::<Result<_, _>>().map(Some)
+}
 
 /// The oldest changes after `since`, deleted records included.
 #[derive(Serialize, ToSchema)]
@@ -16,17 +41,8 @@ pub struct SyncPage {
     pub workspace: Workspace,
     /// The caller's membership, current on every page.
     pub current_member: Member,
-    pub members: Vec<Member>,
-    pub asset_types: Vec<AssetType>,
-    pub inventories: Vec<Inventory>,
-    pub folders: Vec<Folder>,
-    pub locations: Vec<Location>,
-    pub assets: Vec<Asset>,
-    /// A reviewed analysis has empty `proposals` and `textLines` here.
-    pub analyses: Vec<Analysis>,
-    pub incidents: Vec<Incident>,
-    /// Omits the token that an asset was created with while it is still the asset's `qrToken`.
-    pub labels: Vec<Label>,
+    #[serde(flatten)]
+    pub records: SyncRecords,
     /// Every inventory that the caller may see, deleted ones included.
     pub accessible_inventory_ids: Vec<Uuid>,
     /// Without a trailing slash.
@@ -39,4 +55,20 @@ pub struct SyncPage {
     /// The number of records on all pages. Set when `hasMore` is true and `since` is absent.
     #[schema(required)]
     pub total_change_count: Option<u64>,
+}
+
+#[derive(Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncRecords {
+    pub members: Vec<Member>,
+    pub asset_types: Vec<AssetType>,
+    pub inventories: Vec<Inventory>,
+    pub folders: Vec<Folder>,
+    pub locations: Vec<Location>,
+    pub assets: Vec<Asset>,
+    /// A reviewed analysis has empty `proposals` and `textLines` here.
+    pub analyses: Vec<Analysis>,
+    pub incidents: Vec<Incident>,
+    /// Omits the token that an asset was created with while it is still the asset's `qrToken`.
+    pub labels: Vec<Label>,
 }

@@ -1,3 +1,6 @@
 //! Workspaces.
 
+mod create;
 pub mod dto;
+
+pub use create::create_workspace;

@@ -1,0 +1,41 @@
+use platemark_entity::analysis::{self, AnalysisFailureReason};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
+use uuid::Uuid;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    write_transaction::WriteTransaction,
+};
+
+/// Sets `reviewed_at` on an analysis and on the asset's earlier ones, which it supersedes. An
+/// unfinished analysis is cancelled.
+pub async fn mark_analysis_reviewed(
+    transaction: &mut WriteTransaction,
+    asset_id: Uuid,
+    analysis_id: Uuid,
+) -> ApiResult<()> {
+    // A device can dismiss an analysis whose request was refused. That must not block its edit.
+    let Some(reviewed) = analysis::Entity::find_by_id(analysis_id)
+        .one(transaction)
+        .await?
+    else {
+        return Ok(());
+    };
+    if reviewed.asset_id != asset_id {
+        let reason = format!("analysis {analysis_id} does not belong to asset {asset_id}");
+        return Err(ApiError::invalid_field("reviewedAnalysisId", reason));
+    }
+    let mut analyses = analysis::Entity::find()
+        .filter(analysis::Column::AssetId.eq(asset_id))
+        .filter(analysis::Column::ReviewedAt.is_null())
+        .filter(analysis::Column::CreatedAt.lte(reviewed.created_at))
+        .all(transaction)
+        .await?;
+    for analysis in &mut analyses {
+        if analysis.finished_at.is_none() {
+            analysis.mark_failed(AnalysisFailureReason::Cancelled, transaction.timestamp());
+        }
+        analysis.reviewed_at = Some(transaction.timestamp());
+    }
+    transaction.save_records(&mut analyses).await
+}

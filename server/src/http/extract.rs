@@ -1,0 +1,169 @@
+//! Replacements for axum's extractors that reject with problem JSON and name the invalid field.
+//! They also refuse NUL characters, which PostgreSQL cannot store.
+
+use axum::{
+    body::Bytes,
+    extract::{
+        FromRequest, FromRequestParts, OptionalFromRequest, Request, rejection::BytesRejection,
+    },
+    http::{StatusCode, request::Parts},
+    response::{IntoResponse, Response},
+};
+use garde::Validate;
+use serde::{Deserializer, Serialize, de::DeserializeOwned};
+use serde_json::Value;
+use url::form_urlencoded;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    problem::ErrorCode,
+    validation::{reject_nul, validate_input},
+};
+
+pub const MAX_JSON_BODY_MEGABYTES: usize = 1;
+
+/// A request body that has passed its garde rules, or a response body. `Option<Json<T>>` also
+/// accepts an empty request body.
+pub struct Json<T>(pub T);
+
+impl<T: DeserializeOwned + Validate<Context = ()>, S: Send + Sync> FromRequest<S> for Json<T> {
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> ApiResult<Self> {
+        Option::<Self>::from_request(request, state)
+            .await?
+            .ok_or_else(|| ApiError::new(ErrorCode::MalformedRequest, "the request has no body"))
+    }
+}
+
+impl<T: DeserializeOwned + Validate<Context = ()>, S: Send + Sync> OptionalFromRequest<S>
+    for Json<T>
+{
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> ApiResult<Option<Self>> {
+        let content_type = request.headers().get(axum::http::header::CONTENT_TYPE);
+        let is_json =
+            content_type.is_some_and(|value| value.as_bytes().starts_with(b"application/json"));
+        let body = Bytes::from_request(request, state).await?;
+        if body.is_empty() {
+            return Ok(None);
+        }
+        // A form on another site cannot send this content type.
+        if !is_json {
+            return Err(ApiError::new(
+                ErrorCode::MalformedRequest,
+                "Content-Type must be application/json",
+            ));
+        }
+        let value: Value = serde_json::from_slice(&body).map_err(|error| {
+            ApiError::new(
+                ErrorCode::MalformedRequest,
+                format!("invalid JSON: {error}"),
+            )
+        })?;
+        reject_nul_in_json(&value, "")?;
+        let input = deserialize_input(value)?;
+        validate_input(&input)?;
+        Ok(Some(Self(input)))
+    }
+}
+
+impl<T: Serialize> IntoResponse for Json<T> {
+    fn into_response(self) -> Response {
+        axum::Json(self.0).into_response()
+    }
+}
+
+impl From<BytesRejection> for ApiError {
+    fn from(rejection: BytesRejection) -> Self {
+        if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
+            let detail =
+                format!("the request body exceeds the limit of {MAX_JSON_BODY_MEGABYTES} MB");
+            return Self::new(ErrorCode::PayloadTooLarge, detail);
+        }
+        Self::new(ErrorCode::MalformedRequest, rejection.body_text())
+    }
+}
+
+/// A parameter with an empty value counts as absent.
+pub struct Query<T>(pub T);
+
+impl<T: DeserializeOwned, S: Send + Sync> FromRequestParts<S> for Query<T> {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, _state: &S) -> ApiResult<Self> {
+        let mut query = form_urlencoded::Serializer::new(String::new());
+        for (name, value) in
+            form_urlencoded::parse(parts.uri.query().unwrap_or_default().as_bytes())
+        {
+            reject_nul(&value, &name)?;
+            if !value.is_empty() {
+                query.append_pair(&name, &value);
+            }
+        }
+        let query = query.finish();
+        let deserializer =
+            serde_urlencoded::Deserializer::new(form_urlencoded::parse(query.as_bytes()));
+        deserialize_input(deserializer).map(Self)
+    }
+}
+
+/// A parameter that does not parse identifies no record, and so answers 404.
+pub struct Path<T>(pub T);
+
+impl<T: DeserializeOwned + Send, S: Send + Sync> FromRequestParts<S> for Path<T> {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &S) -> ApiResult<Self> {
+        if parts.uri.path().contains("%00") {
+            return Err(ApiError::new(
+                ErrorCode::NotFound,
+                "the path contains a NUL character",
+            ));
+        }
+        match axum::extract::Path::from_request_parts(parts, state).await {
+            Ok(axum::extract::Path(value)) => Ok(Self(value)),
+            Err(rejection) => Err(ApiError::new(ErrorCode::NotFound, rejection.body_text())),
+        }
+    }
+}
+
+fn deserialize_input<'de, T: DeserializeOwned>(
+    deserializer: impl Deserializer<'de>,
+) -> ApiResult<T> {
+    serde_path_to_error::deserialize(deserializer).map_err(|error| {
+        let reason = error.inner().to_string();
+        let path = error.path().to_string();
+        let path = path.trim_start_matches('.');
+        // serde reports a missing field at the path of its parent.
+        match reason.strip_prefix("missing field `") {
+            Some(name) => {
+                ApiError::invalid_field(&join_path(path, name.trim_end_matches('`')), "is required")
+            }
+            None if path.is_empty() => ApiError::new(ErrorCode::ValidationFailed, reason),
+            None => ApiError::invalid_field(path, reason),
+        }
+    })
+}
+
+fn reject_nul_in_json(value: &Value, path: &str) -> ApiResult<()> {
+    match value {
+        Value::String(text) => reject_nul(text, path),
+        Value::Array(items) => items
+            .iter()
+            .try_for_each(|item| reject_nul_in_json(item, path)),
+        Value::Object(properties) => properties.iter().try_for_each(|(key, item)| {
+            reject_nul(key, path)?;
+            reject_nul_in_json(item, &join_path(path, key))
+        }),
+        _ => Ok(()),
+    }
+}
+
+fn join_path(parent_path: &str, key: &str) -> String {
+    match parent_path {
+        "" => key.to_owned(),
+        _ => format!("{parent_path}.{key}"),
+    }
+}

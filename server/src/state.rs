@@ -1,0 +1,67 @@
+//! What handlers and jobs share.
+
+use std::sync::Arc;
+
+use object_store::ObjectStore;
+use sea_orm::DatabaseConnection;
+use tokio_util::sync::CancellationToken;
+use uuid::Uuid;
+
+use crate::{
+    analyzer::Analyzer,
+    error::ApiResult,
+    mail::Mailer,
+    media::MediaStore,
+    notifications::Notifications,
+    session_token::TokenKeys,
+    settings::Settings,
+    write_transaction::{WorkspaceLocks, WriteTransaction},
+};
+
+/// The outside services, which the entry point chooses.
+#[derive(Clone)]
+pub struct Services {
+    pub analyzer: Arc<dyn Analyzer>,
+    pub mailer: Arc<dyn Mailer>,
+    pub object_store: Arc<dyn ObjectStore>,
+}
+
+#[derive(Clone)]
+pub struct AppState {
+    pub settings: Arc<Settings>,
+    pub database: DatabaseConnection,
+    pub analyzer: Arc<dyn Analyzer>,
+    pub mailer: Arc<dyn Mailer>,
+    pub media: MediaStore,
+    pub token_keys: Arc<TokenKeys>,
+    pub notifications: Arc<Notifications>,
+    /// Cancelling it stops the server gracefully.
+    pub shutdown: CancellationToken,
+    workspace_locks: Arc<WorkspaceLocks>,
+}
+
+impl AppState {
+    pub fn new(
+        settings: Settings,
+        database: DatabaseConnection,
+        services: Services,
+    ) -> anyhow::Result<Self> {
+        Ok(Self {
+            token_keys: Arc::new(TokenKeys::new(&settings.session_secret)?),
+            settings: Arc::new(settings),
+            database,
+            analyzer: services.analyzer,
+            mailer: services.mailer,
+            media: MediaStore::new(services.object_store),
+            notifications: Arc::default(),
+            shutdown: CancellationToken::new(),
+            workspace_locks: Arc::default(),
+        })
+    }
+
+    /// Opens a write that no member makes, and so checks no access. A member's request uses
+    /// `WriteRequest::begin`, and a job uses `JobContext::begin_write`.
+    pub async fn begin_write(&self, workspace_id: Uuid) -> ApiResult<WriteTransaction> {
+        WriteTransaction::begin(&self.database, &self.workspace_locks, workspace_id).await
+    }
+}
