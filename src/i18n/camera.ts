@@ -1,11 +1,12 @@
 export const cameraStrings = {
-  closeCamera: 'Close camera',
+  camera: 'Camera',
+  allPhotosTaken: 'All photos taken',
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   shutter: 'Take photo',
-  systemCamera: 'Use the system camera',
+  systemCamera: 'System camera',
   mountFailed: 'The camera did not start. Close other apps that use it, then open it again.',
   slotHints: {
     equipment: 'Show the whole unit',

@@ -5,7 +5,7 @@ export const photoStrings = {
   addPhoto: (slot: PhotoSlot): string => `Add ${slot} photo`,
   replacePhoto: (slot: PhotoSlot): string => `Replace ${slot} photo`,
   describePhoto: (slotLabel: string): string => `${slotLabel} photo`,
-  emptyHint: 'Tap a slot to take a photo.',
+  emptyHint: 'Tap a slot to add a photo.',
   replaceHint: 'Tap a photo to replace it.',
   fullHint: 'An asset holds three photos. Tap one to replace it.',
   library: 'Library',

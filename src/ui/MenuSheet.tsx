@@ -17,12 +17,15 @@ export interface MenuItem {
 interface MenuSheetProps extends SheetProps {
   /** A falsy entry is skipped, so that an item can depend on a permission. */
   items: (MenuItem | false | null | undefined)[];
+  /** Shown above the items. */
+  children?: ReactNode;
 }
 
 /** Calls `onClose` before the item's `onPress`, which may therefore open another sheet. */
-export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactNode {
+export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): ReactNode {
   return (
     <BottomSheet {...sheetProps}>
+      {children}
       <RowGroup>
         {items
           .filter((item) => !!item)

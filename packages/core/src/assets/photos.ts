@@ -46,14 +46,8 @@ export function removePhoto<Photo extends SlottedPhoto>(
   return photos.filter((photo) => photo.slot !== slot);
 }
 
-/** Returns the first empty slot after `currentSlot`, wrapping around, other than `currentSlot`. */
-export function findNextEmptySlot(
-  photos: readonly SlottedPhoto[],
-  currentSlot: PhotoSlot,
-): PhotoSlot | undefined {
-  const index = PHOTO_SLOTS.indexOf(currentSlot);
-  const otherSlots = [...PHOTO_SLOTS.slice(index + 1), ...PHOTO_SLOTS.slice(0, index)];
-  return otherSlots.find((slot) => !findPhoto(photos, slot));
+export function findEmptySlot(photos: readonly SlottedPhoto[]): PhotoSlot | undefined {
+  return PHOTO_SLOTS.find((slot) => !findPhoto(photos, slot));
 }
 
 export function hasAnalysablePhoto(photos: readonly SlottedPhoto[]): boolean {

@@ -88,6 +88,22 @@ function fitRegion(region: RotatedRect, photoSize: Size, viewport: Size): Rotate
   );
 }
 
+/** Moves a photo at a quarter turn to cover `viewport`, or centres it where it is too small. */
+function closeGaps(photo: RotatedRect, viewport: Size): RotatedRect {
+  const extent = rotatePoint({ x: photo.width, y: photo.height }, photo.rotation);
+  const clampCenter = (center: number, photoLength: number, viewportLength: number): number => {
+    const maxOffset = Math.max(Math.abs(photoLength) - viewportLength, 0) / 2;
+    const offset = Math.min(Math.max(center - viewportLength / 2, -maxOffset), maxOffset);
+    return viewportLength / 2 + offset;
+  };
+  const { x, y } = getCenter(photo);
+  const center = {
+    x: clampCenter(x, extent.x, viewport.width),
+    y: clampCenter(y, extent.y, viewport.height),
+  };
+  return createRect(center, photo, photo.rotation);
+}
+
 /** Returns where to draw the photo in `viewport` to show the line `polygon` enlarged and level. */
 export function layOutLineCrop(polygon: Polygon, photoSize: Size, viewport: Size): RotatedRect {
   const line = getLineRect(polygon, photoSize);
@@ -112,6 +128,6 @@ export function layOutTextRegion(
   const lines = polygons.map((polygon) => scalePolygon(polygon, photoSize));
   const rotation = Math.round(getTextRotation(lines) / QUARTER_TURN) * QUARTER_TURN;
   const region = enclosePoints(lines.flat(), rotation);
-  const margin = 0.04 * Math.max(region.width, region.height);
-  return fitRegion(padRect(region, margin), photoSize, viewport);
+  const margin = 0.025 * Math.max(photoSize.width, photoSize.height);
+  return closeGaps(fitRegion(padRect(region, margin), photoSize, viewport), viewport);
 }

@@ -1,0 +1,194 @@
+import type { PhotoSlot } from '@platemark/core/api/records';
+import {
+  findEmptySlot,
+  findPhoto,
+  PHOTO_SLOT_LABELS,
+  PHOTO_SLOTS,
+} from '@platemark/core/assets/photos';
+import type { CameraView } from 'expo-camera';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDependencies } from '@/hooks/useDependencies';
+import { cameraStrings } from '@/i18n/camera';
+import { commonStrings } from '@/i18n/common';
+import { photoStrings } from '@/i18n/photos';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { InlineAlert } from '@/ui/InlineAlert';
+import { layoutStyles } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import { FullScreenModal } from '../FullScreenModal';
+import { OverlayPill } from '../photos/MediaFrame';
+import { SlotStrip } from '../photos/SlotStrip';
+import type { PhotoQueue } from '../photos/usePhotoQueue';
+import { CameraFrame } from './CameraFrame';
+import { CornerGuides } from './CornerGuides';
+import { NameplateCheck } from './NameplateCheck';
+import { ShutterRow } from './ShutterRow';
+
+/** Saves the asset without leaving the camera. */
+export interface CameraSaveAction {
+  button: ButtonProps;
+  /** Says what the button will save. */
+  summary: string;
+  errorMessage: string | undefined;
+}
+
+interface PhotoCameraProps {
+  queue: PhotoQueue;
+  initialSlot: PhotoSlot;
+  saveAction?: CameraSaveAction;
+  onClose(): void;
+}
+
+/** The full-screen camera. After each shot it advances to the first empty slot. */
+export function PhotoCamera({
+  queue,
+  initialSlot,
+  saveAction,
+  onClose,
+}: PhotoCameraProps): ReactNode {
+  const { haptics, imagePicker } = useDependencies();
+  const cameraRef = useRef<CameraView>(null);
+  const [isCameraIdle, setIsCameraIdle] = useState(false);
+  const [selectedSlot, setSelectedSlot] = useState<PhotoSlot | null>(initialSlot);
+  const [lastShotSlot, setLastShotSlot] = useState<PhotoSlot | null>(null);
+  const slot = selectedSlot ?? findEmptySlot(queue.photos);
+  const nameplateShot = lastShotSlot === 'nameplate' && findPhoto(queue.photos, 'nameplate');
+  const shownSlot = nameplateShot ? 'nameplate' : slot;
+
+  function selectSlot(nextSlot: PhotoSlot | null): void {
+    setSelectedSlot(nextSlot);
+    setLastShotSlot(null);
+  }
+
+  async function takePicture(): Promise<string | null> {
+    haptics.playFeedback('shot');
+    setIsCameraIdle(false);
+    try {
+      return (await cameraRef.current?.takePictureAsync())?.uri ?? null;
+    } finally {
+      setIsCameraIdle(true);
+    }
+  }
+
+  function addShot(getUri: () => Promise<string | null>): void {
+    if (!slot) return;
+    const pendingUri = getUri().then((uri) => {
+      if (uri !== null) {
+        setSelectedSlot(null);
+        setLastShotSlot(slot);
+      }
+      return uri;
+    });
+    queue.addPhoto(slot, pendingUri);
+  }
+
+  return (
+    <FullScreenModal label={cameraStrings.camera} onClose={onClose}>
+      <CameraFrame
+        title={shownSlot ? PHOTO_SLOT_LABELS[shownSlot] : cameraStrings.allPhotosTaken}
+        cameraProps={{
+          ref: cameraRef,
+          responsiveOrientationWhenOrientationLocked: true,
+          onCameraReady: () => setIsCameraIdle(true),
+        }}
+        guides={
+          <>
+            {slot && (
+              <CornerGuides style={[styles.guides, slot === 'nameplate' && styles.plateGuides]} />
+            )}
+            <OverlayPill
+              variant="label"
+              label={slot ? cameraStrings.slotHints[slot] : photoStrings.fullHint}
+            />
+          </>
+        }
+        cover={
+          nameplateShot && (
+            <NameplateCheck
+              photo={nameplateShot}
+              onRetake={() => selectSlot('nameplate')}
+              onAccept={() => selectSlot(null)}
+            />
+          )
+        }
+        onClose={onClose}
+      >
+        <InlineAlert tone="danger" message={queue.errorMessage ?? saveAction?.errorMessage} />
+        <SlotStrip
+          slots={PHOTO_SLOTS}
+          photos={queue.photos}
+          selectedSlot={shownSlot}
+          onSelect={selectSlot}
+        />
+        {!nameplateShot && (
+          <ShutterRow
+            isDisabled={!slot}
+            isCameraIdle={isCameraIdle}
+            onShutter={() => addShot(takePicture)}
+            onLibrary={() => addShot(() => imagePicker.pickFromLibrary())}
+            onSystemCamera={() => addShot(() => imagePicker.takePhoto())}
+          />
+        )}
+        <CameraActions
+          saveAction={saveAction}
+          onSave={() => setSelectedSlot(null)}
+          onClose={onClose}
+        />
+      </CameraFrame>
+    </FullScreenModal>
+  );
+}
+
+interface CameraActionsProps extends Pick<PhotoCameraProps, 'saveAction' | 'onClose'> {
+  onSave(): void;
+}
+
+function CameraActions({ saveAction, onSave, onClose }: CameraActionsProps): ReactNode {
+  return (
+    <View style={styles.actions}>
+      {saveAction && (
+        <Text
+          variant="caption"
+          color="onOverlay"
+          numberOfLines={2}
+          aria-live="polite"
+          style={styles.summary}
+        >
+          {saveAction.summary}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label={commonStrings.done}
+          variant="overlay"
+          onPress={onClose}
+          style={layoutStyles.fill}
+        />
+        {saveAction && (
+          <Button
+            {...saveAction.button}
+            variant="accent"
+            onPress={() => {
+              onSave();
+              saveAction.button.onPress();
+            }}
+            style={styles.saveButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guides: { flex: 1, alignSelf: 'stretch' },
+  plateGuides: { maxHeight: 240 },
+  actions: { gap: spacing.sm },
+  summary: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  saveButton: { flex: 1.4 },
+});

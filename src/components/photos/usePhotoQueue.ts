@@ -1,0 +1,122 @@
+import type { PhotoSlot } from '@platemark/core/api/records';
+import { removePhoto, setPhoto } from '@platemark/core/assets/photos';
+import { StorageError } from '@platemark/core/errors/storageError';
+import { useRef, useState } from 'react';
+
+import { useDependencies } from '@/hooks/useDependencies';
+import { photoStrings } from '@/i18n/photos';
+import type { LocalPhoto } from '@/store/localRecords';
+
+import type { SlotPhoto } from './AssetPhoto';
+
+export interface PhotoQueueOptions {
+  /** The photos of a saved asset. Their files belong to the store and are never deleted here. */
+  savedPhotos?: LocalPhoto[];
+  /** The photos of a restored draft. */
+  draftPhotos?: LocalPhoto[];
+  /** Stores the draft after each change. */
+  onChange?(photos: LocalPhoto[]): Promise<void>;
+}
+
+export interface PhotoQueue {
+  /** Includes the shots that are still being stored. */
+  photos: SlotPhoto[];
+  hasChanges: boolean;
+  errorMessage: string | undefined;
+  /** Returns at once. `pendingUri` resolves to a temporary file, or to null when cancelled. */
+  addPhoto(slot: PhotoSlot, pendingUri: Promise<string | null>): void;
+  removePhoto(slot: PhotoSlot): Promise<void>;
+  /** Empties every slot and deletes the unsaved files. */
+  clearPhotos(): Promise<void>;
+  /** Calls `save` when the pending shots are stored, and rejects instead if one of them fails. */
+  commitPhotos<Result>(save: (photos: LocalPhoto[]) => Promise<Result>): Promise<Result>;
+}
+
+/** Applies changes to a form's photos in order and in the background, so the shutter never waits. */
+export function usePhotoQueue({
+  savedPhotos = [],
+  draftPhotos,
+  onChange,
+}: PhotoQueueOptions): PhotoQueue {
+  const { files, haptics, photos: photoService } = useDependencies();
+  const [storedPhotos, setStoredPhotos] = useState(draftPhotos ?? savedPhotos);
+  const [previews, setPreviews] = useState<SlotPhoto[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const lastTaskRef = useRef<Promise<unknown>>(Promise.resolve());
+  const photosRef = useRef(storedPhotos);
+  const savedPhotosRef = useRef(savedPhotos);
+  const failureCountRef = useRef(0);
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTaskRef.current.then(task, task);
+    lastTaskRef.current = result;
+    return result;
+  }
+
+  async function replacePhotos(photos: LocalPhoto[]): Promise<void> {
+    const unusedPaths = photosRef.current
+      .filter((photo) => !photos.includes(photo) && !savedPhotosRef.current.includes(photo))
+      .flatMap(({ localPath }) => localPath ?? []);
+    photosRef.current = photos;
+    setStoredPhotos(photos);
+    try {
+      await onChange?.(photos);
+    } catch {
+      // The stored draft still refers to `unusedPaths`, so they stay.
+      setErrorMessage(photoStrings.draftFailed);
+      return;
+    }
+    await Promise.allSettled(unusedPaths.map((path) => files.deleteFile(path)));
+  }
+
+  async function storeShot(slot: PhotoSlot, pendingUri: Promise<string | null>): Promise<void> {
+    const previewUri = await pendingUri;
+    if (previewUri === null) return;
+    try {
+      const { path, width, height } = await photoService.storePhoto(previewUri, slot);
+      await replacePhotos(setPhoto(photosRef.current, { slot, localPath: path, width, height }));
+    } finally {
+      setPreviews((current) => current.filter((preview) => preview.previewUri !== previewUri));
+    }
+  }
+
+  function reportFailure(): void {
+    failureCountRef.current += 1;
+    haptics.playFeedback('failure');
+    setErrorMessage(photoStrings.storeFailed);
+  }
+
+  function addPhoto(slot: PhotoSlot, pendingUri: Promise<string | null>): void {
+    setErrorMessage(undefined);
+    const previewedUri = pendingUri.then((previewUri) => {
+      if (previewUri !== null) setPreviews((current) => setPhoto(current, { slot, previewUri }));
+      return previewUri;
+    });
+    void enqueueTask(() => storeShot(slot, previewedUri).catch(reportFailure));
+  }
+
+  function commitPhotos<Result>(save: (photos: LocalPhoto[]) => Promise<Result>): Promise<Result> {
+    const initialFailureCount = failureCountRef.current;
+    return enqueueTask(async () => {
+      if (failureCountRef.current > initialFailureCount) {
+        throw new StorageError('write', 'a pending photo was not stored');
+      }
+      const result = await save(photosRef.current);
+      savedPhotosRef.current = photosRef.current;
+      setErrorMessage(undefined);
+      return result;
+    });
+  }
+
+  const photos = previews.reduce<SlotPhoto[]>(setPhoto, storedPhotos);
+  return {
+    photos,
+    hasChanges:
+      photos.length !== savedPhotos.length || savedPhotos.some((photo) => !photos.includes(photo)),
+    errorMessage,
+    addPhoto,
+    removePhoto: (slot) => enqueueTask(() => replacePhotos(removePhoto(photosRef.current, slot))),
+    clearPhotos: () => enqueueTask(() => replacePhotos([])),
+    commitPhotos,
+  };
+}

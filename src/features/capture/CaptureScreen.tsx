@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Boxes from 'lucide-react-native/icons/boxes';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { LoadingScreen } from '@/components/asset-form/ActiveAssetGate';
+import { useRecords } from '@/hooks/useRecords';
+import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
+import { captureStrings } from '@/i18n/capture';
+import { EmptyView } from '@/ui/EmptyView';
+import { ModalHeader } from '@/ui/Header';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+
+import type { CaptureTarget } from './initialSettings';
+import { ManualEntryStep } from './ManualEntryStep';
+import { PhotoStep } from './PhotoStep';
+import { useCaptureDraft } from './useCaptureDraft';
+
+export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode {
+  const inventories = useRecords('inventories');
+  const assetTypes = useRecords('assetTypes');
+  const isFirstPullComplete = useIsFirstPullComplete();
+  const header = <ModalHeader title={captureStrings.title} />;
+
+  if (inventories.length > 0 && assetTypes.length > 0) return <CaptureSteps target={target} />;
+  if (!isFirstPullComplete) return <LoadingScreen header={header} />;
+
+  const { action, ...texts } =
+    inventories.length === 0 ? captureStrings.noInventory : captureStrings.noAssetType;
+  const route = inventories.length === 0 ? '/inventory/new' : '/settings/asset-types/new';
+  return (
+    <ScrollScreen header={header}>
+      <EmptyView
+        icon={Boxes}
+        {...texts}
+        action={{ label: action, icon: Plus, onPress: () => router.push(route) }}
+      />
+    </ScrollScreen>
+  );
+}
+
+function CaptureSteps({ target }: { target: CaptureTarget }): ReactNode {
+  const draft = useCaptureDraft(target);
+  const [isManual, setIsManual] = useState(false);
+  return isManual ? (
+    <ManualEntryStep
+      key={draft.asset.id}
+      draft={draft}
+      onAnalyseInstead={() => setIsManual(false)}
+    />
+  ) : (
+    <PhotoStep draft={draft} onEnterManually={() => setIsManual(true)} />
+  );
+}

@@ -1,0 +1,94 @@
+import type { Asset } from '@platemark/core/api/records';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+
+import { AssetFields } from '@/components/asset-form/AssetFields';
+import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
+import { useAssetForm, useFieldFormContext } from '@/components/asset-form/useAssetForm';
+import { PhotoSlots } from '@/components/photos/PhotoSlots';
+import { useAvailableCredits } from '@/hooks/useAnalyses';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { captureStrings as strings } from '@/i18n/capture';
+import { commonStrings } from '@/i18n/common';
+import { ActionBar } from '@/ui/ActionBar';
+import { Button } from '@/ui/Button';
+import { ModalHeader } from '@/ui/Header';
+import { InlineAlert } from '@/ui/InlineAlert';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
+import { useSnackbar } from '@/ui/useSnackbar';
+
+import { SettingsFields } from './SettingsFields';
+import type { CaptureDraftEditor } from './useCaptureDraft';
+
+interface ManualEntryStepProps {
+  draft: CaptureDraftEditor;
+  onAnalyseInstead(): void;
+}
+
+export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProps): ReactNode {
+  const { photoEditor } = draft;
+  const showSnackbar = useSnackbar();
+  const hasCredit = useAvailableCredits() > 0;
+  const hasPhoto = photoEditor.photos.length > 0;
+  const context = useFieldFormContext(draft.asset, draft.settings.typeId);
+  const form = useAssetForm({ ...context, hasPhoto });
+  const { discardSheet, allowExit } = useDiscardGuard(hasPhoto || form.isDirty, {
+    ...strings.discard,
+    onDiscard: draft.discardDraft,
+  });
+
+  async function saveAndOpen(values: Asset): Promise<void> {
+    const asset = await draft.saveDraft(values, { shouldAnalyse: false });
+    allowExit();
+    router.replace(`/asset/${asset.id}`);
+  }
+
+  async function saveAndContinue(values: Asset): Promise<void> {
+    await draft.saveDraft(values, { shouldAnalyse: false });
+    await draft.startNextDraft();
+    showSnackbar({ message: strings.saved });
+    if (hasPhoto) await photoEditor.openCamera('equipment');
+  }
+
+  const save = useAsyncAction(form.submitValues);
+  const analyseButton = hasCredit && !form.isDirty && (
+    <Button
+      label={strings.analyseInstead}
+      icon={Sparkles}
+      variant="text"
+      isCompact
+      onPress={onAnalyseInstead}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      header={<ModalHeader title={strings.title} accessory={analyseButton} />}
+      footer={
+        <ActionBar
+          primary={{
+            label: commonStrings.save,
+            isLoading: save.isPending,
+            onPress: () => save.run(saveAndOpen),
+          }}
+          secondary={{
+            label: strings.saveAndNext,
+            isDisabled: !draft.hasInventory,
+            onPress: () => save.run(saveAndContinue),
+          }}
+          disabledReason={draft.hasInventory ? undefined : strings.needsInventory}
+        >
+          <DuplicateWarning assetId={draft.asset.id} texts={form.texts} />
+          <InlineAlert tone="danger" message={save.errorMessage ?? form.errorSummary} />
+        </ActionBar>
+      }
+    >
+      <PhotoSlots editor={photoEditor} isCompact />
+      <SettingsFields draft={draft} />
+      <AssetFields form={form} />
+      {discardSheet}
+    </ScrollScreen>
+  );
+}

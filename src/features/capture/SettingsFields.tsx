@@ -1,0 +1,45 @@
+import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
+import { ROOT_POSITION } from '@platemark/core/tree/types';
+import type { ReactNode } from 'react';
+
+import { TypeAndConditionFields } from '@/components/asset-form/TypeAndConditionFields';
+import { LocationField } from '@/components/location-picker/LocationField';
+import { useRecords } from '@/hooks/useRecords';
+import { captureStrings } from '@/i18n/capture';
+import { SelectField } from '@/ui/SelectField';
+
+import type { CaptureDraftEditor } from './useCaptureDraft';
+
+/** The fields whose values carry over to the next capture. */
+export function SettingsFields({ draft }: { draft: CaptureDraftEditor }): ReactNode {
+  const { settings, updateSettings } = draft;
+  const inventories = sortByKey(useRecords('inventories'), ({ name }) => buildNaturalSortKey(name));
+
+  return (
+    <>
+      {draft.canChooseInventory && (
+        <SelectField
+          label={captureStrings.inventory}
+          options={inventories.map(({ id, name, clientLabel }) => ({
+            value: id,
+            label: name,
+            description: clientLabel ?? undefined,
+          }))}
+          value={settings.inventoryId}
+          onChange={(inventoryId) => {
+            if (inventoryId !== settings.inventoryId)
+              updateSettings({ inventoryId, ...ROOT_POSITION });
+          }}
+        />
+      )}
+      <TypeAndConditionFields value={settings} onChange={updateSettings} />
+      {draft.hasInventory && (
+        <LocationField
+          inventoryId={settings.inventoryId}
+          value={settings}
+          onChange={updateSettings}
+        />
+      )}
+    </>
+  );
+}

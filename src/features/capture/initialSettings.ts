@@ -1,0 +1,42 @@
+import type { AssetType, Inventory } from '@platemark/core/api/records';
+import { DEFAULT_CONDITION } from '@platemark/core/assets/conditions';
+
+import type { CaptureDraft, CaptureSettings } from '@/store/captureDraft';
+
+/** Where the user asked to add an asset. It is empty when Capture opens from the tab bar. */
+export type CaptureTarget = Partial<
+  Pick<CaptureSettings, 'inventoryId' | 'folderId' | 'locationId'>
+>;
+
+interface SettingsSources {
+  target: CaptureTarget;
+  draft: CaptureDraft | undefined;
+  inventories: readonly Inventory[];
+  assetTypes: readonly AssetType[];
+}
+
+function resolveTarget({ target, draft, inventories }: SettingsSources): CaptureTarget {
+  const availableTarget = [target, draft?.settings].find((candidate) =>
+    inventories.some(({ id }) => id === candidate?.inventoryId),
+  );
+  return availableTarget ?? { inventoryId: inventories.length === 1 ? inventories[0]?.id : '' };
+}
+
+/** An unfinished capture keeps its own settings, wherever Capture was opened from. */
+export function getInitialSettings(sources: SettingsSources): CaptureSettings {
+  const { draft, assetTypes } = sources;
+  if (draft && draft.photos.length > 0) return draft.settings;
+
+  const { inventoryId = '', folderId = null, locationId = null } = resolveTarget(sources);
+  const assetType =
+    assetTypes.find(({ id }) => id === draft?.settings.typeId) ??
+    assetTypes.find(({ icon }) => icon === 'general') ??
+    assetTypes[0];
+  return {
+    inventoryId,
+    folderId,
+    locationId,
+    typeId: assetType?.id ?? '',
+    condition: DEFAULT_CONDITION,
+  };
+}

@@ -1,0 +1,103 @@
+import type { Analysis } from '@platemark/core/api/records';
+import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import Camera from 'lucide-react-native/icons/camera';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+
+import { CreditsBadge, NoCreditsAlert } from '@/components/Credits';
+import { PhotoSlots } from '@/components/photos/PhotoSlots';
+import { usePhotoEditor } from '@/components/photos/usePhotoEditor';
+import { useAvailableCredits } from '@/hooks/useAnalyses';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
+import { captureStrings } from '@/i18n/capture';
+import { reviewStrings } from '@/i18n/review';
+import { saveAsset } from '@/store/commands/saveAsset';
+import type { LocalAsset } from '@/store/localRecords';
+import { ActionBar } from '@/ui/ActionBar';
+import { ModalHeader } from '@/ui/Header';
+import { InlineAlert } from '@/ui/InlineAlert';
+import { ScrollScreen } from '@/ui/ScrollScreen';
+import { useDiscardGuard } from '@/ui/useDiscardGuard';
+
+const strings = reviewStrings.request;
+
+interface AnalysisRequestProps {
+  asset: LocalAsset;
+  /** The last attempt, if it failed or had no credit. */
+  analysis: Analysis | undefined;
+  onEnterManually(): void;
+}
+
+/** Lets the user replace photos and spend a credit: to reanalyse, or after a failed attempt. */
+export function AnalysisRequest({
+  asset,
+  analysis,
+  onEnterManually,
+}: AnalysisRequestProps): ReactNode {
+  const store = useWorkspaceStore();
+  const hasCredit = useAvailableCredits() > 0;
+  const [base] = useState(asset);
+  const photoEditor = usePhotoEditor({ savedPhotos: base.photos });
+  const { discardSheet } = useDiscardGuard(photoEditor.hasChanges, {
+    onDiscard: photoEditor.clearPhotos,
+  });
+
+  const save = useAsyncAction(async (nextStep: 'analysis' | 'form') => {
+    const requestAnalysis = nextStep === 'analysis';
+    await photoEditor.commitPhotos((photos) =>
+      saveAsset(store, { ...base, photos }, base, { requestAnalysis }),
+    );
+    if (!requestAnalysis) onEnterManually();
+  });
+
+  const needsRetake = analysis?.failureReason === 'no_text' && !photoEditor.hasChanges;
+  const retakeButton = {
+    label: strings.retake,
+    icon: Camera,
+    onPress: () => photoEditor.openCamera('nameplate'),
+  };
+  const analyseButton = {
+    label: captureStrings.analyse,
+    icon: Sparkles,
+    isLoading: save.isPending,
+    onPress: () => save.run('analysis'),
+  };
+  const manualButton = {
+    label: captureStrings.enterManually,
+    isDisabled: photoEditor.photos.length === 0 && base.name === '',
+    onPress: () => save.run('form'),
+  };
+
+  function getDisabledReason(): string | undefined {
+    if (needsRetake) return undefined;
+    if (!hasCredit) return captureStrings.noCredits.title;
+    return hasAnalysablePhoto(photoEditor.photos) ? undefined : captureStrings.needsPhoto;
+  }
+
+  return (
+    <ScrollScreen
+      header={<ModalHeader title={strings.title} accessory={<CreditsBadge />} />}
+      footer={
+        <ActionBar
+          primary={needsRetake ? retakeButton : analyseButton}
+          secondary={analysis && manualButton}
+          disabledReason={getDisabledReason()}
+        >
+          <InlineAlert tone="danger" message={save.errorMessage} />
+        </ActionBar>
+      }
+    >
+      {analysis?.status === 'failed' && (
+        <InlineAlert
+          tone="warning"
+          {...(analysis.failureReason === 'no_text' ? strings.unreadable : strings.failed)}
+        />
+      )}
+      <NoCreditsAlert />
+      <PhotoSlots editor={photoEditor} />
+      {!analysis && <InlineAlert icon={Sparkles} {...strings.intro} />}
+      {discardSheet}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { AssetIdentity } from '@platemark/core/assets/newAsset';
+import { encodeQrToken, QR_TOKEN_BYTE_COUNT } from '@platemark/core/assets/qrToken';
+
+import type { RandomService } from '@/services/dependencies';
+
+import type { WorkspaceStore } from './workspaceStore';
+
+export function generateAssetIdentity(store: WorkspaceStore, random: RandomService): AssetIdentity {
+  return {
+    id: store.generateUuid(),
+    qrToken: encodeQrToken(random.generateBytes(QR_TOKEN_BYTE_COUNT)),
+    createdAt: store.getTimestamp(),
+  };
+}
