@@ -14,7 +14,7 @@ export const toReviewStrings = {
     failed: 'Failed',
     noCredit: 'No credit',
   },
-  select: (assetName: string): string => `Select ${assetName}`,
+  open: (assetName: string): string => `Open ${assetName}`,
   selectAll: 'Select all',
   selectNone: 'Select none',
   reviewAll: (count: number): string => `Review ${formatCount(count, 'capture')}`,

@@ -37,8 +37,9 @@ export function updateCaptureDraft(
       photos: photos ?? previousDraft?.photos ?? [],
       capturedAt: null,
     };
-    if (draft.photos.length > 0)
+    if (draft.photos.length > 0) {
       draft.capturedAt = previousDraft?.capturedAt ?? store.getTimestamp();
+    }
     store.localValues.setValue(transaction, CAPTURE_DRAFT_KEY, draft);
   });
 }

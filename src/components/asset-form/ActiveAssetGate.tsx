@@ -1,34 +1,14 @@
-import { describeError } from '@platemark/core/errors/describeError';
 import PackageX from 'lucide-react-native/icons/package-x';
 import { useState, type ReactNode } from 'react';
 
 import { useAsset } from '@/hooks/useAssets';
-import type { LoadState } from '@/hooks/useLoadState';
 import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
 import { assetFormStrings } from '@/i18n/assetForm';
 import type { LocalAsset } from '@/store/localRecords';
 import { EmptyView } from '@/ui/EmptyView';
-import { ErrorView } from '@/ui/ErrorView';
-import { LoadingPlaceholder } from '@/ui/LoadingPlaceholder';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 
-interface LoadingScreenProps {
-  header: ReactNode;
-  loadState?: LoadState;
-}
-
-/** The screen of a load that is running, or that failed. */
-export function LoadingScreen({ header, loadState }: LoadingScreenProps): ReactNode {
-  return (
-    <ScrollScreen header={header}>
-      {loadState?.error ? (
-        <ErrorView {...describeError(loadState.error)} onRetry={loadState.retry} />
-      ) : (
-        <LoadingPlaceholder />
-      )}
-    </ScrollScreen>
-  );
-}
+import { LoadBoundary } from '../LoadBoundary';
 
 interface ActiveAssetGateProps {
   assetId: string;
@@ -46,12 +26,13 @@ export function ActiveAssetGate({ assetId, header, children }: ActiveAssetGatePr
   if (asset?.deletedAt === null && !wasActive) setWasActive(true);
 
   if (asset && wasActive) return children(asset);
-  if (loadState.isLoading || loadState.error || !isFirstPullComplete) {
-    return <LoadingScreen header={header} loadState={loadState} />;
-  }
   return (
     <ScrollScreen header={header}>
-      <EmptyView icon={PackageX} {...assetFormStrings.missingAsset} />
+      <LoadBoundary
+        loadState={{ ...loadState, isLoading: loadState.isLoading || !isFirstPullComplete }}
+      >
+        <EmptyView icon={PackageX} {...assetFormStrings.missingAsset} />
+      </LoadBoundary>
     </ScrollScreen>
   );
 }

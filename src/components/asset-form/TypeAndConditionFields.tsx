@@ -1,5 +1,4 @@
 import type { Asset } from '@platemark/core/api/records';
-import { CONDITION_LABELS, CONDITIONS } from '@platemark/core/assets/conditions';
 import type { ReactNode } from 'react';
 
 import { useAssetTypes } from '@/hooks/useAssetTypes';
@@ -8,8 +7,7 @@ import { assetFormStrings } from '@/i18n/assetForm';
 import { SelectField } from '@/ui/SelectField';
 
 import { ASSET_TYPE_ICONS } from '../assetTypeIcons';
-
-const CONDITION_OPTIONS = CONDITIONS.map((value) => ({ value, label: CONDITION_LABELS[value] }));
+import { CONDITION_OPTIONS } from '../conditionOptions';
 
 export type TypeAndCondition = Pick<Asset, 'typeId' | 'condition'>;
 

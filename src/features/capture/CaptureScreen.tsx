@@ -3,12 +3,12 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { LoadingScreen } from '@/components/asset-form/ActiveAssetGate';
 import { useRecords } from '@/hooks/useRecords';
 import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
 import { captureStrings } from '@/i18n/capture';
 import { EmptyView } from '@/ui/EmptyView';
 import { ModalHeader } from '@/ui/Header';
+import { LoadingPlaceholder } from '@/ui/LoadingPlaceholder';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 
 import type { CaptureTarget } from './initialSettings';
@@ -23,7 +23,13 @@ export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode 
   const header = <ModalHeader title={captureStrings.title} />;
 
   if (inventories.length > 0 && assetTypes.length > 0) return <CaptureSteps target={target} />;
-  if (!isFirstPullComplete) return <LoadingScreen header={header} />;
+  if (!isFirstPullComplete) {
+    return (
+      <ScrollScreen header={header}>
+        <LoadingPlaceholder />
+      </ScrollScreen>
+    );
+  }
 
   const { action, ...texts } =
     inventories.length === 0 ? captureStrings.noInventory : captureStrings.noAssetType;

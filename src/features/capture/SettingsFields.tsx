@@ -27,8 +27,9 @@ export function SettingsFields({ draft }: { draft: CaptureDraftEditor }): ReactN
           }))}
           value={settings.inventoryId}
           onChange={(inventoryId) => {
-            if (inventoryId !== settings.inventoryId)
+            if (inventoryId !== settings.inventoryId) {
               updateSettings({ inventoryId, ...ROOT_POSITION });
+            }
           }}
         />
       )}

@@ -5,6 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
+import { UnfinishedCaptureAlert } from '@/components/UnfinishedCaptureAlert';
 import { inventoriesStrings as strings } from '@/i18n/inventories';
 import type { InventorySummary } from '@/store/queries/inventories';
 import { Button } from '@/ui/Button';
@@ -68,6 +69,7 @@ function ListHeader({ summaries, onCreate }: InventoryListProps): ReactNode {
           placeholder={strings.searchPlaceholder}
           onPress={() => router.navigate('/search')}
         />
+        {onCreate && <UnfinishedCaptureAlert />}
         <ReadyCapturesCard />
       </View>
       <SectionHeading

@@ -25,6 +25,8 @@ const ROUTE_RULES: Record<string, RouteRule> = {
   labels: { minimumRole: 'editor', presentation: 'modal' },
   'settings/members': { minimumRole: 'owner' },
   'settings/asset-types': { minimumRole: 'editor' },
+  'settings/asset-types/new': { minimumRole: 'editor', presentation: 'modal' },
+  'settings/asset-types/[id]': { minimumRole: 'editor', presentation: 'modal' },
   'settings/deleted': { minimumRole: 'editor' },
 };
 

@@ -88,7 +88,7 @@ export function LinePicker({
             label={strings.photoChoice}
             options={slotOptions}
             value={slot}
-            onChange={setSlot}
+            onChange={(selectedSlot) => setSlot(selectedSlot)}
           />
         )}
         <SectionHeading title={strings.lines} count={lines.length} />

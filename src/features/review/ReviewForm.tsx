@@ -57,8 +57,9 @@ export function ReviewForm({ asset, analysis, savedCount }: ReviewFormProps): Re
       reviewedAnalysisId: analysis.id,
     });
     haptics.playFeedback('save');
-    if (steps.hasNextAsset)
+    if (steps.hasNextAsset) {
       showSnackbar({ message: reviewStrings.saved(getAssetDisplayName(values, assetType)) });
+    }
     allowExit();
     steps.continueAfterSave();
   }

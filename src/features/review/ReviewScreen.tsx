@@ -1,12 +1,14 @@
 import type { Analysis } from '@platemark/core/api/records';
 import { useState, type ReactNode } from 'react';
 
-import { ActiveAssetGate, LoadingScreen } from '@/components/asset-form/ActiveAssetGate';
+import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
+import { LoadBoundary } from '@/components/LoadBoundary';
 import { useOpenAnalysis } from '@/hooks/useAnalyses';
 import { reviewStrings } from '@/i18n/review';
 import { isUnfinishedAnalysis } from '@/store/collections';
 import type { LocalAsset } from '@/store/localRecords';
 import { ModalHeader } from '@/ui/Header';
+import { ScrollScreen } from '@/ui/ScrollScreen';
 
 import { AnalysisPending } from './AnalysisPending';
 import { AnalysisRequest } from './AnalysisRequest';
@@ -37,12 +39,19 @@ function AnalysisStates({
   const [formAnalysis, setFormAnalysis] = useState<Analysis>();
   if (analysis?.status === 'done' && !formAnalysis) setFormAnalysis(analysis);
 
-  if (formAnalysis)
+  if (formAnalysis) {
     return <ReviewForm asset={asset} analysis={formAnalysis} savedCount={savedCount} />;
-  if (loadState.isLoading || loadState.error)
-    return <LoadingScreen header={HEADER} loadState={loadState} />;
-  if (analysis && isUnfinishedAnalysis(analysis))
+  }
+  if (loadState.isLoading || loadState.error) {
+    return (
+      <ScrollScreen header={HEADER}>
+        <LoadBoundary loadState={loadState}>{null}</LoadBoundary>
+      </ScrollScreen>
+    );
+  }
+  if (analysis && isUnfinishedAnalysis(analysis)) {
     return <AnalysisPending asset={asset} analysis={analysis} />;
+  }
   return (
     <AnalysisRequest
       asset={asset}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { FieldDefinition } from '../api/records';
+import type { AssetTypeIcon, FieldDefinition, FieldKind } from '../api/records';
 import { normalizeText } from '../search/normalizeText';
 import { STANDARD_FIELDS } from './assetFields';
 import { LIMITS } from './limits';
@@ -8,14 +8,21 @@ import { createTextSchema } from './valueSchemas';
 
 export const FIELD_KINDS = ['text', 'number', 'date', 'select'] as const;
 
-export const FIELD_KIND_LABELS: Record<FieldDefinition['kind'], string> = {
+export const FIELD_KIND_LABELS: Record<FieldKind, string> = {
   text: 'Text',
   number: 'Number',
   date: 'Date',
   select: 'Choice',
 };
 
-export const assetTypeNameSchema = createTextSchema(LIMITS.shortText).min(1, 'Enter a name.');
+/** `icon` comes from a picker, and each of `fieldDefs` from its own validated form. */
+export const assetTypeFormSchema = z.object({
+  name: createTextSchema(LIMITS.shortText).min(1, 'Enter a name.'),
+  icon: z.custom<AssetTypeIcon>(),
+  fieldDefs: z.custom<FieldDefinition[]>(),
+});
+
+export type AssetTypeForm = z.infer<typeof assetTypeFormSchema>;
 
 export interface FieldDefinitionForm extends Pick<FieldDefinition, 'label' | 'kind' | 'required'> {
   /** One option per line. */

@@ -1,0 +1,1 @@
+export { AssetTypesScreen as default } from '@/features/asset-types/AssetTypesScreen';

@@ -1,0 +1,1 @@
+export { AssetTypeScreen as default } from '@/features/asset-types/AssetTypeScreen';
