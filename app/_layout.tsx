@@ -1,4 +1,15 @@
-export { RootLayout as default } from '@/features/navigation/RootLayout';
+import type { ReactNode } from 'react';
+
+import { RootLayout } from '@/features/navigation/RootLayout';
+import { SyncNotices } from '@/features/sync/SyncNotices';
 
 /** Puts the tabs under a screen that a link opens, so that Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootRoute(): ReactNode {
+  return (
+    <RootLayout>
+      <SyncNotices />
+    </RootLayout>
+  );
+}

@@ -3,6 +3,11 @@ import type { Member, Workspace } from '@platemark/core/api/records';
 /** Increase it, and migrate in `openWorkspaceStore`, when the shape of a stored value changes. */
 export const FORMAT_VERSION = 1;
 
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}
+
 /** The state of the pull, and the parts of its response that are not collections. */
 export interface Metadata {
   formatVersion: number;
@@ -18,7 +23,7 @@ export interface Metadata {
   /** When a pull last reached the final page; null until the first one has. */
   lastPulledAt: string | null;
   /** Set while a pull of several pages is incomplete. */
-  pullProgress: { completedCount: number; totalCount: number } | null;
+  pullProgress: Progress | null;
   /** Whether everything is being pulled again after `syncEpoch` changed. */
   isRecovering: boolean;
   /** Why the server refuses this member's requests. */

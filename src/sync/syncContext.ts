@@ -3,6 +3,7 @@ import type { ApiClient } from '@platemark/core/api/client';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppDependencies } from '@/services/dependencies';
+import type { Progress } from '@/store/metadata';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 
 export type SyncDependencies = Pick<
@@ -24,7 +25,7 @@ export interface SyncStatus {
   /** Why the last pull failed, or null if it succeeded. */
   pullError: unknown;
   /** Counts records. Null while nothing is being uploaded. */
-  uploadProgress: { completedCount: number; totalCount: number } | null;
+  uploadProgress: Progress | null;
 }
 
 /** What the sync functions work on: one user's session in one workspace. */

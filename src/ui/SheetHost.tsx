@@ -2,7 +2,12 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { layoutStyles } from './layout';
-import { SheetRegistryContext, type SheetContent, type SheetRegistry } from './sheetContexts';
+import {
+  HasOpenSheetContext,
+  SheetRegistryContext,
+  type SheetContent,
+  type SheetRegistry,
+} from './sheetContexts';
 import { SheetPanel } from './SheetPanel';
 
 interface SheetEntry {
@@ -42,7 +47,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SheetRegistryContext value={registry}>
       <View aria-hidden={topEntry !== undefined} collapsable={false} style={layoutStyles.fill}>
-        {children}
+        <HasOpenSheetContext value={topEntry !== undefined}>{children}</HasOpenSheetContext>
       </View>
       {entries.map((entry) => (
         <SheetPanel

@@ -18,3 +18,5 @@ export interface SheetRegistry {
 export const SheetRegistryContext = createContext<SheetRegistry | null>(null);
 
 export const IsInSheetContext = createContext(false);
+
+export const HasOpenSheetContext = createContext(false);

@@ -32,7 +32,8 @@ function getScreenOptions(
   };
 }
 
-export function RootLayout(): ReactNode {
+/** `children` are mounted beside the navigator while the user is signed in. */
+export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { status } = useSession();
   const isMotionReduced = useReducedMotion();
@@ -50,6 +51,7 @@ export function RootLayout(): ReactNode {
         screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}
         screenLayout={({ route, children }) => <RouteGuard route={route}>{children}</RouteGuard>}
       />
+      {status === 'signedIn' && children}
     </UiProvider>
   );
 }

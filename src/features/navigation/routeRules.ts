@@ -23,6 +23,7 @@ const ROUTE_RULES: Record<string, RouteRule> = {
   'asset/[id]/report': { minimumRole: 'editor', presentation: 'modal' },
   'asset/[id]/photo': { presentation: 'fullScreen' },
   labels: { minimumRole: 'editor', presentation: 'modal' },
+  'sync/conflict': { minimumRole: 'editor', presentation: 'modal' },
   'settings/members': { minimumRole: 'owner' },
   'settings/asset-types': { minimumRole: 'editor' },
   'settings/asset-types/new': { minimumRole: 'editor', presentation: 'modal' },

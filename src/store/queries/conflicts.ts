@@ -37,11 +37,10 @@ export function getConflict(store: WorkspaceStore, recordId: string): Conflict |
   );
 }
 
-export function listConflictedAssetIds(store: WorkspaceStore): string[] {
-  return store.revisions.memoize('conflictedAssetIds', ['outbox'], () =>
+export function listAssetConflictOperations(store: WorkspaceStore): readonly Operation[] {
+  return store.revisions.memoize('assetConflictOperations', ['outbox'], () =>
     store.outbox
       .listOperations()
-      .filter(({ collection, status }) => collection === 'assets' && status === 'conflict')
-      .map(({ record }) => record.id),
+      .filter(({ collection, status }) => collection === 'assets' && status === 'conflict'),
   );
 }

@@ -13,7 +13,7 @@ export interface MergeField<Item = object> {
   getPatch(source: Item, target: Item): Partial<Item>;
 }
 
-interface ComparablePhoto {
+export interface ComparablePhoto {
   slot: PhotoSlot;
   storageKey?: string;
   localPath?: string;
