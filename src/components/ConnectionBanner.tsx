@@ -13,6 +13,7 @@ import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { usePermissions } from '@/hooks/useWorkspace';
 import { useMemoizedQuery } from '@/hooks/useWorkspaceStore';
 import { syncStrings } from '@/i18n/sync';
+import { getSubjectId } from '@/store/outbox/operation';
 import { getSyncSummary } from '@/store/queries/syncState';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 import { Icon, type IconComponent } from '@/ui/Icon';
@@ -32,7 +33,10 @@ interface BannerContent {
 
 function countRecordsNeedingAttention(store: WorkspaceStore): number {
   const { conflictCount, failedCount } = getSyncSummary(store);
-  return conflictCount + failedCount;
+  const refusedIds = [...store.discardedChanges.entries.values()]
+    .filter(({ reason }) => reason === 'no_permission' || reason === 'label_taken')
+    .map(({ operation }) => getSubjectId(operation));
+  return conflictCount + failedCount + new Set(refusedIds).size;
 }
 
 function useBannerContent(): BannerContent | null {

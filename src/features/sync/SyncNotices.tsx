@@ -3,6 +3,7 @@ import { use, useEffect, useRef } from 'react';
 
 import { useMemoizedQuery, useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { syncStrings } from '@/i18n/sync';
+import type { Operation } from '@/store/outbox/operation';
 import { listAssetConflictOperations } from '@/store/queries/conflicts';
 import type { DiscardReason } from '@/store/workspaceStore';
 import { HasOpenSheetContext } from '@/ui/sheetContexts';
@@ -22,8 +23,7 @@ function useConflictPicker(): void {
   const operations = useMemoizedQuery(listAssetConflictOperations);
   const pathname = usePathname();
   const hasOpenSheet = use(HasOpenSheetContext);
-  // A conflict from before this launch waits in Sync status.
-  const presentedOperations = useRef(operations);
+  const presentedOperations = useRef<readonly Operation[]>([]);
 
   useEffect(() => {
     const presentedIds = new Set(presentedOperations.current.map(({ id }) => id));
