@@ -33,6 +33,8 @@ pub enum AnalysisError {
     Decode(#[from] image::ImageError),
     #[error("cannot resize the photo")]
     Resize(#[from] fast_image_resize::ResizeError),
+    #[error("the pixel buffer does not match the size of the photo")]
+    PixelBuffer(#[from] fast_image_resize::ImageBufferError),
     #[error("model inference failed")]
     Inference(#[from] rten::RunError),
     #[error("the model output has an unexpected type or rank")]

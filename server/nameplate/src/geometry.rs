@@ -74,6 +74,10 @@ impl RotatedBox {
         [[-x, -y], [x, -y], [x, y], [-x, y]].map(|offset| self.to_image_point(offset))
     }
 
+    pub(crate) fn long_side(self) -> f32 {
+        self.width.max(self.height)
+    }
+
     pub(crate) fn contains_point(self, point: Point) -> bool {
         let [x, y] = self.to_offset(point);
         x.abs() <= self.width / 2.0 && y.abs() <= self.height / 2.0

@@ -5,12 +5,16 @@
 
 mod error;
 mod extraction;
+mod folding;
 mod geometry;
+pub mod keys;
 mod reader;
 mod recognition;
 mod types;
 
 pub use error::{AnalysisError, LoadError};
+pub use extraction::{convert_field_value, extract_fields};
+pub use folding::fold_identifier;
 pub use geometry::RotatedBox;
 pub use reader::NameplateReader;
 pub use recognition::{

@@ -1,7 +1,7 @@
 use std::path::Path;
 
 use crate::error::{AnalysisError, LoadError};
-use crate::extraction::extract_fields;
+use crate::extraction::{extract_fields, find_identifier_lines};
 use crate::recognition::{RecognisedPhoto, RecognitionEngine};
 use crate::types::{AnalysisInput, AnalysisOutput};
 
@@ -21,7 +21,7 @@ impl NameplateReader {
 
     /// Proposes field values from all photos of `input`. Blocks for seconds per photo.
     pub fn analyse(&self, input: &AnalysisInput) -> Result<AnalysisOutput, AnalysisError> {
-        Ok(extract_fields(&self.recognise_photos(input)?))
+        self.propose_fields(input, &mut self.recognise_photos(input)?)
     }
 
     /// The first stage of `analyse`, which takes nearly all of its time.
@@ -34,5 +34,45 @@ impl NameplateReader {
             .iter()
             .map(|photo| self.engine.recognise_photo(photo))
             .collect()
+    }
+
+    /// The second stage of `analyse`. `photos` is the result of `recognise_photos` for `input`,
+    /// and receives the verified readings of the lines that hold an identifier.
+    pub fn propose_fields(
+        &self,
+        input: &AnalysisInput,
+        photos: &mut [RecognisedPhoto],
+    ) -> Result<AnalysisOutput, AnalysisError> {
+        // A verified reading can make another line the best candidate.
+        while self.verify_identifier_lines(input, photos)? > 0 {}
+        Ok(extract_fields(
+            photos,
+            &input.asset_type_name,
+            &input.field_definitions,
+        ))
+    }
+
+    /// Returns the number of lines that were not verified before.
+    fn verify_identifier_lines(
+        &self,
+        input: &AnalysisInput,
+        photos: &mut [RecognisedPhoto],
+    ) -> Result<usize, AnalysisError> {
+        let identifier_lines = find_identifier_lines(photos, &input.field_definitions);
+        let mut line_count = 0;
+        for (photo_index, (photo, recognised)) in input.photos.iter().zip(photos).enumerate() {
+            let lines: Vec<_> = (0..)
+                .zip(&mut recognised.lines)
+                .filter(|(line_index, line)| {
+                    !line.is_verified && identifier_lines.contains(&(photo_index, *line_index))
+                })
+                .map(|(_, line)| line)
+                .collect();
+            line_count += lines.len();
+            if !lines.is_empty() {
+                self.engine.verify_lines(photo, lines)?;
+            }
+        }
+        Ok(line_count)
     }
 }

@@ -20,7 +20,7 @@ const FORMATS: [(BarcodeFormat, BarcodeKind); 7] = [
 /// long side as a margin.
 const MARGIN_RATIO: f32 = 0.1;
 
-/// Decodes the barcodes in `crop`, which shows `region` of the photo at any scale.
+/// Decodes the barcodes in `crop`, which shows `region` of the photo.
 pub fn decode_barcodes(crop: &RgbImage, region: RotatedBox) -> Vec<RecognisedBarcode> {
     let mut hints = DecodeHints {
         PossibleFormats: Some(FORMATS.iter().map(|(format, _)| *format).collect()),
@@ -28,32 +28,23 @@ pub fn decode_barcodes(crop: &RgbImage, region: RotatedBox) -> Vec<RecognisedBar
         ..DecodeHints::default()
     };
     let luma = imageops::grayscale(crop).into_raw();
-    let scale = region.width / crop.width() as f32;
     // rxing reports an image without a barcode as an error.
     detect_multiple_in_luma_with_hints(luma, crop.width(), crop.height(), &mut hints)
         .unwrap_or_default()
         .iter()
-        .filter_map(|result| convert_result(result, region, scale))
+        .filter_map(|result| convert_result(result, region))
         .collect()
 }
 
-fn convert_result(
-    result: &RXingResult,
-    region: RotatedBox,
-    scale: f32,
-) -> Option<RecognisedBarcode> {
+fn convert_result(result: &RXingResult, region: RotatedBox) -> Option<RecognisedBarcode> {
     let (_, kind) = FORMATS
         .iter()
         .find(|(format, _)| format == result.getBarcodeFormat())?;
     let bounds = match result.getPoints() {
         [] => region,
         points => {
-            let bounds = RotatedBox::from_points(
-                points
-                    .iter()
-                    .map(|point| [point.x * scale, point.y * scale]),
-                0.0,
-            );
+            let bounds =
+                RotatedBox::from_points(points.iter().map(|point| [point.x, point.y]), 0.0);
             let margin = MARGIN_RATIO * bounds.width.max(bounds.height);
             region.to_image_box(bounds.add_margin(margin, margin))
         }

@@ -7,8 +7,9 @@ mod inference;
 mod orientation;
 mod pixels;
 mod recogniser;
+mod regions;
 mod result;
-mod small_plate;
+mod verification;
 
 use std::path::Path;
 use std::sync::Arc;
@@ -23,16 +24,16 @@ use self::inference::ThreadPool;
 use self::orientation::{find_text_angle, score_legibility};
 use self::pixels::{crop_region, decode_photo};
 use self::recogniser::Recogniser;
+use self::regions::{DETECTION_LONG_SIDE, DetectionRegion, find_small_plate, find_text_region};
 pub use self::result::*;
-use self::small_plate::find_small_plate;
+use self::verification::verify_line;
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;
 use crate::types::Photo;
 
 const ORIENTATION_LONG_SIDE: f32 = 640.0;
-const DETECTION_LONG_SIDE: f32 = 1280.0;
 /// A box whose height exceeds its width by this factor holds vertical text.
-const VERTICAL_ASPECT_RATIO: f32 = 1.5;
+const VERTICAL_ASPECT_RATIO: f32 = 2.2;
 const MIN_LINE_PROBABILITY: f32 = 0.5;
 /// Bounds the time for a photo of a page of text.
 const MAX_LINE_COUNT: usize = 300;
@@ -56,68 +57,80 @@ impl RecognitionEngine {
     pub fn recognise_photo(&self, photo: &Photo) -> Result<RecognisedPhoto, AnalysisError> {
         self.thread_pool.run(|| {
             let image = decode_photo(&photo.bytes)?;
-            let frame = self.find_text_frame(&image)?;
-            let frame_image = if frame.angle == 0.0 {
-                image.clone()
-            } else {
-                crop_region(&image, frame, Interpolation::Bilinear)
-            };
-            let (boxes, barcodes) = rayon::join(
-                || self.detect_lines(&image, &frame_image, frame),
-                || decode_barcodes(&frame_image, frame),
+            let region = self.locate_text(&image)?;
+            let crop = crop_region(&image, region.bounds, Interpolation::Bilinear);
+            let (lines, barcodes) = rayon::join(
+                || self.read_lines(&image, &self.detect_lines(&image, &crop, region)?),
+                || decode_barcodes(&crop, region.bounds),
             );
-            let lines = self.read_lines(&image, &boxes?)?;
             Ok(RecognisedPhoto {
                 slot: photo.slot,
                 width: image.width(),
                 height: image.height(),
-                lines,
+                lines: lines?,
                 barcodes,
             })
         })
     }
 
-    /// Returns the box that contains the whole image and whose x axis is the reading direction.
-    fn find_text_frame(&self, image: &RgbImage) -> Result<RotatedBox, AnalysisError> {
+    /// Replaces each of `lines`, which were recognised in `photo`, by the consensus of several
+    /// readings.
+    pub fn verify_lines(
+        &self,
+        photo: &Photo,
+        lines: Vec<&mut RecognisedLine>,
+    ) -> Result<(), AnalysisError> {
+        let image = decode_photo(&photo.bytes)?;
+        self.thread_pool.run(|| {
+            lines.into_par_iter().try_for_each(|line| {
+                *line = verify_line(&self.recogniser, &image, line)?;
+                Ok(())
+            })
+        })
+    }
+
+    /// Finds the extent and the reading direction of the text, at low resolution.
+    fn locate_text(&self, image: &RgbImage) -> Result<DetectionRegion, AnalysisError> {
         let mut boxes = self.detector.detect_boxes(image, ORIENTATION_LONG_SIDE)?;
         if boxes.is_empty() {
             boxes = self.detector.detect_boxes(image, DETECTION_LONG_SIDE)?;
         }
         let angle = find_text_angle(&self.recogniser, image, &boxes)?;
-        let corners = RotatedBox::from_image_size(image.width(), image.height()).corners();
-        Ok(RotatedBox::from_points(corners, angle))
+        let photo = RotatedBox::from_image_size(image.width(), image.height());
+        Ok(find_text_region(&boxes, photo, angle))
     }
 
-    /// Returns the boxes of the text lines from top to bottom, in the coordinates of `image`.
+    /// Returns the boxes of the text lines from top to bottom. `crop` shows `region` of `image`.
     fn detect_lines(
         &self,
         image: &RgbImage,
-        frame_image: &RgbImage,
-        frame: RotatedBox,
+        crop: &RgbImage,
+        region: DetectionRegion,
     ) -> Result<Vec<RotatedBox>, AnalysisError> {
-        let frame_boxes = self
-            .detector
-            .detect_boxes(frame_image, DETECTION_LONG_SIDE)?;
-        let mut boxes: Vec<_> = frame_boxes
-            .into_iter()
-            .map(|inner| frame.to_image_box(inner))
-            .collect();
-
-        if let Some(plate) = find_small_plate(&boxes, frame, DETECTION_LONG_SIDE) {
-            let plate_image = crop_region(image, plate.region, Interpolation::Bilinear);
-            let plate_boxes = self.detector.detect_boxes(&plate_image, plate.long_side)?;
-            boxes.retain(|bounds| !plate.region.contains_point(bounds.center));
-            boxes.extend(
-                plate_boxes
-                    .into_iter()
-                    .map(|inner| plate.region.to_image_box(inner)),
-            );
+        let mut boxes = self.detect_in_region(crop, region)?;
+        if let Some(plate) = find_small_plate(&boxes, region) {
+            let plate_crop = crop_region(image, plate.bounds, Interpolation::Bilinear);
+            boxes.retain(|bounds| !plate.bounds.contains_point(bounds.center));
+            boxes.extend(self.detect_in_region(&plate_crop, plate)?);
         }
 
         boxes.sort_by(|a, b| b.height.total_cmp(&a.height));
         boxes.truncate(MAX_LINE_COUNT);
-        boxes.sort_by(|a, b| frame.to_offset(a.center)[1].total_cmp(&frame.to_offset(b.center)[1]));
+        let get_row = |bounds: &RotatedBox| region.bounds.to_offset(bounds.center)[1];
+        boxes.sort_by(|a, b| get_row(a).total_cmp(&get_row(b)));
         Ok(boxes)
+    }
+
+    fn detect_in_region(
+        &self,
+        crop: &RgbImage,
+        region: DetectionRegion,
+    ) -> Result<Vec<RotatedBox>, AnalysisError> {
+        let boxes = self.detector.detect_boxes(crop, region.input_long_side())?;
+        Ok(boxes
+            .into_iter()
+            .map(|inner| region.bounds.to_image_box(inner))
+            .collect())
     }
 
     fn read_lines(

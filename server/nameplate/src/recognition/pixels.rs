@@ -2,6 +2,8 @@
 
 use std::io::Cursor;
 
+use fast_image_resize::images::{TypedImage, TypedImageRef};
+use fast_image_resize::pixels::U8x3;
 use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage};
 use imageproc::geometric_transformations::{Border, Interpolation, Projection, warp_into};
@@ -37,12 +39,25 @@ pub fn decode_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
 pub fn resize_image(image: &RgbImage, width: u32, height: u32) -> Result<RgbImage, AnalysisError> {
     let mut resized = RgbImage::new(width, height);
     let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
-    Resizer::new().resize(image, &mut resized, &options)?;
+    // The untyped `resize` compiles its kernels for every pixel type, which takes a minute.
+    let source = TypedImageRef::<U8x3>::from_buffer(image.width(), image.height(), image)?;
+    let mut destination = TypedImage::<U8x3>::from_buffer(width, height, &mut resized)?;
+    Resizer::new().resize_typed(&source, &mut destination, &options)?;
     Ok(resized)
 }
 
 /// Copies `region` at its natural size, rotated so that the region's x axis is horizontal.
 pub fn crop_region(image: &RgbImage, region: RotatedBox, interpolation: Interpolation) -> RgbImage {
+    let [left, top] = region.corners()[0];
+    let is_on_pixel_grid = (2.0 * region.angle).sin().abs() < 1e-4
+        && [left, top]
+            .iter()
+            .all(|side| (side - side.round()).abs() < 0.01);
+    let interpolation = if is_on_pixel_grid {
+        Interpolation::Nearest
+    } else {
+        interpolation
+    };
     let mut crop = RgbImage::new(to_pixel_count(region.width), to_pixel_count(region.height));
     // Box coordinates refer to pixel edges, and the projection's to pixel centers.
     let projection = Projection::translate(region.width / 2.0 - 0.5, region.height / 2.0 - 0.5)

@@ -3,7 +3,7 @@
 use serde::{Deserialize, Serialize};
 
 use crate::geometry::RotatedBox;
-use crate::types::{BoundingPolygon, PhotoSlot};
+use crate::types::{PhotoSlot, ProposalSource};
 
 /// A character other than a space.
 #[derive(Clone, Copy, Debug, Deserialize, Serialize)]
@@ -64,10 +64,23 @@ pub struct RecognisedPhoto {
 }
 
 impl RecognisedPhoto {
-    pub(crate) fn to_polygon(&self, bounds: RotatedBox) -> BoundingPolygon {
+    pub(crate) fn to_source(&self, bounds: RotatedBox) -> ProposalSource {
         let to_fraction = |coordinate: f32, side: u32| (coordinate / side as f32).clamp(0.0, 1.0);
-        bounds
+        let bounding_polygon = bounds
             .corners()
-            .map(|[x, y]| [to_fraction(x, self.width), to_fraction(y, self.height)])
+            .map(|[x, y]| [to_fraction(x, self.width), to_fraction(y, self.height)]);
+        ProposalSource {
+            slot: self.slot,
+            bounding_polygon,
+        }
+    }
+
+    /// Whether the photo ends where the text in `bounds` would have its next or previous character.
+    pub(crate) fn is_at_edge(&self, bounds: RotatedBox) -> bool {
+        let frame = RotatedBox::from_image_size(self.width, self.height);
+        let distance = bounds.width.midpoint(bounds.height);
+        [-distance, distance]
+            .into_iter()
+            .any(|x| !frame.contains_point(bounds.to_image_point([x, 0.0])))
     }
 }

@@ -1,0 +1,231 @@
+//! Finds the captions of a plate, such as "Serial No." or "Baujahr".
+
+use std::sync::LazyLock;
+
+use super::data_file::parse_terms;
+use super::layout::{Direction, measure_link};
+use super::lexicon::{Lexicon, TermMatch};
+use super::text::{Line, Span};
+use crate::keys;
+
+const NUMBER_PLACEHOLDER: &str = "{no}";
+const NUMBER_WORDS: [&str; 9] = [
+    "No", "Nr", "N", "#", "Num", "Nro", "Number", "Nummer", "Numero",
+];
+const NUMBER_TOPIC: &str = "number";
+/// The topic of captions that have no common meaning.
+pub const OTHER_TOPIC: &str = "other";
+
+const APPROXIMATE_MATCH_FACTOR: f32 = 0.9;
+/// An unknown word before a caption can change its meaning, as in "Adapter model".
+const QUALIFIED_CAPTION_FACTOR: f32 = 0.65;
+/// The largest gap between the two rows of one caption, in line heights.
+const MAX_STACKED_GAP: f32 = 0.4;
+
+#[derive(Clone, Copy)]
+pub struct Meaning<'a> {
+    /// A header of `data/captions.txt`, or the key of a custom field.
+    pub topic: &'a str,
+    /// How surely the caption announces a value of its topic, from 0 to 1.
+    pub weight: f32,
+}
+
+#[derive(Clone, Copy)]
+pub struct Caption<'a> {
+    pub span: Span<'a>,
+    pub topic: &'a str,
+    pub weight: f32,
+    /// Whether the caption's last characters cannot be the start of its value.
+    pub has_certain_end: bool,
+}
+
+pub static CAPTIONS: LazyLock<Lexicon<Meaning>> = LazyLock::new(|| {
+    let terms = parse_terms(include_str!("../../data/captions.txt"));
+    Lexicon::new(terms.into_iter().flat_map(|(header, term)| {
+        let (topic, weight) = header.split_once(' ').unwrap_or((header, ""));
+        let meaning = Meaning {
+            topic,
+            weight: weight.parse().unwrap_or(1.0),
+        };
+        NUMBER_WORDS.map(|word| (term.replace(NUMBER_PLACEHOLDER, word), meaning))
+    }))
+});
+
+/// Returns the captions of `line` from left to right. `lines` holds its neighbours.
+pub fn find_captions<'a>(
+    line: &'a Line,
+    lines: &'a [Line],
+    custom_captions: &Lexicon<Meaning<'a>>,
+) -> Vec<Caption<'a>> {
+    let mut matches = Vec::from_iter(find_stacked_caption(line, lines));
+    matches.extend(CAPTIONS.find_terms(line.to_span()));
+    matches.extend(custom_captions.find_terms(line.to_span()));
+    matches.retain(|found| !is_inside_code(found) && !is_code_prefix(found));
+    matches.sort_by_key(|found| (found.span.start, std::cmp::Reverse(found.span.end)));
+
+    let mut captions: Vec<Caption> = Vec::new();
+    for found in matches {
+        match captions.last_mut() {
+            Some(previous) if found.span.start < previous.span.end => {}
+            Some(previous) if is_adjacent(previous.span, found.span) => {
+                if is_continuation(previous, found) {
+                    previous.span.end = found.span.end;
+                    previous.weight = previous.weight.max(found.value.weight);
+                } else if !is_start_of_value(previous, found) {
+                    captions.push(build_caption(found, false));
+                }
+            }
+            previous => {
+                let is_qualified = previous.is_none() && follows_word(found.span);
+                captions.push(build_caption(found, is_qualified));
+            }
+        }
+    }
+    captions
+}
+
+fn build_caption<'a>(found: TermMatch<'a, Meaning<'a>>, is_qualified: bool) -> Caption<'a> {
+    let topic = match found.value.topic {
+        NUMBER_TOPIC if is_qualified => OTHER_TOPIC,
+        NUMBER_TOPIC => keys::SERIAL_NUMBER,
+        topic => topic,
+    };
+    let match_factor = if found.is_exact {
+        1.0
+    } else {
+        APPROXIMATE_MATCH_FACTOR
+    };
+    let context_factor = if is_qualified {
+        QUALIFIED_CAPTION_FACTOR
+    } else {
+        1.0
+    };
+    let text = found.span.text();
+    let has_certain_end =
+        found.is_delimited || text.contains('/') || text.ends_with(char::is_lowercase);
+    Caption {
+        span: found.span,
+        topic,
+        weight: found.value.weight * match_factor * context_factor,
+        has_certain_end,
+    }
+}
+
+/// Finds a caption that starts in the line above and ends in the first word of `line`.
+fn find_stacked_caption<'a>(
+    line: &'a Line,
+    lines: &'a [Line],
+) -> Option<TermMatch<'a, Meaning<'a>>> {
+    let word = line.to_span().split_words().first()?.trim();
+    if word.is_empty() || word.has_digit() {
+        return None;
+    }
+    let value = lines
+        .iter()
+        .map(Line::to_span)
+        .filter(|upper| {
+            measure_link(word, *upper, Direction::Above)
+                .is_some_and(|link| link.gap <= MAX_STACKED_GAP)
+        })
+        .filter(|upper| !upper.trim().is_empty() && !has_own_value(*upper, word, lines))
+        .find_map(|upper| CAPTIONS.get_value(&(upper.text() + &word.text())))?;
+    Some(TermMatch {
+        span: word,
+        value,
+        is_exact: true,
+        is_delimited: true,
+    })
+}
+
+/// Whether `upper` and `lower` head separate rows, as "Type" above "No." does, each with a value.
+fn has_own_value(upper: Span, lower: Span, lines: &[Line]) -> bool {
+    let find_value = |caption: Span| {
+        let values = lines.iter().filter(|line| line.to_span().has_digit());
+        values
+            .filter_map(|line| {
+                Some((
+                    line.line_index,
+                    measure_link(caption, line.to_span(), Direction::Right)?,
+                ))
+            })
+            .filter(|(_, link)| link.is_aligned)
+            .min_by(|a, b| a.1.gap.total_cmp(&b.1.gap))
+            .map(|(line_index, _)| line_index)
+    };
+    let lower_value = if lower.suffix().has_digit() {
+        Some(lower.line.line_index)
+    } else {
+        find_value(lower)
+    };
+    find_value(upper)
+        .zip(lower_value)
+        .is_some_and(|(upper_index, lower_index)| upper_index != lower_index)
+}
+
+/// Whether `found` is a segment of a code, as "SN" is in "AB12-SN-4".
+fn is_inside_code(found: &TermMatch<Meaning>) -> bool {
+    let prefix = found.span.prefix();
+    let is_joined = prefix.text().ends_with(['-', '/', '.']);
+    let follows_code = prefix
+        .split_words()
+        .last()
+        .is_some_and(|word| word.has_digit());
+    is_joined && follows_code && !(found.is_exact && found.span.suffix().text().starts_with(':'))
+}
+
+/// Whether `found` starts a code, as "SF" does in "SF-1000".
+fn is_code_prefix(found: &TermMatch<Meaning>) -> bool {
+    let is_attached = !found.is_delimited || is_followed_by_hyphen(found.span);
+    is_attached
+        && is_abbreviation(found.span)
+        && ![keys::SERIAL_NUMBER, keys::MODEL].contains(&found.value.topic)
+}
+
+fn is_abbreviation(span: Span) -> bool {
+    span.glyphs().len() <= 3
+        && span
+            .glyphs()
+            .iter()
+            .all(|glyph| glyph.value.is_ascii_uppercase() || glyph.value.is_ascii_digit())
+}
+
+fn is_adjacent(first: Span, second: Span) -> bool {
+    Span {
+        start: first.end,
+        end: second.start,
+        ..first
+    }
+    .trim()
+    .is_empty()
+}
+
+/// Whether `found` is the translation or the number word of the caption before it.
+fn is_continuation(previous: &Caption, found: TermMatch<Meaning>) -> bool {
+    [previous.topic, NUMBER_TOPIC].contains(&found.value.topic)
+        && found.is_delimited
+        && !is_followed_by_hyphen(found.span)
+}
+
+/// Whether `found` only resembles a caption, as "SN" does in "Model SN236" or "Model: SN 236".
+fn is_start_of_value(previous: &Caption, found: TermMatch<Meaning>) -> bool {
+    let announces_identifier = [keys::SERIAL_NUMBER, keys::MODEL].contains(&previous.topic);
+
+    let has_colon = found.span.suffix().text().trim_start().starts_with(':');
+    announces_identifier
+        && !has_colon
+        && (is_abbreviation(found.span) || !found.is_delimited || is_followed_by_hyphen(found.span))
+}
+
+fn is_followed_by_hyphen(span: Span) -> bool {
+    span.suffix().split_words().first().is_some_and(|word| {
+        word.start == span.end && word.text().starts_with('-') && word.has_digit()
+    })
+}
+
+fn follows_word(span: Span) -> bool {
+    span.prefix()
+        .trim()
+        .split_words()
+        .last()
+        .is_some_and(|word| !word.has_digit() && word.glyphs().len() > 2)
+}

@@ -1,0 +1,186 @@
+//! Generates the candidates for a serial number or a model from the text.
+
+use super::IdentifierKind;
+use super::glyphs::resolve_confusable_glyphs;
+use super::shape::{cut_identifier, score_captioned_shape, score_uncaptioned_shape};
+use crate::extraction::layout::{Direction, measure_link};
+use crate::extraction::plate::{Pairing, Plate};
+use crate::extraction::text::{Glyph, Span, join_glyphs};
+use crate::folding::fold_glyphs;
+use crate::geometry::RotatedBox;
+use crate::types::ProposalSource;
+
+const PART_NUMBER_TOPIC: &str = "partNumber";
+/// A part number stands in for the model on a plate that shows nothing better.
+const PART_NUMBER_WEIGHT: f32 = 0.34;
+const MIN_PRIMARY_WEIGHT: f32 = 0.85;
+const SECONDARY_CAPTION_FACTOR: f32 = 0.75;
+const UNCAPTIONED_WEIGHT: f32 = 0.4;
+/// A box that follows within this many line heights continues the value.
+const MAX_CONTINUATION_GAP: f32 = 0.8;
+/// A shorter serial number is often the visible part of a longer one.
+const MIN_COMPLETE_SERIAL_NUMBER_LENGTH: usize = 6;
+
+#[derive(Clone)]
+pub struct Candidate<'a> {
+    pub glyphs: Vec<Glyph>,
+    pub source: ProposalSource,
+    /// `None` for a value that occurs only in a barcode.
+    pub span: Option<Span<'a>>,
+    /// How surely this is the requested identifier, from 0 to about 1.
+    pub score: f32,
+    /// Whether the value may lack characters at an end, or include some of the adjacent text.
+    pub has_uncertain_extent: bool,
+}
+
+impl Candidate<'_> {
+    /// The form in which two readings of one value are equal.
+    pub fn to_key(&self) -> String {
+        fold_glyphs(&join_glyphs(&self.glyphs))
+    }
+}
+
+pub fn find_text_candidates<'a>(plate: &Plate<'a>, kind: IdentifierKind) -> Vec<Candidate<'a>> {
+    let mut pairings = plate.find_pairings(kind.to_key());
+    if kind == IdentifierKind::Model {
+        weaken_secondary_captions(&mut pairings);
+        let part_numbers = plate.find_pairings(PART_NUMBER_TOPIC).into_iter();
+        pairings.extend(part_numbers.map(|pairing| Pairing {
+            strength: pairing.strength * PART_NUMBER_WEIGHT,
+            ..pairing
+        }));
+    }
+    let captioned = pairings
+        .into_iter()
+        .filter_map(|pairing| build_captioned_candidate(plate, pairing, kind));
+    let uncaptioned = plate
+        .cells
+        .iter()
+        .filter_map(|cell| build_uncaptioned_candidate(plate, *cell, kind));
+    captioned
+        .chain(uncaptioned)
+        .filter(|candidate| candidate.score > 0.0)
+        .collect()
+}
+
+/// "Type" names the model, except on a plate that also has a "Model".
+fn weaken_secondary_captions(pairings: &mut [Pairing]) {
+    let is_primary = |pairing: &Pairing| pairing.caption.weight >= MIN_PRIMARY_WEIGHT;
+    if pairings
+        .iter()
+        .any(|pairing| is_primary(pairing) && pairing.value.has_digit())
+    {
+        for pairing in pairings.iter_mut().filter(|pairing| !is_primary(pairing)) {
+            pairing.strength *= SECONDARY_CAPTION_FACTOR;
+        }
+    }
+}
+
+fn build_captioned_candidate<'a>(
+    plate: &Plate<'a>,
+    pairing: Pairing<'a>,
+    kind: IdentifierKind,
+) -> Option<Candidate<'a>> {
+    let span = cut_identifier(pairing.value, kind)?;
+    let mut candidate = build_candidate(span, find_continuation(plate, span, kind), kind);
+    let shape_score = score_captioned_shape(&join_glyphs(&candidate.glyphs), kind);
+    candidate.score = pairing.caption.weight * pairing.strength * shape_score;
+
+    let touches_caption =
+        !pairing.caption.has_certain_end && span.is_in_line_of(pairing.caption.span);
+    let is_cut_from_cell = span.glyphs().len() < pairing.value.glyphs().len();
+    candidate.has_uncertain_extent |= kind == IdentifierKind::SerialNumber
+        && (touches_caption || is_cut_from_cell || touches_next_caption(span));
+    Some(candidate)
+}
+
+fn build_uncaptioned_candidate<'a>(
+    plate: &Plate<'a>,
+    cell: Span<'a>,
+    kind: IdentifierKind,
+) -> Option<Candidate<'a>> {
+    if plate.find_claim(cell).is_some() {
+        return None;
+    }
+    let span = cut_identifier(cell, kind)?;
+    let mut candidate = build_candidate(span, None, kind);
+    let relative_height = plate.measure_relative_height(span);
+    let prominence = match kind {
+        IdentifierKind::SerialNumber if span.end < cell.end => 0.7,
+        IdentifierKind::SerialNumber => 0.85 + 0.3 * relative_height,
+        IdentifierKind::Model => 0.7 + 0.5 * relative_height,
+    };
+    let shape_score = score_uncaptioned_shape(&join_glyphs(&candidate.glyphs), kind);
+    candidate.score = UNCAPTIONED_WEIGHT * shape_score * prominence * span.line.mean_probability;
+    Some(candidate)
+}
+
+fn build_candidate<'a>(
+    span: Span<'a>,
+    continuation: Option<Span>,
+    kind: IdentifierKind,
+) -> Candidate<'a> {
+    let mut glyphs = span.to_display_glyphs();
+    let mut bounds = span.bounds();
+    if let Some(continuation) = continuation {
+        glyphs.push(Glyph {
+            value: ' ',
+            probability: 1.0,
+        });
+        glyphs.extend(continuation.to_display_glyphs());
+        bounds = RotatedBox::from_points(
+            [bounds.corners(), continuation.bounds().corners()].concat(),
+            bounds.angle,
+        );
+    }
+    resolve_confusable_glyphs(&mut glyphs, kind);
+    let has_uncertain_extent = continuation.is_some()
+        || span.line.photo.is_at_edge(bounds)
+        || (kind == IdentifierKind::SerialNumber && !is_single_complete_word(&glyphs));
+    Candidate {
+        glyphs,
+        source: span.line.photo.to_source(bounds),
+        span: Some(span),
+        score: 0.0,
+        has_uncertain_extent,
+    }
+}
+
+/// Finds the rest of a value that the detector split into two boxes.
+fn find_continuation<'a>(plate: &Plate<'a>, span: Span, kind: IdentifierKind) -> Option<Span<'a>> {
+    let is_adjacent = |cell: &Span| {
+        measure_link(span, *cell, Direction::Right)
+            .is_some_and(|link| link.is_aligned && link.gap <= MAX_CONTINUATION_GAP)
+    };
+    let cell = plate
+        .cells
+        .iter()
+        .copied()
+        .filter(|cell| cell.prefix().trim().is_empty())
+        .find(is_adjacent)?;
+    let is_unclaimed = plate
+        .find_claim(cell)
+        .is_none_or(|claim| claim.caption.topic == kind.to_key());
+    cut_identifier(cell, kind).filter(|rest| {
+        is_unclaimed && score_captioned_shape(&rest.text(), IdentifierKind::Model) > 0.5
+    })
+}
+
+/// Whether the text after `span` was taken for a caption although no space precedes it.
+fn touches_next_caption(span: Span) -> bool {
+    let next_text = span.suffix().trim();
+    !next_text.is_empty()
+        && !Span {
+            start: span.end,
+            end: next_text.start,
+            ..span
+        }
+        .text()
+        .contains(' ')
+}
+
+fn is_single_complete_word(glyphs: &[Glyph]) -> bool {
+    let is_code_character =
+        |glyph: &Glyph| glyph.value.is_ascii_alphanumeric() || "-/.".contains(glyph.value);
+    glyphs.len() >= MIN_COMPLETE_SERIAL_NUMBER_LENGTH && glyphs.iter().all(is_code_character)
+}

@@ -1,0 +1,77 @@
+//! Glyphs that the recogniser confuses while it reports a high probability.
+
+use super::IdentifierKind;
+use crate::extraction::text::{Glyph, join_glyphs};
+
+/// The probability of a glyph whose shape does not decide between a letter and a digit.
+const AMBIGUOUS_PROBABILITY: f32 = 0.8;
+/// Words in model names that end in the letter O.
+const WORDS_ENDING_IN_O: [&str; 10] = [
+    "PRO", "ECO", "EVO", "NEO", "DUO", "ISO", "AUTO", "NANO", "MICRO", "TURBO",
+];
+
+/// Corrects the letters that are more probably digits, and lowers the probability of each glyph
+/// that could be either.
+pub fn resolve_confusable_glyphs(glyphs: &mut [Glyph], kind: IdentifierKind) {
+    restore_upper_case(glyphs);
+    for segment in glyphs.split_mut(|glyph| !glyph.value.is_alphanumeric()) {
+        let has_digit = segment.iter().any(|glyph| glyph.value.is_ascii_digit());
+        // The letters of a model often form a word, which the recogniser reads reliably.
+        if has_digit || kind == IdentifierKind::SerialNumber {
+            for index in 0..segment.len() {
+                resolve_glyph(segment, index, has_digit, kind);
+            }
+        }
+    }
+}
+
+fn resolve_glyph(segment: &mut [Glyph], index: usize, has_digit: bool, kind: IdentifierKind) {
+    let previous = index
+        .checked_sub(1)
+        .map(|previous_index| segment[previous_index].value);
+    let next = segment.get(index + 1).map(|glyph| glyph.value);
+    let neighbours = || previous.into_iter().chain(next);
+    let touches_digit = neighbours().any(|value| value.is_ascii_digit());
+    let touches_letter = neighbours().any(char::is_alphabetic);
+    let starts_word = index == 0
+        && segment
+            .get(1..3)
+            .is_some_and(|rest| rest.iter().all(|glyph| glyph.value.is_alphabetic()));
+
+    let resolved_value = match segment[index].value {
+        // Makers avoid the letters O and I beside digits.
+        'O' | 'o' if ends_word(&segment[..=index]) && kind == IdentifierKind::Model => return,
+        'O' | 'o' if touches_digit || (has_digit && next.is_none()) => '0',
+        'I' | 'l' if touches_digit && !touches_letter => '1',
+        '0' if kind == IdentifierKind::Model && starts_word => 'O',
+        value @ ('I' | 'l') if touches_digit => value,
+        value @ ('O' | 'o' | 'I' | 'l') if kind == IdentifierKind::SerialNumber => value,
+        value @ ('0' | '1')
+            if kind == IdentifierKind::SerialNumber && touches_letter && !touches_digit =>
+        {
+            value
+        }
+        _ => return,
+    };
+    segment[index] = Glyph {
+        value: resolved_value,
+        probability: segment[index].probability.min(AMBIGUOUS_PROBABILITY),
+    };
+}
+
+fn ends_word(glyphs: &[Glyph]) -> bool {
+    let text = join_glyphs(glyphs).to_uppercase();
+    WORDS_ENDING_IN_O.iter().any(|word| text.ends_with(word))
+}
+
+/// Some letters have the same shape in both cases. They are capitals if all other letters are.
+fn restore_upper_case(glyphs: &mut [Glyph]) {
+    let has_distinct_lower_case = glyphs
+        .iter()
+        .any(|glyph| glyph.value.is_lowercase() && !"ckmopsuvwz".contains(glyph.value));
+    if !has_distinct_lower_case {
+        glyphs
+            .iter_mut()
+            .for_each(|glyph| glyph.value.make_ascii_uppercase());
+    }
+}
