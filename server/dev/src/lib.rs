@@ -11,5 +11,5 @@ pub use self::{
     fake_analyzer::FakeAnalyzer,
     recording_mailer::RecordingMailer,
     routes::build_dev_router,
-    settings::{build_dev_settings, get_checkout_path},
+    settings::{build_dev_settings, get_checkout_path, get_test_model_directory},
 };

@@ -46,6 +46,14 @@ pub fn complete_document(mut document: OpenApi) -> OpenApi {
 }
 
 fn complete_responses(operation: &mut Operation) {
+    // OpenAPI 3.1 requires a description for each response.
+    for response in operation.responses.responses.values_mut() {
+        if let RefOr::T(response) = response
+            && response.description.is_empty()
+        {
+            response.description = "Success".to_owned();
+        }
+    }
     let problem = Content::new(Some(Ref::from_schema_name("Problem")));
     let error_response: Response = ResponseBuilder::new()
         .description("An error")

@@ -6,10 +6,11 @@ use super::{
     pull::load_page,
 };
 use crate::{
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     http::extract::{Json, Query},
     session_token::SessionClaims,
     state::AppState,
+    validation::check_timestamp,
 };
 
 pub fn build_router() -> OpenApiRouter<AppState> {
@@ -23,5 +24,9 @@ async fn pull_changes(
     claims: SessionClaims,
     Query(query): Query<SyncQuery>,
 ) -> ApiResult<Json<SyncPage>> {
+    if let Some(since) = &query.since {
+        check_timestamp(since, &())
+            .map_err(|error| ApiError::invalid_field("since", error.message()))?;
+    }
     Ok(Json(load_page(&state, &claims, &query).await?))
 }

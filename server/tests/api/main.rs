@@ -4,4 +4,16 @@
 
 mod support;
 
+mod access;
+mod analyses;
+mod asset_types;
+mod assets;
+mod auth;
+mod http;
 mod inventories;
+mod jobs;
+mod live;
+mod media_failures;
+mod photos;
+mod startup;
+mod sync;

@@ -87,6 +87,13 @@ pub async fn send_request(request: RequestBuilder) -> TestResponse {
     }
 }
 
+pub fn count_status(responses: &[TestResponse], status: StatusCode) -> usize {
+    responses
+        .iter()
+        .filter(|response| response.status == status)
+        .count()
+}
+
 pub struct TestResponse {
     pub status: StatusCode,
     pub headers: HeaderMap,

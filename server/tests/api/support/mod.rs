@@ -1,7 +1,10 @@
 //! The test harness.
 
+mod accounts;
+mod analyses;
 mod client;
 mod database;
+mod faults;
 mod images;
 mod records;
 mod server;
@@ -12,7 +15,7 @@ pub use reqwest::{Method, StatusCode};
 pub use serde_json::{Value, json};
 pub use uuid::Uuid;
 
-pub use self::{client::*, database::TestDatabase, images::*, records::*, server::*};
+pub use self::{client::*, database::TestDatabase, faults::*, images::*, records::*, server::*};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(120);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);

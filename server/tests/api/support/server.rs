@@ -2,10 +2,13 @@ use std::sync::Arc;
 
 use object_store::memory::InMemory;
 use platemark_dev::{FakeAnalyzer, RecordingMailer, build_dev_router, build_dev_settings};
-use platemark_entity::{job, member};
+use platemark_entity::{asset, job};
 use platemark_server::{
+    access::Access,
+    assets::{dto::AssetInput, save_assets},
     build_job_registry,
     database::connect_database,
+    error::ApiResult,
     jobs::run_cleanups,
     server::{initialize_logging, run_server},
     settings::Settings,
@@ -20,7 +23,7 @@ use super::*;
 pub use platemark_entity::member::Role;
 
 pub const OWNER_EMAIL: &str = "owner@example.com";
-pub const POOL_SIZE: u32 = 4;
+const POOL_SIZE: u32 = 4;
 
 pub struct TestServer {
     /// The owner of a new workspace on the free plan.
@@ -102,95 +105,49 @@ impl TestServer {
         }
     }
 
-    /// Requests a sign-in code and reads it from the recorded mail.
-    pub async fn request_code(&self, email: &str) -> String {
-        let response = self
-            .anonymous
-            .post("/auth/code", &json!({ "email": email }))
-            .await;
-        assert_eq!(
-            response.status,
-            StatusCode::NO_CONTENT,
-            "{}",
-            response.text()
-        );
-        self.mailer.list_mail(email).await[0].subject[..6].to_owned()
+    pub async fn shut_down(&mut self) {
+        self.state.shutdown.cancel();
+        (&mut self.task).await.unwrap().unwrap();
     }
 
-    /// Signs in as the owner of another new workspace.
-    pub async fn sign_up(&self, email: &str) -> TestClient {
-        self.sign_in(email, json!({ "workspaceName": "Northside Surveys" }))
-            .await
-    }
-
-    /// `choice` holds the `workspaceName` or the `workspaceId` to send, if any.
-    pub async fn sign_in(&self, email: &str, choice: Value) -> TestClient {
-        let code = self.request_code(email).await;
-        let body = merge_json(&choice, json!({ "email": email, "code": code }));
-        self.anonymous.with_session(
-            self.anonymous
-                .post("/auth/verify", &body)
-                .await
-                .expect_json(),
-        )
-    }
-
-    /// Puts the owner's workspace on the pro plan, adds a member to it and signs that member in.
-    pub async fn add_member(&self, role: Role, inventory_ids: Option<Vec<Uuid>>) -> TestClient {
-        let email = format!("member-{}@example.com", Uuid::new_v4().simple());
-        self.owner.set_plan(json!({ "plan": "pro" })).await;
-        self.store_invitation(&email, role, inventory_ids).await;
-        self.sign_in(&email, json!({ "workspaceId": self.owner.workspace_id() }))
-            .await
-    }
-
-    pub async fn store_invitation(
+    /// Writes one asset for each name as one batch, which is far faster than one request each.
+    pub async fn store_assets(
         &self,
-        email: &str,
-        role: Role,
-        inventory_ids: Option<Vec<Uuid>>,
-    ) {
-        self.store_member(member::Model {
-            id: Uuid::new_v4(),
-            workspace_id: self.owner.workspace_id(),
-            email: email.to_owned(),
-            role,
-            inventory_ids,
-            inviter_email: Some(OWNER_EMAIL.to_owned()),
-            created_at: chrono::Utc::now(),
-            ..Default::default()
-        })
-        .await;
-    }
-
-    pub async fn update_member(&self, client: &TestClient, edit: impl FnOnce(&mut member::Model)) {
-        let select = member::Entity::find()
-            .filter(member::Column::WorkspaceId.eq(client.workspace_id()))
-            .filter(member::Column::Email.eq(client.email()));
-        let mut member = select.one(&self.state.database).await.unwrap().unwrap();
-        edit(&mut member);
-        self.store_member(member).await;
-    }
-
-    pub async fn revoke_member(&self, client: &TestClient) {
-        self.update_member(client, |member| {
-            member.status = member::MemberStatus::Revoked
-        })
-        .await;
-    }
-
-    async fn store_member(&self, member: member::Model) {
-        let mut transaction = self.state.begin_write(member.workspace_id).await.unwrap();
-        transaction.save_record(member).await.unwrap();
+        inventory: &Value,
+        names: &[&str],
+    ) -> Vec<ApiResult<asset::Model>> {
+        let template: AssetInput =
+            serde_json::from_value(self.owner.build_asset(inventory, json!({})).await).unwrap();
+        let writes = names.iter().map(|&name| {
+            (
+                Uuid::new_v4(),
+                AssetInput {
+                    name: name.to_owned(),
+                    ..template.clone()
+                },
+            )
+        });
+        let claims = self
+            .state
+            .token_keys
+            .verify_token(Some(self.owner.token()))
+            .unwrap();
+        let mut transaction = self.state.begin_write(claims.workspace_id).await.unwrap();
+        let access = Access::load(&transaction, &claims).await.unwrap();
+        let results = save_assets(&mut transaction, &access, writes.collect())
+            .await
+            .unwrap();
         transaction.commit().await.unwrap();
+        results
     }
 
     pub async fn execute_sql(&self, sql: &str) {
         self.state.database.execute_unprepared(sql).await.unwrap();
     }
 
-    pub async fn count_rows(&self, table_name: &str) -> u64 {
-        let sql = format!("SELECT FROM {table_name}");
+    /// `source` is a table name, optionally followed by a WHERE clause.
+    pub async fn count_rows(&self, source: &str) -> u64 {
+        let sql = format!("SELECT FROM {source}");
         self.state
             .database
             .execute_unprepared(&sql)

@@ -1,0 +1,3 @@
+mod failures;
+mod requests;
+mod review;

@@ -1,0 +1,4 @@
+mod cursor;
+mod idempotency;
+mod locking;
+mod visibility;
