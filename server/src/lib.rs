@@ -37,6 +37,8 @@ pub mod live;
 pub mod locations;
 pub mod members;
 pub mod photos;
+pub mod search;
+pub mod statistics;
 pub mod sync;
 pub mod workspaces;
 
@@ -53,12 +55,11 @@ use crate::{jobs::JobRegistry, state::AppState};
     live::dto::LiveCredentials,
     live::dto::LiveMessage,
     media::PhotoSize,
-    folders::dto::FolderInput,
-    folders::dto::DeleteFolderInput,
+    search::dto::AssetSort,
+    search::dto::SortDirection,
     incidents::dto::IncidentInput,
     labels::dto::LabelInput,
     labels::dto::SavedLabel,
-    locations::dto::LocationInput,
     members::dto::MemberInput,
 )))]
 struct ExtraSchemas;
@@ -69,10 +70,14 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(asset_types::build_router())
         .merge(assets::build_router())
         .merge(auth::build_router())
+        .merge(folders::build_router())
         .merge(http::health::build_router())
         .merge(inventories::build_router())
         .merge(live::build_router())
+        .merge(locations::build_router())
         .merge(photos::build_router())
+        .merge(search::build_router())
+        .merge(statistics::build_router())
         .merge(sync::build_router())
 }
 

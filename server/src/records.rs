@@ -105,6 +105,38 @@ pub fn check_version<R: SyncedRecord, Dto: Serialize>(
     ))
 }
 
+pub fn check_same_inventory<R: SyncedRecord>(
+    stored: Option<&R>,
+    inventory_id: Uuid,
+) -> ApiResult<()> {
+    if stored.is_some_and(|record| record.inventory_id() != Some(inventory_id)) {
+        let reason = format!("the {} cannot move to another inventory", R::NAME);
+        return Err(ApiError::invalid_field("inventoryId", reason));
+    }
+    Ok(())
+}
+
+/// A reference to a deleted parent becomes `None`, so that an offline capture still uploads.
+pub fn resolve_parent_id<R: SyncedRecord>(
+    parents: &HashMap<Uuid, R>,
+    parent_id: Option<Uuid>,
+    inventory_id: Uuid,
+    field: &str,
+) -> ApiResult<Option<Uuid>> {
+    let Some(parent_id) = parent_id else {
+        return Ok(None);
+    };
+    match parents.get(&parent_id) {
+        Some(parent) if parent.inventory_id() == Some(inventory_id) => {
+            Ok((!parent.is_deleted()).then_some(parent_id))
+        }
+        _ => Err(ApiError::invalid_field(
+            field,
+            format!("{} {parent_id} is not in inventory {inventory_id}", R::NAME),
+        )),
+    }
+}
+
 /// Sets `deleted_at` after the version check. A record that is already deleted is returned as it is.
 pub async fn delete_record<R: SyncedRecord, Dto: Serialize>(
     transaction: &mut WriteTransaction,

@@ -15,6 +15,7 @@ pub mod label;
 pub mod location;
 pub mod member;
 pub mod rate_limit;
+pub mod search_entry;
 pub mod session;
 pub mod sign_in_code;
 pub mod sync_epoch;

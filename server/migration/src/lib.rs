@@ -16,6 +16,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0001_accounts"),
     include_migration!("0002_inventories"),
     include_migration!("0003_infrastructure"),
+    include_migration!("0004_search"),
 ];
 
 #[derive(Clone, Copy, Hash)]

@@ -8,8 +8,8 @@ use uuid::Uuid;
 use super::{cancel::select_unfinished_analyses, job::AnalysisJob};
 use crate::{
     access::Access,
-    assets::get_editable_asset,
     error::{ApiError, ApiResult},
+    inventories::get_editable_record,
     jobs::enqueue_job,
     problem::ErrorCode,
     rate_limit::RateLimit,
@@ -30,7 +30,7 @@ pub async fn request_analysis(
     asset_id: Uuid,
     id: Uuid,
 ) -> ApiResult<analysis::Model> {
-    let asset = get_editable_asset(transaction, access, asset_id).await?;
+    let asset = get_editable_record::<asset::Entity>(transaction, access, asset_id).await?;
     if let Some(existing) = find_existing_analysis(transaction, access, asset_id, id).await? {
         return Ok(existing);
     }

@@ -6,28 +6,15 @@ use uuid::Uuid;
 
 use super::{
     dto::Asset,
-    store::{AssetChange, store_asset_change, store_asset_changes},
+    store::{AssetChange, store_asset_change},
 };
 use crate::{
     access::Access,
     error::ApiResult,
-    inventories::get_active_inventory,
+    inventories::get_editable_record,
     records::{check_version, get_record},
     write_transaction::WriteTransaction,
 };
-
-/// Deletes `assets` without checking access or versions.
-pub async fn delete_assets(
-    transaction: &mut WriteTransaction,
-    user_id: Uuid,
-    assets: Vec<asset::Model>,
-) -> ApiResult<Vec<asset::Model>> {
-    let changes = assets
-        .into_iter()
-        .map(|asset| build_deletion(transaction, asset))
-        .collect();
-    store_asset_changes(transaction, user_id, changes).await
-}
 
 pub async fn delete_asset(
     transaction: &mut WriteTransaction,
@@ -35,7 +22,7 @@ pub async fn delete_asset(
     id: Uuid,
     version: i32,
 ) -> ApiResult<asset::Model> {
-    let stored = get_editable_asset(transaction, access, id).await?;
+    let stored = get_editable_record::<asset::Entity>(transaction, access, id).await?;
     if stored.is_deleted() {
         return Ok(stored);
     }
@@ -50,7 +37,7 @@ pub async fn restore_asset(
     access: &Access,
     id: Uuid,
 ) -> ApiResult<asset::Model> {
-    let stored = get_editable_asset(transaction, access, id).await?;
+    let stored = get_editable_record::<asset::Entity>(transaction, access, id).await?;
     if !stored.is_deleted() {
         return Ok(stored);
     }
@@ -63,18 +50,6 @@ pub async fn restore_asset(
         asset.deleted_at = None;
     });
     store_asset_change(transaction, access.user_id, change).await
-}
-
-/// Returns an asset, deleted or not, of an active inventory in which `access` may write.
-pub async fn get_editable_asset(
-    transaction: &WriteTransaction,
-    access: &Access,
-    id: Uuid,
-) -> ApiResult<asset::Model> {
-    access.require_editor()?;
-    let asset = get_record::<asset::Entity>(transaction, access, id).await?;
-    get_active_inventory(transaction, access, asset.inventory_id).await?;
-    Ok(asset)
 }
 
 fn build_deletion(transaction: &WriteTransaction, stored: asset::Model) -> AssetChange {

@@ -73,7 +73,13 @@ pub async fn record_history(
 /// Returns `None` for a write that changes nothing.
 fn describe_change(change: &AssetChange) -> Option<(HistoryAction, Diff)> {
     let Some(old) = &change.old else {
-        return Some((HistoryAction::Created, Diff::default()));
+        // A creation lists only its photos. The first values of other fields are not repeated.
+        let without_photos = asset::Model {
+            photos: Default::default(),
+            ..change.new.clone()
+        };
+        let diff = compare_assets(&without_photos, &change.new);
+        return Some((HistoryAction::Created, Diff(diff)));
     };
     let diff = compare_assets(old, &change.new);
     let action = match (old.deleted_at, change.new.deleted_at) {

@@ -12,7 +12,6 @@ mod store;
 
 pub use self::{
     custom_fields::check_field_value,
-    deletion::{delete_assets, get_editable_asset},
     qr_token::{derive_tag, generate_qr_token},
     routes::build_router,
     save::{save_asset, save_assets},

@@ -3,7 +3,6 @@
 use std::collections::{HashMap, HashSet};
 
 use platemark_entity::{
-    SyncedRecord,
     asset::{AssetPhoto, AssetPhotos},
     asset_type, folder, inventory, label, location,
 };
@@ -16,7 +15,7 @@ use crate::{
     error::{ApiError, ApiResult},
     inventories::require_active_inventory,
     media::uploads::Uploads,
-    records::find_records,
+    records::{find_records, resolve_parent_id},
     write_transaction::WriteTransaction,
 };
 
@@ -147,25 +146,4 @@ async fn find_used_qr_tokens(
         .all(transaction)
         .await?;
     Ok(labels.into_iter().map(|label| label.token).collect())
-}
-
-/// A reference to a deleted parent becomes `None`, so that an offline capture still uploads.
-fn resolve_parent_id<R: SyncedRecord>(
-    parents: &HashMap<Uuid, R>,
-    parent_id: Option<Uuid>,
-    inventory_id: Uuid,
-    field: &str,
-) -> ApiResult<Option<Uuid>> {
-    let Some(parent_id) = parent_id else {
-        return Ok(None);
-    };
-    match parents.get(&parent_id) {
-        Some(parent) if parent.inventory_id() == Some(inventory_id) => {
-            Ok((!parent.is_deleted()).then_some(parent_id))
-        }
-        _ => Err(ApiError::invalid_field(
-            field,
-            format!("{} {parent_id} is not in inventory {inventory_id}", R::NAME),
-        )),
-    }
 }

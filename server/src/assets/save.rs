@@ -14,7 +14,7 @@ use super::{
 use crate::{
     access::Access,
     error::{ApiError, ApiResult},
-    records::{check_version, find_records},
+    records::{check_same_inventory, check_version, find_records},
     validation::validate_input,
     write_transaction::WriteTransaction,
 };
@@ -104,12 +104,7 @@ fn apply_input(
     base: asset::Model,
     input: AssetInput,
 ) -> ApiResult<asset::Model> {
-    if input.inventory_id != base.inventory_id {
-        return Err(ApiError::invalid_field(
-            "inventoryId",
-            "an asset cannot move to another inventory",
-        ));
-    }
+    check_same_inventory(Some(&base), input.inventory_id)?;
     let field_defs = &references.get_asset_type(&input)?.field_defs.0;
     check_custom_fields(&input.custom_fields, &base.custom_fields.0, field_defs)?;
     let tag = match input.tag.as_ref().unwrap_or(&base.tag) {

@@ -9,6 +9,7 @@ use crate::{
     analyses::{cancel_asset_analyses, mark_analysis_reviewed},
     error::ApiResult,
     media::uploads::claim_uploads,
+    search::update_search_entries,
     write_transaction::WriteTransaction,
 };
 
@@ -29,6 +30,16 @@ impl AssetChange {
             new,
             reviewed_analysis_id: None,
         }
+    }
+
+    pub fn from_edits(
+        stored_assets: Vec<asset::Model>,
+        edit: impl Fn(&mut asset::Model),
+    ) -> Vec<Self> {
+        stored_assets
+            .into_iter()
+            .map(|stored| Self::from_edit(stored, &edit))
+            .collect()
     }
 
     fn list_added_storage_keys(&self) -> impl Iterator<Item = Uuid> {
@@ -77,6 +88,7 @@ pub async fn store_asset_changes(
 
     transaction.save_records(&mut assets).await?;
     transaction.save_records(&mut labels).await?;
+    update_search_entries(transaction, &assets).await?;
     record_history(transaction, user_id, &changes).await?;
     claim_uploads(transaction, storage_keys).await?;
     cancel_asset_analyses(transaction, deleted_asset_ids).await?;

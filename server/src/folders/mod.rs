@@ -1,3 +1,13 @@
 //! The folders of an inventory's tree.
 
+mod deletion;
 pub mod dto;
+mod routes;
+mod save;
+mod tree;
+
+pub use self::{
+    routes::build_router,
+    save::{MAX_FOLDER_DEPTH, resolve_folder_id, save_folder},
+    tree::Subtree,
+};

@@ -1,6 +1,6 @@
 //! Rules about active inventories, which are those that are not deleted.
 
-use platemark_entity::inventory;
+use platemark_entity::{SyncedRecord, inventory};
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, PaginatorTrait, QueryFilter};
 use uuid::Uuid;
 
@@ -21,6 +21,20 @@ pub async fn get_active_inventory(
     let inventory = get_record::<inventory::Entity>(connection, access, id).await?;
     require_active_inventory(&inventory)?;
     Ok(inventory)
+}
+
+/// Returns a record, deleted or not, of an active inventory in which `access` may write.
+pub async fn get_editable_record<E: EntityTrait<Model: SyncedRecord>>(
+    transaction: &WriteTransaction,
+    access: &Access,
+    id: Uuid,
+) -> ApiResult<E::Model> {
+    access.require_editor()?;
+    let record = get_record::<E>(transaction, access, id).await?;
+    if let Some(inventory_id) = record.inventory_id() {
+        get_active_inventory(transaction, access, inventory_id).await?;
+    }
+    Ok(record)
 }
 
 pub fn require_active_inventory(inventory: &inventory::Model) -> ApiResult<()> {

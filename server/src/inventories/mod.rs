@@ -6,6 +6,9 @@ mod routes;
 mod save;
 
 pub use self::{
-    active::{count_active_inventories, get_active_inventory, require_active_inventory},
+    active::{
+        count_active_inventories, get_active_inventory, get_editable_record,
+        require_active_inventory,
+    },
     routes::build_router,
 };

@@ -8,6 +8,7 @@ mod faults;
 mod images;
 mod records;
 mod server;
+mod tree;
 
 use std::time::{Duration, Instant};
 

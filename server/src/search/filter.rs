@@ -1,0 +1,143 @@
+//! Turns an `AssetFilter` into conditions on `search_entries`.
+
+use platemark_entity::{folder, inventory, location, search_entry::Column};
+use sea_orm::{
+    ColumnTrait, Condition, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect, QueryTrait,
+    sea_query::Expr,
+};
+use uuid::Uuid;
+
+use super::{dto::AssetFilter, normalization::parse_search_terms, sort_keys::BLANK_KEY};
+use crate::{
+    access::Access,
+    error::{ApiError, ApiResult},
+    folders::Subtree,
+    records::get_record,
+    validation::validate_input,
+};
+
+const TO_REVIEW_SQL: &str = "
+    asset_id IN (
+        SELECT asset_id FROM analyses unreviewed
+        WHERE workspace_id = $1 AND reviewed_at IS NULL AND deleted_at IS NULL AND NOT EXISTS (
+            SELECT FROM analyses
+            WHERE asset_id = unreviewed.asset_id
+                AND created_at > unreviewed.created_at
+                AND deleted_at IS NULL
+        )
+    )";
+
+pub struct FilterConditions {
+    /// Selects the requested inventories that the caller may view.
+    pub scope: Condition,
+    /// Selects the matches in them.
+    pub criteria: Condition,
+}
+
+impl FilterConditions {
+    pub async fn load(
+        connection: &impl ConnectionTrait,
+        access: &Access,
+        filter: AssetFilter,
+    ) -> ApiResult<Self> {
+        validate_input(&filter)?;
+        let inventory_ids = list_inventory_ids(connection, access, filter.inventory_id).await?;
+        // Only `=` lets PostgreSQL read the index on `inventory_id` in sort order.
+        let inventory_condition = match inventory_ids[..] {
+            [inventory_id] => Column::InventoryId.eq(inventory_id),
+            _ => Column::InventoryId.eq_any(inventory_ids.clone()),
+        };
+        let scope = Condition::all()
+            .add(Column::WorkspaceId.eq(access.workspace.id))
+            .add(inventory_condition);
+        let criteria = build_node_condition(connection, access, &filter)
+            .await?
+            .add(build_query_condition(
+                filter.query.as_deref().unwrap_or_default(),
+            ))
+            .add_option(
+                filter
+                    .to_review
+                    .then(|| build_to_review_condition(access.workspace.id)),
+            )
+            .add(build_field_condition(filter));
+        Ok(Self { scope, criteria })
+    }
+}
+
+/// Returns the active inventories that `access` may view, or only `requested_id`. If that is not
+/// one of them, it answers 404.
+pub async fn list_inventory_ids(
+    connection: &impl ConnectionTrait,
+    access: &Access,
+    requested_id: Option<Uuid>,
+) -> ApiResult<Vec<Uuid>> {
+    let inventory_ids: Vec<Uuid> = inventory::Entity::find()
+        .select_only()
+        .column(inventory::Column::Id)
+        .filter(inventory::Column::WorkspaceId.eq(access.workspace.id))
+        .filter(inventory::Column::DeletedAt.is_null())
+        .filter(access.build_inventory_condition(inventory::Column::Id))
+        .apply_if(requested_id, |select, id| {
+            select.filter(inventory::Column::Id.eq(id))
+        })
+        .into_tuple()
+        .all(connection)
+        .await?;
+    match requested_id {
+        Some(id) if inventory_ids.is_empty() => Err(ApiError::not_found("inventory", id)),
+        _ => Ok(inventory_ids),
+    }
+}
+
+pub fn build_to_review_condition(workspace_id: Uuid) -> Expr {
+    Expr::cust_with_values(TO_REVIEW_SQL, [workspace_id])
+}
+
+async fn build_node_condition(
+    connection: &impl ConnectionTrait,
+    access: &Access,
+    filter: &AssetFilter,
+) -> ApiResult<Condition> {
+    let mut condition = Condition::all();
+    if let Some(id) = filter.folder_id {
+        let folder = get_record::<folder::Entity>(connection, access, id).await?;
+        let subtree = Subtree::load(connection, &folder).await?;
+        condition = condition.add(Column::NodeId.eq_any(subtree.list_node_ids()));
+    }
+    if let Some(id) = filter.location_id {
+        let location = get_record::<location::Entity>(connection, access, id).await?;
+        condition = condition.add(Column::NodeId.eq(location.id));
+    }
+    Ok(condition)
+}
+
+/// A query of separators alone, such as `%`, matches nothing. No term holds a `LIKE` wildcard.
+fn build_query_condition(query: &str) -> Condition {
+    let terms = parse_search_terms(query);
+    if terms.is_empty() && !query.trim().is_empty() {
+        return Condition::all().add(Expr::value(false));
+    }
+    let matches = terms.iter().map(|term| Column::SearchText.contains(term));
+    matches.fold(Condition::all(), Condition::add)
+}
+
+fn build_field_condition(filter: AssetFilter) -> Condition {
+    let serial_number_condition = filter.has_serial_number.map(|has_serial_number| {
+        if has_serial_number {
+            Column::SerialNumberKey.ne(BLANK_KEY)
+        } else {
+            Column::SerialNumberKey.eq(BLANK_KEY)
+        }
+    });
+    Condition::all()
+        .add_option(filter.type_ids.map(|ids| Column::TypeId.eq_any(ids)))
+        .add_option(
+            filter
+                .conditions
+                .map(|values| Column::Condition.is_in(values)),
+        )
+        .add_option(serial_number_condition)
+        .add_option(filter.created_from.map(|time| Column::CreatedAt.gte(time)))
+        .add_option(filter.created_before.map(|time| Column::CreatedAt.lt(time)))
+}
