@@ -1,0 +1,30 @@
+import { generateEmail, readSignInCode } from '../../dev/server/signIn';
+import { test } from '../support/fixtures';
+import { takeScreenshots } from '../support/screenshots';
+
+test('Sign in', async ({ page, owner }) => {
+  const email = generateEmail('invited');
+  await owner.setPlan('pro', 10);
+  await owner.createRecord('/members', { email, role: 'editor' });
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Send code' }).waitFor();
+  await takeScreenshots(page, 'sign-in-email');
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const codeField = page.getByRole('textbox', { name: '6-digit code' });
+  await codeField.fill('408');
+  await takeScreenshots(page, 'sign-in-code');
+
+  await codeField.fill('408125');
+  await page.getByRole('alert').waitFor();
+  await takeScreenshots(page, 'sign-in-wrong-code');
+
+  await codeField.fill(await readSignInCode(owner.apiUrl, email));
+  await page.getByText('You are invited').waitFor();
+  await takeScreenshots(page, 'sign-in-invitation');
+
+  await page.getByRole('button', { name: 'Create my own workspace' }).click();
+  await takeScreenshots(page, 'sign-in-workspace');
+});
