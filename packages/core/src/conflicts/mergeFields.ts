@@ -1,5 +1,6 @@
 import type { Asset, AssetType, Collection, FieldDefinition, PhotoSlot } from '../api/records';
 import { findPhoto, PHOTO_SLOTS, removePhoto, setPhoto } from '../assets/photos';
+import type { TreePosition } from '../tree/types';
 
 /** The unit in which two versions of a record are compared and merged. */
 export interface MergeField<Item = object> {
@@ -24,13 +25,26 @@ type WithPhotos = { photos: ComparablePhoto[] };
 type WithCustomFields = Pick<Asset, 'customFields'>;
 type WithFieldDefs = Pick<AssetType, 'fieldDefs'>;
 
-const EDITABLE_PROPERTIES: Record<Collection, string[]> = {
-  members: ['role', 'status', 'inventoryIds'],
-  assetTypes: ['name', 'icon'],
-  inventories: ['name', 'clientLabel', 'siteKind'],
-  folders: ['name', 'parentId', 'sortIndex'],
-  locations: ['name', 'note', 'folderId', 'sortIndex'],
-  assets: [
+/** The JSON comparison covers arrays, and treats an absent value as null. */
+function isEqualValue(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify([first]) === JSON.stringify([second]);
+}
+
+function createPropertyFields(...keys: string[]): MergeField<Properties>[] {
+  return keys.map((key) => ({
+    key,
+    isEqual: (first, second) => isEqualValue(first[key], second[key]),
+    getPatch: (source) => ({ [key]: source[key] }),
+  }));
+}
+
+const PROPERTY_FIELDS: Record<Collection, MergeField[]> = {
+  members: createPropertyFields('role', 'status', 'inventoryIds'),
+  assetTypes: createPropertyFields('name', 'icon'),
+  inventories: createPropertyFields('name', 'clientLabel', 'siteKind'),
+  folders: createPropertyFields('name', 'parentId', 'sortIndex'),
+  locations: createPropertyFields('name', 'note', 'folderId', 'sortIndex'),
+  assets: createPropertyFields(
     'name',
     'typeId',
     'condition',
@@ -41,24 +55,18 @@ const EDITABLE_PROPERTIES: Record<Collection, string[]> = {
     'tag',
     'description',
     'isPublic',
-  ],
+  ),
   analyses: [],
-  incidents: ['status', 'priority', 'description', 'note'],
-  labels: ['assetId', 'inventoryId'],
+  incidents: createPropertyFields('status', 'priority', 'description', 'note'),
+  labels: createPropertyFields('assetId', 'inventoryId'),
 };
 
-function createPropertyField(key: string, names = [key]): MergeField<Properties> {
-  // The JSON comparison covers arrays, and treats an absent value as null.
-  const isEqualValue = (first: unknown, second: unknown): boolean =>
-    first === second || JSON.stringify([first]) === JSON.stringify([second]);
-  return {
-    key,
-    isEqual: (first, second) => names.every((name) => isEqualValue(first[name], second[name])),
-    getPatch: (source) => Object.fromEntries(names.map((name) => [name, source[name]])),
-  };
-}
-
-const POSITION_FIELD = createPropertyField('position', ['folderId', 'locationId']);
+const POSITION_FIELD: MergeField<TreePosition> = {
+  key: 'position',
+  isEqual: (first, second) =>
+    first.folderId === second.folderId && first.locationId === second.locationId,
+  getPatch: ({ folderId, locationId }) => ({ folderId, locationId }),
+};
 
 /** Compared as instants, because the server formats a timestamp differently from the device. */
 const CAPTURED_AT_FIELD: MergeField<Pick<Asset, 'capturedAt'>> = {
@@ -167,7 +175,7 @@ function listAssetTypeFields(versions: WithFieldDefs[]): MergeField[] {
 /** Returns the fields that occur in any of `versions`, which are versions of one record. */
 export function listMergeFields(collection: Collection, versions: object[]): MergeField[] {
   return [
-    ...EDITABLE_PROPERTIES[collection].map((name) => createPropertyField(name)),
+    ...PROPERTY_FIELDS[collection],
     ...(collection === 'assets' ? listAssetFields(versions as WithCustomFields[]) : []),
     ...(collection === 'assetTypes' ? listAssetTypeFields(versions as WithFieldDefs[]) : []),
   ];
