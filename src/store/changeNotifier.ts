@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const LONG_OUTBOX_LENGTH = 200;
-const THROTTLE_INTERVAL_MS = 500;
+const BATCH_INTERVAL_MS = 250;
 
 export interface ChangeNotifier {
   state: StoreApi<{ revision: number }>;
@@ -10,30 +10,24 @@ export interface ChangeNotifier {
 
 /**
  * Listeners recompute lists and counts in time proportional to the outbox. While it is long they are
- * throttled, because draining it would otherwise take quadratic time.
+ * notified in batches, so that a save does not wait for them and draining it is not quadratic.
  */
 export function createChangeNotifier(getOutboxLength: () => number): ChangeNotifier {
   const state = createStore(() => ({ revision: 0 }));
-  let isThrottled = false;
-  let hasSkippedChange = false;
+  let batchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function endThrottle(): void {
-    isThrottled = false;
-    if (hasSkippedChange) {
-      notifyListeners();
-    }
+  function publishRevision(): void {
+    clearTimeout(batchTimer);
+    batchTimer = undefined;
+    state.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
   function notifyListeners(): void {
-    hasSkippedChange = isThrottled;
-    if (isThrottled) {
-      return;
-    }
     if (getOutboxLength() > LONG_OUTBOX_LENGTH) {
-      isThrottled = true;
-      setTimeout(endThrottle, THROTTLE_INTERVAL_MS);
+      batchTimer ??= setTimeout(publishRevision, BATCH_INTERVAL_MS);
+    } else {
+      publishRevision();
     }
-    state.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
   return { state, notifyListeners };

@@ -2,8 +2,8 @@ import type { Collection } from '@platemark/core/api/records';
 
 import type { Transaction } from './storage/transaction';
 
-/** A part of the store that a query can depend on. */
-export type Source = Collection | 'outbox';
+/** What a query can depend on: a collection with or without the outbox laid over it, or the outbox. */
+export type Source = Collection | `cached/${Collection}` | 'outbox';
 
 /** Tracks which sources have changed, so that a query is recomputed only when needed. */
 export interface Revisions {

@@ -52,3 +52,14 @@ it('reads a shrunken value correctly if the app stopped before its parts were re
 
   expect(await readValue(storage)).toBe('short');
 });
+
+it('reads a long list of keys in batches that SQLite accepts', async () => {
+  const storage = createMemoryStorage();
+  const jsonStorage = await openJsonStorage(storage);
+  const values = new Map(Array.from({ length: 2_500 }, (_, index) => [`key/${index}`, index]));
+  await jsonStorage.writeValues(values);
+  const getMany = jest.spyOn(storage, 'getMany');
+
+  expect(await jsonStorage.readValues([...values.keys()])).toEqual([...values.values()]);
+  expect(Math.max(...getMany.mock.calls.map(([keys]) => keys.length))).toBeLessThan(999);
+});

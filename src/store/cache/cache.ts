@@ -31,8 +31,10 @@ export class Cache {
   ) {}
 
   listManifests(collection: Collection, inventoryId?: string): Manifest[] {
-    const manifests = this.revisions.memoize(`manifests/${collection}`, [collection], () =>
-      [...this.manifests.entries.values()].filter((each) => each.collection === collection),
+    const manifests = this.revisions.memoize(
+      `manifests/${collection}`,
+      [`cached/${collection}`],
+      () => [...this.manifests.entries.values()].filter((each) => each.collection === collection),
     );
     return inventoryId
       ? manifests.filter((each) => each.inventoryId === inventoryId || each.inventoryId === null)
@@ -63,11 +65,17 @@ export class Cache {
     return undefined;
   }
 
-  listRecords<C extends Collection>(collection: C, inventoryId?: string): LocalRecord<C>[] {
-    const recordLists = this.listManifests(collection, inventoryId).map(({ name }) =>
-      Array.from(this.segments.get(name)?.recordsByIndex.values() ?? []),
-    );
-    return ([] as LocalRecord[]).concat(...recordLists) as LocalRecord<C>[];
+  listRecords<C extends Collection>(
+    collection: C,
+    inventoryId?: string,
+  ): readonly LocalRecord<C>[] {
+    const source = `cached/${collection}` as const;
+    return this.revisions.memoize(`${source}/${inventoryId}`, [source], () => {
+      const recordLists = this.listManifests(collection, inventoryId).map(({ name }) =>
+        Array.from(this.segments.get(name)?.recordsByIndex.values() ?? []),
+      );
+      return ([] as LocalRecord[]).concat(...recordLists) as LocalRecord<C>[];
+    });
   }
 
   /** Stores `record` unless a higher version is cached. Its segment must be loaded. */
@@ -85,7 +93,7 @@ export class Cache {
     }
     setSegmentRecord(transaction, segment, record);
     this.manifests.setValue(transaction, name, updateManifest(manifest, oldRecord, record));
-    this.revisions.markChanged(collection, transaction);
+    this.markChanged(collection, transaction);
   }
 
   /** Rewrites a loaded collection, whatever the versions. `mapRecord` returns null to remove. */
@@ -110,6 +118,11 @@ export class Cache {
     }
     this.manifests.setValue(transaction, name, undefined);
     transaction.setEntry(this.segments, name, undefined);
+    this.markChanged(collection, transaction);
+  }
+
+  private markChanged(collection: Collection, transaction?: Transaction): void {
+    this.revisions.markChanged(`cached/${collection}`, transaction);
     this.revisions.markChanged(collection, transaction);
   }
 
@@ -127,7 +140,7 @@ export class Cache {
       // A different manifest means that the segment was removed during the read.
       if (this.manifests.entries.get(manifest.name) === manifest) {
         this.segments.set(manifest.name, segment);
-        this.revisions.markChanged(manifest.collection);
+        this.markChanged(manifest.collection);
         this.onLoad();
       }
     } finally {

@@ -6,36 +6,37 @@ import type { DiscardReason, WorkspaceStore } from '../workspaceStore';
 import { rebaseChanges, replaceReviewedAnalysis } from './rebase';
 import { releasePhotos } from './releasePhotos';
 
-/** Returns the operations on the records of `roots`, and those that need such a new record. */
+function groupByReferencedId(operations: readonly Operation[]): Map<string, Operation[]> {
+  const groups = new Map<string, Operation[]>();
+  for (const operation of operations) {
+    for (const id of listReferencedIds(operation)) {
+      const group = groups.get(id) ?? [];
+      group.push(operation);
+      groups.set(id, group);
+    }
+  }
+  return groups;
+}
+
+/**
+ * Returns, oldest first, the operations on the records of `roots` and those that need a record that
+ * one of them creates.
+ */
 export function listWithDependents(
-  store: WorkspaceStore,
+  { outbox }: WorkspaceStore,
   roots: readonly Operation[],
 ): Operation[] {
-  const recordIds = new Set(roots.map(({ record }) => record.id));
-  const uncreatedIds = new Set<string>();
-  const isAffected = (operation: Operation): boolean =>
-    recordIds.has(operation.record.id) ||
-    (operation.base === null && listReferencedIds(operation).some((id) => uncreatedIds.has(id)));
-
-  let affected: Operation[] = [];
-  let previousCount: number;
-  do {
-    previousCount = affected.length;
-    affected = store.outbox.listOperations().filter(isAffected);
-    for (const { base, record } of affected) {
-      recordIds.add(record.id);
-      if (base === null) {
-        uncreatedIds.add(record.id);
-      }
+  const operations = new Set(roots.flatMap(({ record }) => outbox.listRecordOperations(record.id)));
+  let dependentsById: Map<string, Operation[]> | undefined;
+  // Iterating a Set also visits the operations that are added during the iteration.
+  for (const { base, record } of operations) {
+    if (base === null) {
+      dependentsById ??= groupByReferencedId(outbox.listOperations());
+      outbox.listRecordOperations(record.id).forEach((each) => operations.add(each));
+      dependentsById.get(record.id)?.forEach((each) => operations.add(each));
     }
-  } while (affected.length > previousCount);
-
-  // An existing record loses only the operations that refer to a record that will not exist.
-  return store.outbox
-    .listOperations()
-    .filter(
-      (each) => isAffected(each) || listReferencedIds(each).some((id) => uncreatedIds.has(id)),
-    );
+  }
+  return [...operations].sort((first, second) => first.sequence - second.sequence);
 }
 
 /** Takes the values of `sideEffect` out of the later operations on the record `recordId`. */

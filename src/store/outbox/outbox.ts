@@ -47,6 +47,10 @@ export class Outbox {
     return this.operations.entries.size;
   }
 
+  get changedIds(): Pick<ReadonlySet<string>, 'has'> {
+    return this.changesByRecordId;
+  }
+
   allocateSequence(): number {
     this.lastSequence += 1;
     return this.lastSequence;
@@ -63,10 +67,6 @@ export class Outbox {
         (first, second) => first.sequence - second.sequence,
       ),
     );
-  }
-
-  hasChanges(recordId: string): boolean {
-    return this.changesByRecordId.has(recordId);
   }
 
   /** Returns the changes to one record, oldest first. */

@@ -12,26 +12,45 @@ export interface OpenAnalysis {
   analysis: Analysis;
 }
 
-/** An unfinished analysis is the newest whatever its `createdAt`, which may be the device's. */
-function isNewer(candidate: Analysis, current: Analysis): boolean {
-  if (isUnfinishedAnalysis(candidate) || isUnfinishedAnalysis(current)) {
-    return isUnfinishedAnalysis(candidate);
-  }
-  return Date.parse(candidate.createdAt) >= Date.parse(current.createdAt);
-}
-
-/** Returns each asset's newest loaded analysis that the server has or will receive. */
-export function getNewestAnalyses(store: WorkspaceStore): ReadonlyMap<string, Analysis> {
-  return store.revisions.memoize('newestAnalyses', ['analyses', 'inventories'], () => {
-    const analysesByAssetId = new Map<string, Analysis>();
-    for (const analysis of listRecords(store, 'analyses')) {
-      const current = analysesByAssetId.get(analysis.assetId);
-      if (!current || isNewer(analysis, current)) {
-        analysesByAssetId.set(analysis.assetId, analysis);
+/** Depends on the cache alone, so that a save does not visit every reviewed analysis. */
+function indexCachedAnalyses(store: WorkspaceStore): {
+  newestByAssetId: Map<string, Analysis>;
+  unreviewedAssetIds: string[];
+} {
+  return store.revisions.memoize('cachedAnalyses', ['cached/analyses'], () => {
+    const newestByAssetId = new Map<string, Analysis>();
+    const unreviewedAssetIds: string[] = [];
+    for (const analysis of store.cache.listRecords('analyses')) {
+      const newest = newestByAssetId.get(analysis.assetId);
+      if (!newest || Date.parse(analysis.createdAt) >= Date.parse(newest.createdAt)) {
+        newestByAssetId.set(analysis.assetId, analysis);
+      }
+      if (analysis.reviewedAt === null) {
+        unreviewedAssetIds.push(analysis.assetId);
       }
     }
-    return analysesByAssetId;
+    return { newestByAssetId, unreviewedAssetIds };
   });
+}
+
+/** Returns the analysis requests in the outbox, by asset id. */
+function getRequestedAnalyses(store: WorkspaceStore): Map<string, Analysis> {
+  return store.revisions.memoize('requestedAnalyses', ['analyses'], () => {
+    const operations = store.outbox
+      .listOperations()
+      .filter((each) => isOperationOn(each, 'analyses'));
+    return new Map(operations.map(({ record }) => [record.assetId, record]));
+  });
+}
+
+/** Returns the asset's newest loaded analysis that the server has or will receive. */
+export function getNewestAnalysis(store: WorkspaceStore, assetId: string): Analysis | undefined {
+  const newest =
+    getRequestedAnalyses(store).get(assetId) ??
+    indexCachedAnalyses(store).newestByAssetId.get(assetId);
+  return newest && store.outbox.changedIds.has(newest.id)
+    ? getRecord(store, 'analyses', newest.id)
+    : newest;
 }
 
 /**
@@ -39,20 +58,12 @@ export function getNewestAnalyses(store: WorkspaceStore): ReadonlyMap<string, An
  * status `queued` and version 0.
  */
 export function getOpenAnalysis(store: WorkspaceStore, assetId: string): Analysis | undefined {
-  const newest = getNewestAnalyses(store).get(assetId);
+  const newest = getNewestAnalysis(store, assetId);
   const noCredit = store.noCreditAnalyses.entries.get(assetId);
   if (noCredit?.previousAnalysisId === (newest?.id ?? null)) {
     return noCredit.analysis;
   }
   return newest?.reviewedAt === null ? newest : undefined;
-}
-
-function listRequestedAnalyses(store: WorkspaceStore): Analysis[] {
-  return store.revisions.memoize('requestedAnalyses', ['analyses'], () =>
-    store.outbox
-      .listOperations()
-      .flatMap((operation) => (isOperationOn(operation, 'analyses') ? operation.record : [])),
-  );
 }
 
 /** Returns the inventories whose assets and analyses `listOpenAnalyses` needs loaded. */
@@ -63,9 +74,11 @@ export function listInventoryIdsWithOpenAnalyses(store: WorkspaceStore): string[
   const noCreditAnalyses = [...store.noCreditAnalyses.entries.values()].map(
     (each) => each.analysis,
   );
-  const inventoryIds = [...manifests, ...noCreditAnalyses, ...listRequestedAnalyses(store)].flatMap(
-    ({ inventoryId }) => inventoryId ?? [],
-  );
+  const inventoryIds = [
+    ...manifests,
+    ...noCreditAnalyses,
+    ...getRequestedAnalyses(store).values(),
+  ].flatMap(({ inventoryId }) => inventoryId ?? []);
   return [...new Set(inventoryIds)].sort();
 }
 
@@ -73,9 +86,9 @@ export function listInventoryIdsWithOpenAnalyses(store: WorkspaceStore): string[
 export function listOpenAnalyses(store: WorkspaceStore): readonly OpenAnalysis[] {
   return store.revisions.memoize('openAnalyses', ['analyses', 'assets', 'inventories'], () => {
     const inventoryIds = new Set(listRecords(store, 'inventories').map(({ id }) => id));
-    const unreviewed = listRecords(store, 'analyses').filter(({ reviewedAt }) => !reviewedAt);
     const assetIds = new Set([
-      ...unreviewed.map(({ assetId }) => assetId),
+      ...indexCachedAnalyses(store).unreviewedAssetIds,
+      ...getRequestedAnalyses(store).keys(),
       ...store.noCreditAnalyses.entries.keys(),
     ]);
     return [...assetIds]
@@ -98,5 +111,5 @@ export function countAvailableCredits(store: WorkspaceStore): number {
     .listManifests('analyses')
     .reduce((total, { counters }) => total + (counters.unfinished ?? 0), 0);
   const balance = store.getMetadata().workspace?.credits ?? 0;
-  return Math.max(balance - unfinishedCount - listRequestedAnalyses(store).length, 0);
+  return Math.max(balance - unfinishedCount - getRequestedAnalyses(store).size, 0);
 }

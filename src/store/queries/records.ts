@@ -55,54 +55,59 @@ function listUncachedIds(
   return [...new Set(ids)].filter((id) => !store.cache.getRecord(collection, id));
 }
 
+type Selection = 'active' | 'all' | 'deleted';
+
+/** A single loop without callbacks, because it visits every asset of an inventory after each change. */
+function selectRecords<C extends Collection>(
+  store: WorkspaceStore,
+  collection: C,
+  inventoryId: string | undefined,
+  selection: Selection,
+): LocalRecord<C>[] {
+  const { cache, outbox } = store;
+  const newRecords = listUncachedIds(store, collection, inventoryId).flatMap(
+    (id) => getRecord(store, collection, id) ?? [],
+  );
+  const { changedIds } = outbox;
+  const records: LocalRecord<C>[] = [];
+  for (const each of cache.listRecords(collection, inventoryId).concat(newRecords)) {
+    const record = (changedIds.has(each.id) && getRecord(store, collection, each.id)) || each;
+    if (selection !== (record.deletedAt === null ? 'deleted' : 'active')) {
+      records.push(record);
+    }
+  }
+  return records;
+}
+
+function listSelection<C extends Collection>(
+  store: WorkspaceStore,
+  collection: C,
+  inventoryId: string | undefined,
+  selection: Selection,
+): readonly LocalRecord<C>[] {
+  const key = `${selection}/${collection}/${inventoryId}`;
+  return store.revisions.memoize(key, [collection, 'inventories'], () => {
+    const records = selectRecords(store, collection, inventoryId, selection);
+    if (selection === 'all' || collection === 'inventories') {
+      return records;
+    }
+    const deletedIds = new Set<string | null>(
+      listDeletedRecords(store, 'inventories').map(({ id }) => id),
+    );
+    const hasDeletedInventory = inventoryId ? deletedIds.has(inventoryId) : deletedIds.size > 0;
+    return hasDeletedInventory
+      ? records.filter((record) => !deletedIds.has(getInventoryId(collection, record)))
+      : records;
+  });
+}
+
 /** Returns the loaded records, deleted ones included, in no particular order. */
 export function listAllRecords<C extends Collection>(
   store: WorkspaceStore,
   collection: C,
   inventoryId?: string,
 ): readonly LocalRecord<C>[] {
-  const { cache, outbox, revisions } = store;
-  return revisions.memoize(`all/${collection}/${inventoryId}`, [collection], () => {
-    const getOverlaid = (id: string): LocalRecord<C> | undefined =>
-      getRecord(store, collection, id);
-    return cache
-      .listRecords(collection, inventoryId)
-      .map((record) => (outbox.hasChanges(record.id) && getOverlaid(record.id)) || record)
-      .concat(
-        listUncachedIds(store, collection, inventoryId).flatMap((id) => getOverlaid(id) ?? []),
-      );
-  });
-}
-
-function excludeDeletedInventories<C extends Collection>(
-  store: WorkspaceStore,
-  collection: C,
-  records: LocalRecord<C>[],
-): LocalRecord<C>[] {
-  if (collection === 'inventories') {
-    return records;
-  }
-  const deletedIds = new Set<string | null>(
-    listDeletedRecords(store, 'inventories').map(({ id }) => id),
-  );
-  return deletedIds.size === 0
-    ? records
-    : records.filter((record) => !deletedIds.has(getInventoryId(collection, record)));
-}
-
-function listByDeletion<C extends Collection>(
-  store: WorkspaceStore,
-  collection: C,
-  inventoryId: string | undefined,
-  isDeleted: boolean,
-): readonly LocalRecord<C>[] {
-  const key = `${isDeleted ? 'deleted' : 'active'}/${collection}/${inventoryId}`;
-  return store.revisions.memoize(key, [collection, 'inventories'], () => {
-    const records = listAllRecords(store, collection, inventoryId).filter(
-      ({ deletedAt }) => (deletedAt !== null) === isDeleted,
-    );
-    return excludeDeletedInventories(store, collection, records);
-  });
+  return listSelection(store, collection, inventoryId, 'all');
 }
 
 /** Returns the loaded records that are neither deleted nor in a deleted inventory. */
@@ -111,7 +116,7 @@ export function listRecords<C extends Collection>(
   collection: C,
   inventoryId?: string,
 ): readonly LocalRecord<C>[] {
-  return listByDeletion(store, collection, inventoryId, false);
+  return listSelection(store, collection, inventoryId, 'active');
 }
 
 /** Returns the loaded records that are deleted, except those in a deleted inventory. */
@@ -120,7 +125,7 @@ export function listDeletedRecords<C extends Collection>(
   collection: C,
   inventoryId?: string,
 ): readonly LocalRecord<C>[] {
-  return listByDeletion(store, collection, inventoryId, true);
+  return listSelection(store, collection, inventoryId, 'deleted');
 }
 
 /** Loads one inventory after another until the record is found. */

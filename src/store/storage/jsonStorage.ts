@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '@/services/dependencies';
 
 /** A UTF-16 code unit takes at most 3 bytes, which keeps each stored value under 1 MB. */
 const MAX_CHUNK_LENGTH = 300_000;
+/** The storage is SQLite, which on older Android versions allows 999 parameters in a statement. */
+const MAX_KEYS_PER_STATEMENT = 500;
 const CHUNK_SEPARATOR = '#';
 /** `setMany` is the only atomic call, so a removal is first written as this value. */
 const TOMBSTONE = '';
@@ -31,6 +33,12 @@ function splitIntoChunks(text: string): string[] {
   return [text.slice(0, chunkLength), ...splitIntoChunks(text.slice(chunkLength))];
 }
 
+function splitIntoBatches(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_STATEMENT) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_STATEMENT, (index + 1) * MAX_KEYS_PER_STATEMENT),
+  );
+}
+
 async function runAccess<Result>(
   access: StorageError['access'],
   action: () => Promise<Result>,
@@ -55,7 +63,10 @@ export async function openJsonStorage(storage: KeyValueStorage): Promise<JsonSto
 
   async function readValues<Value>(keys: string[]): Promise<(Value | undefined)[]> {
     const chunkKeyLists = keys.map(listChunkKeys);
-    const chunks = await storage.getMany(chunkKeyLists.flat());
+    const chunks: Record<string, string | null> = {};
+    for (const batch of splitIntoBatches(chunkKeyLists.flat())) {
+      Object.assign(chunks, await storage.getMany(batch));
+    }
     return chunkKeyLists.map((chunkKeys) => {
       const text = chunkKeys.map((chunkKey) => chunks[chunkKey]).join('');
       return text === TOMBSTONE ? undefined : JSON.parse(text);
@@ -64,7 +75,9 @@ export async function openJsonStorage(storage: KeyValueStorage): Promise<JsonSto
 
   async function removeTombstones(keys: string[]): Promise<void> {
     try {
-      await storage.removeMany(keys);
+      for (const batch of splitIntoBatches(keys)) {
+        await storage.removeMany(batch);
+      }
       keys.forEach((key) => storedKeys.delete(key));
     } catch {
       // The write has succeeded, and a remaining tombstone reads as an absent key.

@@ -3,7 +3,7 @@ import { getConflictOutcome } from '@platemark/core/conflicts/outcome';
 
 import { discardOperations } from '@/store/commands/discard';
 import { rebaseChanges } from '@/store/commands/rebase';
-import { isOperationOn, type Operation } from '@/store/outbox/operation';
+import type { Operation } from '@/store/outbox/operation';
 
 import { cacheRecords, prepareRecord } from '../cacheRecords';
 import { acknowledgeOperation, advanceVersion } from './acknowledgeOperation';

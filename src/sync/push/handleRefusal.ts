@@ -4,7 +4,7 @@ import { setNoCreditAnalysis } from '@/store/commands/analyses';
 import { discardOperations, withdrawOperation } from '@/store/commands/discard';
 import { isOperationOn, type Operation } from '@/store/outbox/operation';
 import { findOriginalPath } from '@/store/photoFiles';
-import { getNewestAnalyses } from '@/store/queries/analyses';
+import { getNewestAnalysis } from '@/store/queries/analyses';
 import { getRecord, loadRecord } from '@/store/queries/records';
 import { findRefusedPhoto, setRecordPhoto } from '@/store/recordPhotos';
 import type { WorkspaceStore } from '@/store/workspaceStore';
@@ -44,7 +44,7 @@ async function handleNoCredit(
     if (!isReviewed) {
       setNoCreditAnalysis(store, transaction, assetId, {
         analysis: { ...operation.record, status: 'no_credit' },
-        previousAnalysisId: getNewestAnalyses(store).get(assetId)?.id ?? null,
+        previousAnalysisId: getNewestAnalysis(store, assetId)?.id ?? null,
       });
     }
   });

@@ -7,6 +7,7 @@ import {
   getLocationDeleteChanges,
 } from '@platemark/core/tree/deletion';
 import { validateFolderMove } from '@platemark/core/tree/move';
+import type { TreeRecords } from '@platemark/core/tree/types';
 
 import { isUnfinishedAnalysis } from '@/store/collections';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
@@ -86,7 +87,7 @@ function listTreeRecords(database: FakeDatabase) {
   };
 }
 
-function applyTreeChanges(database: FakeDatabase, changes: ReturnType<typeof listTreeRecords>) {
+function applyTreeChanges(database: FakeDatabase, changes: TreeRecords) {
   for (const collection of ['folders', 'locations', 'assets'] as const) {
     changes[collection].forEach((record) => database.updateRecord(collection, record.id, record));
   }
