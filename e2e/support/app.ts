@@ -23,3 +23,8 @@ export async function signIn(page: Page, client: WorkspaceClient) {
   await submitSignInCode(page, client.apiUrl, client.session.email);
   await expect(page.getByRole('heading', { name: 'Inventories', exact: true })).toBeVisible();
 }
+
+/** A string must be the whole accessible name. */
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}

@@ -4,7 +4,6 @@ export const assetDetailStrings = {
   edit: 'Edit asset',
   reanalyse: 'Reanalyse',
   addPhotos: 'Add photos',
-  setCondition: 'Set condition',
   duplicate: 'Duplicate',
   duplicateEffect: 'A copy without photos, serial number or barcode',
   duplicated: 'This is the copy. Add its serial number and photos.',

@@ -9,6 +9,7 @@ export const assetStrings = {
   moveTitle: (subject: string): string => `Move ${subject}`,
   moved: (destination: string): string => `Moved to ${destination}.`,
   condition: 'Condition',
+  setCondition: 'Set condition',
   conditionTitle: (subject: string): string => `Condition of ${subject}`,
   conditionSet: (condition: string): string => `Condition set to ${condition}.`,
   quotedName: (name: string): string => `“${name}”`,

@@ -12,7 +12,7 @@ export const trashStrings = {
   restored: (name: string): string => `Restored “${name}”.`,
   open: 'Open',
   empty: {
-    title: 'Nothing has been deleted',
+    title: 'Nothing to restore',
     message: 'Deleted assets, folders, locations and inventories can be restored from here.',
   },
   noMatch: {

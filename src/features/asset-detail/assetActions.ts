@@ -14,6 +14,7 @@ import type { OpenAssetActionSheet } from '@/components/asset-actions/useAssetAc
 import { useDependencies } from '@/hooks/useDependencies';
 import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { assetDetailStrings as strings } from '@/i18n/assetDetail';
+import { assetStrings } from '@/i18n/assets';
 import { commonStrings } from '@/i18n/common';
 import { generateAssetIdentity } from '@/store/assetIdentity';
 import { saveAsset } from '@/store/commands/saveAsset';
@@ -66,7 +67,7 @@ export function useMenuItems(asset: LocalAsset, openSheet: OpenAssetActionSheet)
   }
 
   return [
-    { icon: Gauge, label: strings.setCondition, onPress: () => openSheet(SetConditionSheet) },
+    { icon: Gauge, label: assetStrings.setCondition, onPress: () => openSheet(SetConditionSheet) },
     {
       icon: Copy,
       label: strings.duplicate,

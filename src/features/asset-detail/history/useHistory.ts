@@ -1,15 +1,12 @@
-import type { HistoryContext } from '@platemark/core/history/describeChanges';
 import {
   describeAuthor,
   describeEntry,
   type EntryDescription,
 } from '@platemark/core/history/describeEntry';
 
-import { useFormatOptions } from '@/hooks/useFormatOptions';
-import { useRecord } from '@/hooks/useRecords';
+import { useHistoryContext } from '@/hooks/useHistoryContext';
 import { useStoreQuery, useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import type { LocalAsset } from '@/store/localRecords';
-import { getRecord } from '@/store/queries/records';
 
 import { listUnsentEntries } from './unsentEntries';
 import { useServerHistory, type ServerHistory } from './useServerHistory';
@@ -30,16 +27,7 @@ export function useHistory(asset: LocalAsset): History {
   const store = useWorkspaceStore();
   const { entries, ...loadStatus } = useServerHistory(asset);
   const operations = useStoreQuery(({ outbox }) => outbox.listRecordOperations(asset.id));
-  const context: HistoryContext = {
-    ...useFormatOptions(),
-    assetType: useRecord('assetTypes', asset.typeId),
-    getRecordName: (id) =>
-      (
-        getRecord(store, 'locations', id) ??
-        getRecord(store, 'folders', id) ??
-        getRecord(store, 'assetTypes', id)
-      )?.name,
-  };
+  const context = useHistoryContext(asset);
 
   const unsentAuthor = { userId: store.userId, userEmail: null };
   const items = [

@@ -34,12 +34,12 @@ export function BulkActionBar({ inventoryId, selection }: BulkActionBarProps): R
         role="toolbar"
         style={[layoutStyles.column, styles.actions, isDisabled && styles.disabled]}
       >
-        {actions.map(({ icon, label, isDanger, onPress }) => (
+        {actions.map(({ icon, label, isDanger, ...pressableProps }) => (
           <Pressable
             key={label}
             role="button"
             disabled={isDisabled}
-            onPress={onPress}
+            {...pressableProps}
             style={({ pressed }) => [styles.action, pressed && styles.pressed]}
           >
             <Icon icon={icon} color={isDanger ? 'danger' : 'textPrimary'} />

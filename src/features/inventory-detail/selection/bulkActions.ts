@@ -15,6 +15,8 @@ import type { IconComponent } from '@/ui/Icon';
 export interface BulkAction {
   icon: IconComponent;
   label: string;
+  /** Replaces a `label` that another control on the screen has too. */
+  'aria-label'?: string;
   isDanger?: boolean;
   onPress(): void;
 }
@@ -29,7 +31,12 @@ export interface BulkActionContext {
 export function listBulkActions({ openSheet }: BulkActionContext): BulkAction[] {
   return [
     { icon: FolderInput, label: assetStrings.move, onPress: () => openSheet(MoveAssetsSheet) },
-    { icon: Gauge, label: assetStrings.condition, onPress: () => openSheet(SetConditionSheet) },
+    {
+      icon: Gauge,
+      label: assetStrings.condition,
+      'aria-label': assetStrings.setCondition,
+      onPress: () => openSheet(SetConditionSheet),
+    },
     {
       icon: Trash,
       label: commonStrings.delete,
