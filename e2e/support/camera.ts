@@ -18,6 +18,10 @@ export function installCanvasCamera() {
     const canvas = Object.assign(document.createElement('canvas'), { width: 960, height: 1280 });
     const context = canvas.getContext('2d')!;
     const stream = canvas.captureStream();
+    // The preview mirrors any camera that does not say that it faces away from the user.
+    const [track] = stream.getVideoTracks();
+    const settings = { ...track.getSettings(), facingMode: 'environment' };
+    track.getSettings = () => settings;
     const timer = setInterval(() => {
       if (!stream.active) clearInterval(timer);
       context.fillStyle = '#4d565e';

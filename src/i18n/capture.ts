@@ -4,7 +4,7 @@ export const captureStrings = {
   title: 'New asset',
   credits: (count: number): string => formatCount(count, 'credit'),
   inventory: 'Inventory',
-  analyse: 'Analyse · 1 credit',
+  analyse: 'Analyse · 1\u00a0credit',
   analyseInstead: 'Analyse instead',
   enterManually: 'Enter manually',
   saveAndNext: 'Save and next',
@@ -13,7 +13,7 @@ export const captureStrings = {
   creditPerAsset: '1 credit each',
   saved: 'Saved. Ready for the next asset.',
   needsInventory: 'Choose an inventory first',
-  needsPhoto: 'Add an equipment or nameplate photo to analyse',
+  needsPhoto: 'Add an equipment or nameplate photo',
   noCredits: {
     title: 'No credits left',
     message:

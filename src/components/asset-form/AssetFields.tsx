@@ -1,19 +1,29 @@
+import { LEADING_FIELDS, type AssetField } from '@platemark/core/fields/assetFields';
 import type { ReactNode } from 'react';
 
 import { AssetFieldInput } from './AssetFieldInput';
 import { FieldGrid } from './FieldGrid';
 import type { AssetForm } from './useAssetForm';
 
-/** The standard fields, and those of the asset's type. */
-export function AssetFields({
-  form,
-}: {
+interface AssetFieldsProps {
   form: Pick<AssetForm, 'context' | 'control' | 'texts'>;
-}): ReactNode {
+  /** The choice of type, shown directly above the fields that depend on it. */
+  children: ReactNode;
+}
+
+/** The standard fields, and those of the asset's type. */
+export function AssetFields({ form, children }: AssetFieldsProps): ReactNode {
+  const renderField = (field: AssetField): ReactNode => (
+    <AssetFieldInput form={form} field={field} />
+  );
   return (
-    <FieldGrid
-      fields={form.context.fields}
-      renderField={(field) => <AssetFieldInput form={form} field={field} />}
-    />
+    <>
+      <FieldGrid fields={LEADING_FIELDS} renderField={renderField} />
+      {children}
+      <FieldGrid
+        fields={form.context.fields.slice(LEADING_FIELDS.length)}
+        renderField={renderField}
+      />
+    </>
   );
 }

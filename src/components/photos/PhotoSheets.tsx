@@ -84,7 +84,7 @@ export function ReplacePhotoSheet({ photo, editor, onClose }: ReplacePhotoSheetP
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  libraryButton: { marginRight: -spacing.md },
+  libraryButton: { marginRight: -spacing.md, marginVertical: -6 },
   preview: {
     aspectRatio: 1.6,
     overflow: 'hidden',

@@ -112,6 +112,6 @@ function SlotTile({ slot, editor, onReplace }: SlotTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hintRow: { minHeight: 40, flexDirection: 'row', alignItems: 'center', marginVertical: -6 },
+  hintRow: { minHeight: 28, flexDirection: 'row', alignItems: 'center' },
   slotLabel: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

@@ -75,8 +75,9 @@ function EditAssetForm({ asset }: { asset: LocalAsset }): ReactNode {
       }
     >
       <PhotoSlots editor={photoEditor} isCompact />
-      <TypeAndConditionFields value={typeAndCondition} onChange={setTypeAndCondition} />
-      <AssetFields form={form} />
+      <AssetFields form={form}>
+        <TypeAndConditionFields value={typeAndCondition} onChange={setTypeAndCondition} />
+      </AssetFields>
       {discardSheet}
     </ScrollScreen>
   );

@@ -86,8 +86,9 @@ export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProp
       }
     >
       <PhotoSlots editor={photoEditor} isCompact />
-      <SettingsFields draft={draft} />
-      <AssetFields form={form} />
+      <AssetFields form={form}>
+        <SettingsFields draft={draft} />
+      </AssetFields>
       {discardSheet}
     </ScrollScreen>
   );

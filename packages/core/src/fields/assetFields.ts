@@ -59,7 +59,7 @@ function createCustomField(definition: FieldDefinition): AssetField {
   };
 }
 
-const LEADING_FIELDS = (['name', 'brand', 'model', 'serialNumber'] as const).map(
+export const LEADING_FIELDS = (['name', 'brand', 'model', 'serialNumber'] as const).map(
   createStandardField,
 );
 const TRAILING_FIELDS = (['barcode', 'tag', 'description'] as const).map(createStandardField);
