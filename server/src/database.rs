@@ -2,7 +2,7 @@
 
 use std::time::Duration;
 
-use anyhow::{Context, anyhow};
+use anyhow::Context;
 use platemark_migration::Migrator;
 use sea_orm::{
     AccessMode, DatabaseConnection, DatabaseTransaction, DbBackend, DbErr, IsolationLevel,
@@ -20,6 +20,16 @@ pub const LOCK_TIMEOUT: Duration = Duration::from_secs(5);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
 const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 const PING_IDLE_THRESHOLD: Duration = Duration::from_millis(500);
+
+#[derive(Debug, thiserror::Error)]
+#[error(
+    "cannot connect to PostgreSQL at {address} ({cause}). \
+     Check that it is running and that DATABASE_URL is correct."
+)]
+pub struct ConnectError {
+    address: String,
+    pub cause: sqlx::Error,
+}
 
 /// Applies pending migrations and returns the connection pool.
 pub async fn connect_database(
@@ -51,20 +61,26 @@ pub async fn connect_database(
 }
 
 /// Opens one connection. A pool would report an unreachable database only as a timeout.
-pub async fn open_connection(options: &PgConnectOptions) -> anyhow::Result<PgConnection> {
-    let result =
-        match tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(options)).await {
-            Ok(result) => result.map_err(anyhow::Error::from),
-            Err(_) => Err(anyhow!("no answer within {CONNECT_TIMEOUT:?}")),
-        };
-    result.with_context(|| {
-        format!(
-            "cannot connect to PostgreSQL at {}:{} as {}; check that it is running and that DATABASE_URL is correct",
-            options.get_host(),
-            options.get_port(),
-            options.get_username(),
-        )
+pub async fn open_connection(options: &PgConnectOptions) -> Result<PgConnection, ConnectError> {
+    let attempt = tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(options)).await;
+    let result = attempt.unwrap_or_else(|elapsed| Err(sqlx::Error::Io(elapsed.into())));
+    result.map_err(|cause| ConnectError {
+        address: describe_address(options),
+        cause,
     })
+}
+
+/// Omits the password.
+fn describe_address(options: &PgConnectOptions) -> String {
+    let host = match options.get_socket() {
+        Some(directory) => directory.display().to_string(),
+        None => options.get_host().to_owned(),
+    };
+    format!(
+        "{host}:{} as {}",
+        options.get_port(),
+        options.get_username()
+    )
 }
 
 /// Holds an advisory lock meanwhile, because several instances may start at once.

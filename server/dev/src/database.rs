@@ -6,8 +6,8 @@ const UNDEFINED_DATABASE_SQLSTATE: &str = "3D000";
 
 pub async fn create_database_if_absent(options: &PgConnectOptions) -> anyhow::Result<()> {
     match open_connection(options).await {
-        Err(error) if is_undefined_database(&error) => {}
-        result => return result.map(drop),
+        Err(error) if is_undefined_database(&error.cause) => {}
+        result => return Ok(result.map(drop)?),
     }
     let name = options
         .get_database()
@@ -24,11 +24,7 @@ pub async fn create_database_if_absent(options: &PgConnectOptions) -> anyhow::Re
     Ok(())
 }
 
-fn is_undefined_database(error: &anyhow::Error) -> bool {
-    let database_error = error
-        .downcast_ref()
-        .and_then(sqlx::Error::as_database_error);
-    database_error
-        .and_then(|error| error.code())
-        .is_some_and(|code| code == UNDEFINED_DATABASE_SQLSTATE)
+fn is_undefined_database(error: &sqlx::Error) -> bool {
+    let code = error.as_database_error().and_then(|error| error.code());
+    code.as_deref() == Some(UNDEFINED_DATABASE_SQLSTATE)
 }

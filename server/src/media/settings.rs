@@ -5,7 +5,9 @@ use std::{
 };
 
 use anyhow::Context;
-use object_store::{ObjectStore, RetryConfig, aws::AmazonS3Builder, local::LocalFileSystem};
+use object_store::{
+    ClientOptions, ObjectStore, RetryConfig, aws::AmazonS3Builder, local::LocalFileSystem,
+};
 use url::Url;
 
 use crate::settings::parse_directory;
@@ -50,10 +52,15 @@ impl MediaSettings {
             retry_timeout: Duration::from_secs(5),
             ..RetryConfig::default()
         };
+        // The default timeout covers a whole response, and so would cut off a slow download.
+        let client_options = ClientOptions::new()
+            .with_allow_http(endpoint.scheme() == "http")
+            .with_timeout_disabled()
+            .with_read_timeout(Duration::from_secs(10));
         // Without explicit keys, the client would request them from the cloud metadata address.
         let store = AmazonS3Builder::new()
             .with_endpoint(endpoint.as_str().trim_end_matches('/'))
-            .with_allow_http(endpoint.scheme() == "http")
+            .with_client_options(client_options)
             .with_region(self.s3_region)
             .with_bucket_name(self.s3_bucket.context("S3_BUCKET is not set")?)
             .with_access_key_id(

@@ -17,6 +17,8 @@ use crate::error::ApiResult;
 
 const CONCURRENT_READ_COUNT: usize = 16;
 const CONCURRENT_PART_COUNT: usize = 2;
+/// The smallest part of a multipart upload that S3 accepts.
+const PART_SIZE: usize = 5 << 20;
 const FILE_BUFFER_SIZE: usize = 1 << 20;
 
 /// Every object of a workspace lies under this prefix, so that it can be removed with it.
@@ -62,8 +64,9 @@ impl MediaStore {
     ) -> std::io::Result<()> {
         let file = tokio::fs::File::open(file_path).await?;
         let mut reader = tokio::io::BufReader::with_capacity(FILE_BUFFER_SIZE, file);
-        let mut writer = BufWriter::new(Arc::clone(&self.objects), path.clone())
-            .with_max_concurrency(CONCURRENT_PART_COUNT);
+        let mut writer =
+            BufWriter::with_capacity(Arc::clone(&self.objects), path.clone(), PART_SIZE)
+                .with_max_concurrency(CONCURRENT_PART_COUNT);
         tokio::io::copy_buf(&mut reader, &mut writer).await?;
         writer.shutdown().await
     }

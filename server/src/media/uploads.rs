@@ -40,7 +40,7 @@ pub async fn store_upload(
     target: UploadTarget,
     file: Bytes,
 ) -> ApiResult<upload::Model> {
-    let content_hash = Sha256::digest(&file).to_vec();
+    let content_hash = hash_file(file.clone()).await?;
     let duplicate = select_unexpired_uploads(target.workspace_id)
         .filter(upload::Column::AssetId.eq(target.asset_id))
         .filter(upload::Column::Slot.eq(target.slot))
@@ -70,6 +70,10 @@ pub async fn store_upload(
     .await?;
     row.content_hash = Set(Some(content_hash));
     Ok(row.update(&state.database).await?)
+}
+
+async fn hash_file(file: Bytes) -> anyhow::Result<Vec<u8>> {
+    Ok(tokio::task::spawn_blocking(move || Sha256::digest(file).to_vec()).await?)
 }
 
 /// The uploads that a write refers to.

@@ -1,7 +1,9 @@
 use std::sync::Arc;
 
 use platemark_dev::FakeAnalyzer;
+use platemark_entity::job;
 use platemark_server::{jobs::enqueue_job, mail::Mail};
+use sea_orm::EntityTrait;
 
 use crate::support::*;
 
@@ -66,6 +68,28 @@ async fn shutdown_returns_a_running_job_to_the_queue_without_using_an_attempt() 
             .await,
         1
     );
+}
+
+#[tokio::test]
+async fn running_job_renews_its_lease() {
+    let (server, analyzer) = PausedAnalyzer::start_server().await;
+    server.owner.start_analysis().await;
+    analyzer.wait_for_calls(1).await;
+    let load_job = async || {
+        job::Entity::find()
+            .one(&server.state.database)
+            .await
+            .unwrap()
+            .unwrap()
+    };
+    let claimed_job = load_job().await;
+
+    wait_until("the lease is renewed", async || {
+        load_job().await.available_at > claimed_job.available_at
+    })
+    .await;
+
+    assert_eq!(load_job().await.lease_id, claimed_job.lease_id);
 }
 
 #[tokio::test]

@@ -11,6 +11,7 @@ use crate::support::*;
 
 /// Shorter than the heartbeat interval, so that a heartbeat cannot stand in for a notification.
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(20);
+const HEARTBEAT: &str = r#"{"type":"heartbeat"}"#;
 
 struct LiveSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 
@@ -34,7 +35,11 @@ impl LiveSocket {
     }
 
     async fn receive_message(&mut self) -> Message {
-        tokio::time::timeout(RECEIVE_TIMEOUT, self.0.next())
+        self.receive_message_within(RECEIVE_TIMEOUT).await
+    }
+
+    async fn receive_message_within(&mut self, timeout: Duration) -> Message {
+        tokio::time::timeout(timeout, self.0.next())
             .await
             .unwrap()
             .unwrap()
@@ -43,7 +48,7 @@ impl LiveSocket {
 
     async fn assert_change_notice(&mut self) {
         let mut message = self.receive_message().await;
-        while message == Message::text(r#"{"type":"heartbeat"}"#) {
+        while message == Message::text(HEARTBEAT) {
             message = self.receive_message().await;
         }
         assert_eq!(message, Message::text(r#"{"type":"change"}"#));
@@ -103,6 +108,16 @@ async fn write_while_the_listener_is_disconnected_sends_a_change_notice() {
     server.owner.create_inventory().await;
 
     socket.assert_change_notice().await;
+}
+
+#[tokio::test]
+async fn idle_socket_receives_a_heartbeat_as_text() {
+    let server = TestServer::start().await;
+    let mut socket = LiveSocket::subscribe(&server.owner).await;
+
+    let message = socket.receive_message_within(RECEIVE_TIMEOUT * 3).await;
+
+    assert_eq!(message, Message::text(HEARTBEAT));
 }
 
 #[tokio::test]

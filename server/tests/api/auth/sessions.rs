@@ -73,3 +73,17 @@ async fn sign_out_keeps_the_sessions_of_other_devices() {
 
     assert_eq!(other_device.get("/sync").await.status, StatusCode::OK);
 }
+
+#[tokio::test]
+async fn cleanup_removes_only_expired_sessions() {
+    let server = TestServer::start().await;
+    server
+        .execute_sql("UPDATE sessions SET expires_at = expires_at - interval '90 days'")
+        .await;
+    let other_device = server.sign_in(OWNER_EMAIL, json!({})).await;
+
+    server.run_cleanups().await;
+
+    assert_eq!(server.count_rows("sessions").await, 1);
+    assert_eq!(other_device.get("/sync").await.status, StatusCode::OK);
+}
