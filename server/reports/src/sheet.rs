@@ -9,9 +9,11 @@ use crate::ReportError;
 
 pub use rust_xlsxwriter::Workbook;
 
-/// The side of a photo cell, in pixels.
-pub const PHOTO_CELL_SIZE: u32 = 160;
+/// The long side of a photo, in pixels.
+pub const SHEET_PHOTO_SIZE: u32 = 160;
 
+/// Leaves a margin, because a photo follows its row through a sort only if it lies inside its cell.
+const PHOTO_CELL_SIZE: u32 = SHEET_PHOTO_SIZE + 8;
 const A4_PAPER_SIZE: u8 = 9;
 /// Excel has no date serial number for an earlier year.
 const FIRST_EXCEL_YEAR: i32 = 1900;
@@ -55,6 +57,7 @@ pub enum Cell<'a> {
     Number(f64),
     Amount(f64),
     Date(NaiveDate),
+    /// At most [`SHEET_PHOTO_SIZE`] pixels on each side.
     Photo {
         jpeg: &'a [u8],
         alt_text: &'a str,
@@ -85,6 +88,7 @@ impl<'a> SheetWriter<'a> {
         worksheet.set_name(name)?.set_freeze_panes(1, 0)?;
         worksheet
             .set_landscape()
+            .set_print_gridlines(true)
             .set_paper_size(A4_PAPER_SIZE)
             .set_print_fit_to_pages(1, 0)
             .set_footer("&L&A&RPage &P of &N")
@@ -145,14 +149,27 @@ impl<'a> SheetWriter<'a> {
             }
             Cell::Date(date) => sheet.write_datetime_with_format(row, column, date, &formats.date),
             Cell::Photo { jpeg, alt_text } => {
-                // With this movement the photo follows its row through sorting and filtering.
-                let image = Image::new_from_buffer(jpeg)?
-                    .set_object_movement(ObjectMovement::MoveAndSizeWithCells)
-                    .set_alt_text(alt_text);
-                sheet.set_row_height_pixels(row, PHOTO_CELL_SIZE)?;
-                sheet.insert_image_fit_to_cell_centered(row, column, &image)
+                return self.insert_photo(row, column, jpeg, alt_text);
             }
         }?;
+        Ok(())
+    }
+
+    fn insert_photo(
+        &mut self,
+        row: u32,
+        column: u16,
+        jpeg: &[u8],
+        alt_text: &str,
+    ) -> Result<(), ReportError> {
+        let image = Image::new_from_buffer(jpeg)?
+            .set_object_movement(ObjectMovement::MoveAndSizeWithCells)
+            .set_alt_text(alt_text);
+        let x_offset = PHOTO_CELL_SIZE.saturating_sub(image.width() as u32) / 2;
+        let y_offset = PHOTO_CELL_SIZE.saturating_sub(image.height() as u32) / 2;
+        self.worksheet
+            .set_row_height_pixels(row, PHOTO_CELL_SIZE)?
+            .insert_image_with_offset(row, column, &image, x_offset, y_offset)?;
         Ok(())
     }
 }

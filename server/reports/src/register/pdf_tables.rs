@@ -36,8 +36,8 @@ pub(super) fn write_asset_table(
     progress: &mut ProgressCounter,
 ) -> Result<(), ReportError> {
     let table = Table::new(vec![
-        TableColumn::new("Tag", 60.0),
-        TableColumn::new("Name", 114.0),
+        TableColumn::new("Tag", 62.0),
+        TableColumn::new("Name", 112.0),
         TableColumn::new("Type", 56.0),
         TableColumn::new("Brand and model", 90.0),
         TableColumn::new("Serial number", 90.0),

@@ -33,7 +33,7 @@ pub struct PhotoRequest<'a> {
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum PhotoSize {
-    /// [`PHOTO_CELL_SIZE`](crate::sheet::PHOTO_CELL_SIZE) pixels on the long side.
+    /// [`SHEET_PHOTO_SIZE`](crate::sheet::SHEET_PHOTO_SIZE) pixels on the long side.
     SheetCell,
     Thumbnail,
     /// Large enough to read a nameplate.

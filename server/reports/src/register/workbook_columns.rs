@@ -8,7 +8,7 @@ type FixedColumn = (&'static str, usize);
 
 const PHOTO_HEADER: &str = "Photo";
 pub(super) const LEADING_COLUMNS: [FixedColumn; 11] = [
-    ("Tag", 13),
+    ("Tag", 15),
     ("Name", 32),
     ("Type", 20),
     ("Folder", 28),
@@ -25,7 +25,7 @@ const INCIDENT_COLUMNS: [FixedColumn; 10] = [
     ("Reported", 13),
     ("Priority", 12),
     ("Status", 13),
-    ("Asset tag", 13),
+    ("Asset tag", 15),
     ("Asset", 32),
     ("Folder", 28),
     ("Location", 22),
