@@ -29,6 +29,7 @@ pub mod analyses;
 pub mod asset_types;
 pub mod assets;
 pub mod auth;
+pub mod exports;
 pub mod folders;
 pub mod incidents;
 pub mod inventories;
@@ -70,6 +71,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(asset_types::build_router())
         .merge(assets::build_router())
         .merge(auth::build_router())
+        .merge(exports::build_router())
         .merge(folders::build_router())
         .merge(http::health::build_router())
         .merge(inventories::build_router())
@@ -84,7 +86,9 @@ fn build_api_router() -> OpenApiRouter<AppState> {
 pub fn build_job_registry() -> JobRegistry {
     JobRegistry::default()
         .register_job::<analyses::AnalysisJob>()
+        .register_job::<exports::WriteExportJob>()
         .register_job::<mail::Mail>()
+        .register_cleanup(exports::remove_expired_exports)
         .register_cleanup(jobs::remove_expired_rows)
         .register_cleanup(media::uploads::remove_expired_uploads)
 }

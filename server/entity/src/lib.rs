@@ -5,6 +5,7 @@ pub mod asset;
 pub mod asset_type;
 pub mod credit_transaction;
 pub mod custom_fields;
+pub mod export_job;
 pub mod folder;
 pub mod history_entry;
 pub mod idempotency_key;

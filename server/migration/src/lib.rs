@@ -17,6 +17,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0002_inventories"),
     include_migration!("0003_infrastructure"),
     include_migration!("0004_search"),
+    include_migration!("0005_exports"),
 ];
 
 #[derive(Clone, Copy, Hash)]

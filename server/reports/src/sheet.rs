@@ -162,6 +162,8 @@ impl<'a> SheetWriter<'a> {
         jpeg: &[u8],
         alt_text: &str,
     ) -> Result<(), ReportError> {
+        // An XML attribute cannot hold a control character.
+        let alt_text = alt_text.replace(char::is_control, " ");
         let image = Image::new_from_buffer(jpeg)?
             .set_object_movement(ObjectMovement::MoveAndSizeWithCells)
             .set_alt_text(alt_text);

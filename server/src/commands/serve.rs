@@ -2,6 +2,7 @@ use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc};
 
 use anyhow::Context;
 use lettre::message::Mailbox;
+use platemark_reports::pdf::Fonts;
 use platemark_server::{
     analyzer::NameplateAnalyzer,
     build_router,
@@ -56,6 +57,7 @@ pub async fn serve_api(arguments: ServeArguments) -> anyhow::Result<()> {
     let database = arguments.database.connect().await?;
     let analyzer =
         NameplateAnalyzer::load(&arguments.ocr_model_directory, arguments.ocr_thread_count)?;
+    Fonts::load(&arguments.settings.font_directory).context("FONT_DIRECTORY is invalid")?;
     let services = Services {
         analyzer: Arc::new(analyzer),
         mailer: Arc::new(mailer),

@@ -15,5 +15,5 @@ pub use self::{
     filter::{build_to_review_condition, list_inventory_ids},
     normalization::normalize_text,
     routes::build_router,
-    sort_keys::BLANK_KEY,
+    sort_keys::{BLANK_KEY, build_text_key},
 };

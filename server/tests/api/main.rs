@@ -9,6 +9,7 @@ mod analyses;
 mod asset_types;
 mod assets;
 mod auth;
+mod exports;
 mod folders;
 mod http;
 mod inventories;
