@@ -107,6 +107,14 @@ export const PROBLEM_TEXTS: Partial<Record<ProblemCode, ErrorText>> = {
     title: 'The photo is too large',
     message: 'Choose a photo of at most 52 megapixels.',
   },
+  export_too_large: {
+    title: 'Too many assets for photos',
+    message: 'The limit with photos is 10,000 assets. Choose a folder or turn photos off.',
+  },
+  export_expired: {
+    title: 'The report has expired',
+    message: 'Reports are kept for 7 days. Create it again.',
+  },
   photo_expired: {
     title: 'A photo is no longer available',
     message: 'Add the photo again, or continue without it.',
