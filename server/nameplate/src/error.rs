@@ -30,8 +30,10 @@ pub enum LoadError {
 #[derive(Debug, thiserror::Error)]
 pub enum AnalysisError {
     #[error("cannot decode the photo")]
-    Decode(#[from] image::ImageError),
-    #[error("cannot resize the photo")]
+    Decode(#[from] platemark_imaging::DecodeError),
+    #[error("cannot reduce the photo to the maximum size")]
+    ScaleDown(#[from] platemark_imaging::EncodeError),
+    #[error("cannot resize a crop for the model")]
     Resize(#[from] fast_image_resize::ResizeError),
     #[error("the pixel buffer does not match the size of the photo")]
     PixelBuffer(#[from] fast_image_resize::ImageBufferError),

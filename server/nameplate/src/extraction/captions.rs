@@ -16,7 +16,8 @@ const NUMBER_TOPIC: &str = "number";
 /// The topic of captions that have no common meaning.
 pub const OTHER_TOPIC: &str = "other";
 
-const APPROXIMATE_MATCH_FACTOR: f32 = 0.9;
+/// An approximate match can be another caption, as "Lab No." is beside "Fab. No.".
+const APPROXIMATE_MATCH_FACTOR: f32 = 0.68;
 /// An unknown word before a caption can change its meaning, as in "Adapter model".
 const QUALIFIED_CAPTION_FACTOR: f32 = 0.65;
 /// The largest gap between the two rows of one caption, in line heights.
@@ -58,8 +59,8 @@ pub fn find_captions<'a>(
     custom_captions: &Lexicon<Meaning<'a>>,
 ) -> Vec<Caption<'a>> {
     let mut matches = Vec::from_iter(find_stacked_caption(line, lines));
-    matches.extend(CAPTIONS.find_terms(line.to_span()));
     matches.extend(custom_captions.find_terms(line.to_span()));
+    matches.extend(CAPTIONS.find_terms(line.to_span()));
     matches.retain(|found| !is_inside_code(found) && !is_code_prefix(found));
     matches.sort_by_key(|found| (found.span.start, std::cmp::Reverse(found.span.end)));
 
@@ -101,8 +102,8 @@ fn build_caption<'a>(found: TermMatch<'a, Meaning<'a>>, is_qualified: bool) -> C
         1.0
     };
     let text = found.span.text();
-    let has_certain_end =
-        found.is_delimited || text.contains('/') || text.ends_with(char::is_lowercase);
+    let has_certain_end = !is_followed_by_hyphen(found.span)
+        && (found.is_delimited || text.contains('/') || text.ends_with(char::is_lowercase));
     Caption {
         span: found.span,
         topic,
@@ -125,7 +126,7 @@ fn find_stacked_caption<'a>(
         .map(Line::to_span)
         .filter(|upper| {
             measure_link(word, *upper, Direction::Above)
-                .is_some_and(|link| link.gap <= MAX_STACKED_GAP)
+                .is_some_and(|link| link.is_aligned && link.gap <= MAX_STACKED_GAP)
         })
         .filter(|upper| !upper.trim().is_empty() && !has_own_value(*upper, word, lines))
         .find_map(|upper| CAPTIONS.get_value(&(upper.text() + &word.text())))?;

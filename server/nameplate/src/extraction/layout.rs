@@ -9,7 +9,7 @@ const MAX_COLUMN_GAP: f32 = 2.2;
 /// Detected boxes include a margin, so those of adjacent text overlap.
 const MAX_OVERLAP: f32 = 1.0;
 const ROW_TOLERANCE: f32 = 0.5;
-/// A caption in the corner of a table cell is up to a line higher than the value beside it.
+/// A caption in the corner of a table cell is higher than its value, and further left.
 const CORNER_TOLERANCE: f32 = 1.0;
 const MAX_CORNER_GAP: f32 = 4.0;
 
@@ -85,12 +85,12 @@ fn measure_column_link(upper: RotatedBox, lower: RotatedBox) -> Option<Link> {
     let shared_width = upper.width.midpoint(lower.width) - x.abs();
     let left_edge_distance = (x + (upper.width - lower.width) / 2.0).abs();
     let misalignment = left_edge_distance.min(x.abs()) / line_height;
-    (y > line_height * 0.4
-        && gap <= MAX_COLUMN_GAP
-        && shared_width >= 0.4 * upper.width.min(lower.width))
-    .then(|| Link {
+    let is_aligned = shared_width >= 0.4 * upper.width.min(lower.width);
+    let is_diagonal = x > 0.0 && -shared_width <= MAX_CORNER_GAP * line_height;
+    let diagonal_penalty = if is_aligned { 0.0 } else { 0.08 };
+    (y > line_height * 0.4 && gap <= MAX_COLUMN_GAP && (is_aligned || is_diagonal)).then(|| Link {
         gap,
-        is_aligned: true,
-        proximity: 1.0 - 0.1 * gap.max(0.0) - 0.04 * misalignment.min(6.0),
+        is_aligned,
+        proximity: 1.0 - 0.1 * gap.max(0.0) - 0.03 * misalignment.min(6.0) - diagonal_penalty,
     })
 }

@@ -3,18 +3,17 @@
 use std::collections::BTreeMap;
 
 use super::text::{Glyph, Span};
-use crate::folding::{count_digits, count_edits, fold_glyph, fold_glyphs};
+use crate::folding::{count_digits, count_edits, fold_glyph, fold_glyphs, fold_text};
 
 /// A shorter term occurs by chance inside identifiers, so it must match as a whole and exactly.
 const MIN_DISTINCTIVE_LENGTH: usize = 5;
-const MIN_LENGTH_FOR_TWO_EDITS: usize = 12;
+const MIN_LENGTH_FOR_TWO_EDITS: usize = 11;
 const MAX_TERM_LENGTH: usize = 32;
 
 struct Entry<T> {
     value: T,
     digit_count: usize,
-    /// A final one-letter word, as in "Serial N", could be the first character of the value.
-    ends_with_initial: bool,
+    last_word_length: usize,
 }
 
 pub struct Lexicon<T> {
@@ -38,15 +37,13 @@ impl<T: Copy> Lexicon<T> {
         for (term, value) in terms {
             let term = term.as_ref();
             let key = fold_glyphs(term);
-            let ends_with_initial = term
-                .rsplit(' ')
-                .next()
-                .is_some_and(|word| fold_glyphs(word).len() == 1 && word != "#");
+            let last_word = term.split([' ', '.', '-']).rfind(|word| !word.is_empty());
+            let last_word_length = fold_text(last_word.unwrap_or_default()).len();
             if let Some(same_length) = entries.get_mut(key.len()) {
                 same_length.entry(key).or_insert(Entry {
                     value,
                     digit_count: count_digits(term),
-                    ends_with_initial,
+                    last_word_length,
                 });
             }
         }
@@ -66,6 +63,11 @@ impl<T: Copy> Lexicon<T> {
                 .is_none_or(|previous| previous.span.end <= start);
             if is_free && is_word_start(&text.line.glyphs, start) {
                 matches.extend(self.match_prefix(Span { start, ..text }));
+            } else if is_free && follows_digit(&text.line.glyphs, start) {
+                matches.extend(
+                    self.match_prefix(Span { start, ..text })
+                        .filter(is_punctuated),
+                );
             }
         }
         matches
@@ -87,16 +89,50 @@ impl<T: Copy> Lexicon<T> {
             let extends_term = best_match.is_some_and(|found| {
                 found.is_delimited && end - found.span.end <= MIN_DISTINCTIVE_LENGTH
             });
-            let found = self.match_exactly(span, &key).or_else(|| {
-                if extends_term {
-                    None
-                } else {
-                    self.match_approximately(span, &key)
-                }
-            });
+            let found = self
+                .match_exactly(span, &key)
+                .filter(|_| {
+                    !best_match
+                        .is_some_and(|shorter| self.takes_start_of_value(shorter.span, span, &key))
+                })
+                .or_else(|| {
+                    if extends_term {
+                        None
+                    } else {
+                        self.match_approximately(span, &key)
+                    }
+                });
             best_match = found.or(best_match);
         }
         best_match
+    }
+
+    /// Whether the term in `longer` is the term in `shorter` with the first letters of its value,
+    /// as "Modèle" is in "Model ECO200".
+    fn takes_start_of_value(&self, shorter: Span, longer: Span, key: &str) -> bool {
+        let extension = Span {
+            start: shorter.end,
+            ..longer
+        };
+        let letters = extension.trim().text();
+        let splits_word = self
+            .get_entry(key)
+            .is_some_and(|entry| letters.len() < entry.last_word_length);
+        let is_detached = extension
+            .glyphs()
+            .iter()
+            .any(|glyph| !glyph.value.is_alphanumeric() && glyph.probability >= 0.5);
+        // Few values start with the letter O, and "Modelo" ends with it.
+        let is_attached_to_value = key.len() > MIN_DISTINCTIVE_LENGTH
+            && !is_delimited(longer)
+            && letters.len() == 1
+            && letters != "O";
+        splits_word
+            && letters.len() <= 2
+            && letters
+                .chars()
+                .all(|value| value.is_ascii_uppercase() || value.is_ascii_digit())
+            && (is_detached || is_attached_to_value)
     }
 
     fn match_exactly<'a>(&self, span: Span<'a>, key: &str) -> Option<TermMatch<'a, T>> {
@@ -104,8 +140,11 @@ impl<T: Copy> Lexicon<T> {
         let text = span.text();
         let misread_digit_count = count_digits(&text).saturating_sub(entry.digit_count);
         let is_delimited = is_delimited(span);
-        let is_valid = misread_digit_count <= key.len() / 3
-            && (is_delimited || (!entry.ends_with_initial && can_precede_value(span, key)));
+        // A final one-letter word, as in "Serial N", could be the first character of the value.
+        let has_valid_end =
+            is_delimited || (entry.last_word_length != 1 && can_precede_value(span, key));
+        let is_valid = has_valid_end
+            && misread_digit_count <= (key.len() + usize::from(text.contains('/'))) / 3;
         is_valid.then_some(TermMatch {
             span,
             value: entry.value,
@@ -162,6 +201,17 @@ fn is_word_start(glyphs: &[Glyph], index: usize) -> bool {
             .get(index + 1..index + 3)
             .is_some_and(|next| next.iter().all(|glyph| glyph.value.is_lowercase()));
     current.is_alphanumeric() && (!previous.is_alphanumeric() || is_capitalised)
+}
+
+fn follows_digit(glyphs: &[Glyph], index: usize) -> bool {
+    index > 0 && glyphs[index - 1].value.is_ascii_digit() && glyphs[index].value.is_alphabetic()
+}
+
+/// Whether `found` is recognisable without a space before it, as "SER." is in "KX200SER.48".
+fn is_punctuated<T>(found: &TermMatch<T>) -> bool {
+    found.is_exact
+        && found.span.glyphs().len() > 2
+        && found.span.suffix().text().starts_with(['.', ':'])
 }
 
 fn is_delimited(span: Span) -> bool {

@@ -13,13 +13,14 @@ const DIRECTION_WEIGHTS: [(Direction, f32); 3] = [
 ];
 /// Applies for each piece of text without digits between a caption and a value, which is often a
 /// translation of the caption.
-const INTERVENING_TEXT_FACTOR: f32 = 0.7;
+const INTERVENING_TEXT_FACTOR: f32 = 0.68;
 /// Applies when the caption has a better value, or the value a better caption.
 const SECOND_CHOICE_FACTOR: f32 = 0.85;
 const OUTRANKED_FACTOR: f32 = 0.3;
 /// Text is between a caption and a value when its gap is smaller by this many line heights.
 const MIN_GAP_DIFFERENCE: f32 = 0.5;
-const MIN_CLAIM_STRENGTH: f32 = 0.65;
+/// A weaker pairing does not keep other captions from its value.
+pub const MIN_CLAIM_STRENGTH: f32 = 0.6;
 
 #[derive(Clone, Copy)]
 pub struct Pairing<'a> {
@@ -35,7 +36,7 @@ pub struct Plate<'a> {
     /// The parts of the lines that are not captions.
     pub cells: Vec<Span<'a>>,
     pairings: Vec<Pairing<'a>>,
-    /// The strongest pairing of each caption.
+    /// The strongest pairing of each caption, and its strongest one with a digit in the value.
     claims: Vec<Pairing<'a>>,
 }
 
@@ -66,11 +67,15 @@ impl<'a> Plate<'a> {
             {
                 pairing.strength *= SECOND_CHOICE_FACTOR;
             }
-            plate.claims.extend(
-                pairings
-                    .first()
-                    .filter(|first| first.strength >= MIN_CLAIM_STRENGTH),
-            );
+            let best_numeric = pairings.iter().find(|pairing| pairing.value.has_digit());
+            let claims = pairings
+                .first()
+                .filter(|_| !has_numeric_first_choice)
+                .into_iter()
+                .chain(best_numeric);
+            plate
+                .claims
+                .extend(claims.filter(|claim| claim.strength >= MIN_CLAIM_STRENGTH));
             plate.pairings.extend(pairings);
         }
         plate
@@ -129,6 +134,12 @@ impl<'a> Plate<'a> {
             strength: 1.0,
         }));
         if value.has_digit() {
+            let strength = INTERVENING_TEXT_FACTOR;
+            pairings.extend(skip_translation(value).map(|value| Pairing {
+                caption,
+                value,
+                strength,
+            }));
             return pairings;
         }
         let inline_factor = if value.glyphs().len() > 1 {
@@ -197,4 +208,16 @@ fn split_cells<'a>(line: Span<'a>, captions: &[Caption]) -> Vec<Span<'a>> {
         .map(|(start, end)| Span { start, end, ..line }.trim())
         .filter(|cell| !cell.is_empty())
         .collect()
+}
+
+/// Returns the part of `cell` after a further caption in an unknown language, as in
+/// "Serial No./Sarjanumero: 4821".
+fn skip_translation(cell: Span) -> Option<Span> {
+    let colon_index = cell.glyphs().iter().position(|glyph| glyph.value == ':')?;
+    let value = Span {
+        start: cell.start + colon_index,
+        ..cell
+    }
+    .trim();
+    (cell.prefix().text().trim_end().ends_with('/') && !value.is_empty()).then_some(value)
 }

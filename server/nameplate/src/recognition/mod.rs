@@ -22,7 +22,7 @@ use self::barcodes::decode_barcodes;
 use self::detector::Detector;
 use self::inference::ThreadPool;
 use self::orientation::{find_text_angle, score_legibility};
-use self::pixels::{crop_region, decode_photo};
+use self::pixels::{crop_region, load_photo};
 use self::recogniser::Recogniser;
 use self::regions::{DETECTION_LONG_SIDE, DetectionRegion, find_small_plate, find_text_region};
 pub use self::result::*;
@@ -56,7 +56,7 @@ impl RecognitionEngine {
 
     pub fn recognise_photo(&self, photo: &Photo) -> Result<RecognisedPhoto, AnalysisError> {
         self.thread_pool.run(|| {
-            let image = decode_photo(&photo.bytes)?;
+            let image = load_photo(&photo.bytes)?;
             let region = self.locate_text(&image)?;
             let crop = crop_region(&image, region.bounds, Interpolation::Bilinear);
             let (lines, barcodes) = rayon::join(
@@ -80,7 +80,7 @@ impl RecognitionEngine {
         photo: &Photo,
         lines: Vec<&mut RecognisedLine>,
     ) -> Result<(), AnalysisError> {
-        let image = decode_photo(&photo.bytes)?;
+        let image = load_photo(&photo.bytes)?;
         self.thread_pool.run(|| {
             lines.into_par_iter().try_for_each(|line| {
                 *line = verify_line(&self.recogniser, &image, line)?;

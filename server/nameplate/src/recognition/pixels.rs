@@ -1,39 +1,22 @@
 //! Decoding, cropping and resizing of images.
 
-use std::io::Cursor;
-
 use fast_image_resize::images::{TypedImage, TypedImageRef};
 use fast_image_resize::pixels::U8x3;
 use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, RgbImage};
+use image::RgbImage;
 use imageproc::geometric_transformations::{Border, Interpolation, Projection, warp_into};
+use platemark_imaging::{decode_photo, scale_down};
 use rten_tensor::NdTensor;
 
 use crate::error::AnalysisError;
 use crate::geometry::RotatedBox;
 
 /// Bounds the memory and the barcode search time for one photo.
-const MAX_PHOTO_SIDE: f32 = 2560.0;
+const MAX_PHOTO_SIDE: u32 = 2560;
 
-/// Decodes a JPEG or PNG file and applies its EXIF orientation.
-pub fn decode_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
-    let reader = ImageReader::new(Cursor::new(bytes)).with_guessed_format();
-    let mut decoder = reader.map_err(ImageError::from)?.into_decoder()?;
-    let orientation = decoder.orientation()?;
-    let mut image = DynamicImage::from_decoder(decoder)?;
-    image.apply_orientation(orientation);
-    let image = image.into_rgb8();
-
-    let (width, height) = (image.width() as f32, image.height() as f32);
-    let scale = MAX_PHOTO_SIDE / width.max(height);
-    if scale >= 1.0 {
-        return Ok(image);
-    }
-    resize_image(
-        &image,
-        to_pixel_count(width * scale),
-        to_pixel_count(height * scale),
-    )
+/// Decodes a JPEG or PNG file, applies its EXIF orientation and limits its size.
+pub fn load_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
+    Ok(scale_down(decode_photo(bytes)?, MAX_PHOTO_SIDE)?)
 }
 
 pub fn resize_image(image: &RgbImage, width: u32, height: u32) -> Result<RgbImage, AnalysisError> {
@@ -48,6 +31,7 @@ pub fn resize_image(image: &RgbImage, width: u32, height: u32) -> Result<RgbImag
 
 /// Copies `region` at its natural size, rotated so that the region's x axis is horizontal.
 pub fn crop_region(image: &RgbImage, region: RotatedBox, interpolation: Interpolation) -> RgbImage {
+    // A quarter turn by whole pixels needs no interpolation, which dominates the time of a crop.
     let [left, top] = region.corners()[0];
     let is_on_pixel_grid = (2.0 * region.angle).sin().abs() < 1e-4
         && [left, top]

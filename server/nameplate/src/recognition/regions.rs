@@ -10,6 +10,8 @@ const MIN_BOX_COUNT_FOR_CROP: usize = 5;
 const TEXT_MARGIN_RATIO: f32 = 0.1;
 /// The line height, in pixels of the detector's input, at which detection is reliable.
 const TARGET_LINE_HEIGHT: f32 = 30.0;
+/// The smallest input for a plate. The first pass overstates the height of very small lines.
+const MIN_PLATE_SIDE: f32 = 640.0;
 /// A second pass must enlarge the plate by this factor to be worth its time.
 const MIN_ZOOM: f32 = 1.5;
 /// Boxes within this many line heights of each other belong to one plate.
@@ -74,7 +76,8 @@ pub fn find_small_plate(
     let corners = cluster.iter().flat_map(|bounds| bounds.corners());
     let bounds =
         RotatedBox::from_points(corners, first_region.bounds.angle).add_margin(margin, margin);
-    let region = DetectionRegion::new(bounds, TARGET_LINE_HEIGHT / line_height);
+    let scale = (TARGET_LINE_HEIGHT / line_height).max(MIN_PLATE_SIDE / bounds.long_side());
+    let region = DetectionRegion::new(bounds, scale);
     (region.scale >= MIN_ZOOM * first_region.scale).then_some(region)
 }
 

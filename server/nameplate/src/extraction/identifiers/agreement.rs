@@ -7,7 +7,8 @@ use crate::extraction::reading::CERTAIN_PROBABILITY;
 use crate::extraction::text::{Glyph, join_glyphs};
 use crate::folding::{count_edits, fold_glyphs, fold_text};
 
-const AGREEMENT_BONUS: f32 = 0.1;
+/// Too small to make a value with an ambiguous caption confident.
+const AGREEMENT_BONUS: f32 = 0.035;
 const TAGGED_AGREEMENT_SCORE: f32 = 0.9;
 const TAGGED_FIELD_SCORE: f32 = 0.6;
 const UNTAGGED_PAYLOAD_SCORE: f32 = 0.33;

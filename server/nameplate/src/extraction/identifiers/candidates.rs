@@ -4,7 +4,7 @@ use super::IdentifierKind;
 use super::glyphs::resolve_confusable_glyphs;
 use super::shape::{cut_identifier, score_captioned_shape, score_uncaptioned_shape};
 use crate::extraction::layout::{Direction, measure_link};
-use crate::extraction::plate::{Pairing, Plate};
+use crate::extraction::plate::{MIN_CLAIM_STRENGTH, Pairing, Plate};
 use crate::extraction::text::{Glyph, Span, join_glyphs};
 use crate::folding::fold_glyphs;
 use crate::geometry::RotatedBox;
@@ -66,10 +66,9 @@ pub fn find_text_candidates<'a>(plate: &Plate<'a>, kind: IdentifierKind) -> Vec<
 /// "Type" names the model, except on a plate that also has a "Model".
 fn weaken_secondary_captions(pairings: &mut [Pairing]) {
     let is_primary = |pairing: &Pairing| pairing.caption.weight >= MIN_PRIMARY_WEIGHT;
-    if pairings
-        .iter()
-        .any(|pairing| is_primary(pairing) && pairing.value.has_digit())
-    {
+    if pairings.iter().any(|pairing| {
+        is_primary(pairing) && pairing.strength >= MIN_CLAIM_STRENGTH && pairing.value.has_digit()
+    }) {
         for pairing in pairings.iter_mut().filter(|pairing| !is_primary(pairing)) {
             pairing.strength *= SECONDARY_CAPTION_FACTOR;
         }
@@ -134,8 +133,7 @@ fn build_candidate<'a>(
         );
     }
     resolve_confusable_glyphs(&mut glyphs, kind);
-    let has_uncertain_extent = continuation.is_some()
-        || span.line.photo.is_at_edge(bounds)
+    let has_uncertain_extent = span.line.photo.is_at_edge(bounds)
         || (kind == IdentifierKind::SerialNumber && !is_single_complete_word(&glyphs));
     Candidate {
         glyphs,

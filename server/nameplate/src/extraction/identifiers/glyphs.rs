@@ -2,6 +2,7 @@
 
 use super::IdentifierKind;
 use crate::extraction::text::{Glyph, join_glyphs};
+use crate::folding::count_letters;
 
 /// The probability of a glyph whose shape does not decide between a letter and a digit.
 const AMBIGUOUS_PROBABILITY: f32 = 0.8;
@@ -51,12 +52,24 @@ fn resolve_glyph(segment: &mut [Glyph], index: usize, has_digit: bool, kind: Ide
         {
             value
         }
+        '0' if kind == IdentifierKind::SerialNumber
+            && touches_letter
+            && !is_numeric_code(segment) =>
+        {
+            '0'
+        }
         _ => return,
     };
     segment[index] = Glyph {
         value: resolved_value,
         probability: segment[index].probability.min(AMBIGUOUS_PROBABILITY),
     };
+}
+
+/// Whether `segment` is a number with at most one letter inside it, such as a plant code.
+fn is_numeric_code(segment: &[Glyph]) -> bool {
+    let text = join_glyphs(segment);
+    count_letters(&text) <= 1 && !text.starts_with(char::is_alphabetic)
 }
 
 fn ends_word(glyphs: &[Glyph]) -> bool {

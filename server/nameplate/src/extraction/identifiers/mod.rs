@@ -10,8 +10,8 @@ use self::candidates::{Candidate, find_text_candidates};
 use super::payloads::{FieldRole, PayloadField};
 use super::plate::Plate;
 use super::reading::{CERTAIN_PROBABILITY, CERTAIN_TEXT_PROBABILITY, DOUBTFUL_CONFIDENCE, Reading};
-use super::text::Span;
-use crate::folding::{count_edits, fold_glyphs};
+use super::text::{Span, join_glyphs};
+use crate::folding::{count_edits, fold_glyphs, fold_text};
 use crate::keys;
 use crate::types::PhotoSlot;
 
@@ -19,7 +19,7 @@ const MIN_PROPOSAL_SCORE: f32 = 0.26;
 /// Only an unambiguous caption in a usual position reaches this score.
 const MIN_CONFIDENT_SCORE: f32 = 0.69;
 /// A different value whose score is within this distance of the best one is a close rival.
-const RIVAL_MARGIN: f32 = 0.12;
+const RIVAL_MARGIN: f32 = 0.13;
 /// The other photos can show the plates of components or of adjacent equipment.
 const OTHER_SLOT_FACTOR: f32 = 0.95;
 /// Among readings with the same support, prefers the one with the most probable characters.
@@ -136,9 +136,10 @@ fn remove_value(candidates: &mut Vec<Candidate>, taken: Option<&Candidate>) {
 
 fn build_reading(ranked_candidates: &[Candidate], certain_probability: f32) -> Option<Reading> {
     let (best, others) = ranked_candidates.split_first()?;
-    let has_close_rival = others
-        .iter()
-        .any(|other| other.score > best.score - RIVAL_MARGIN && other.to_key() != best.to_key());
+    let fold_value = |candidate: &Candidate| fold_text(&join_glyphs(&candidate.glyphs));
+    let has_close_rival = others.iter().any(|other| {
+        other.score > best.score - RIVAL_MARGIN && fold_value(other) != fold_value(best)
+    });
     let is_doubtful =
         best.score < MIN_CONFIDENT_SCORE || best.has_uncertain_extent || has_close_rival;
     let score = if is_doubtful {

@@ -16,7 +16,7 @@ const MAX_AFFIX_LENGTH: usize = 3;
 define_pattern!(
     RATING,
     r"(?i)^(?:[AD]C ?)?(?:[0-9]{1,4}(?:[.,][0-9]{1,3})?(?:[-/x*][0-9.,]{1,5})* ?",
-    r"(?:[km]?(?:v|w|va|ah?|hz)|v ?[ad]c|volts?|amps?|watts?|hp|rpm|ph|kg|lbs?|bar|psi|[gt]b|mm|%|℃|°c)",
+    r"(?:[km]?(?:v|w|va|ah?|hz)|v ?[ad]c|volts?|amps?|watts?|hp|rpm|/min|min-1|ph|kg|lbs?|bar|psi|[gt]b|mm|%|℃|°c)",
     r"[-~/,.=]*)+(?: |$)|^IP ?[0-9]{2}(?: |$)|^[13] ?~",
     r"|^[^ ]*(?:[56]0 ?Hz|[0-9](?-i:mA)|/d?m3|m3/)",
 );
@@ -27,9 +27,11 @@ define_pattern!(
     r"|(?:IEC|EN|ISO|DIN|VDE|UL|CSA|ANSI|NBR|CEI|BS|NFPA|NMB|ICES)[-/ .]*(?:EN|[CZ])? ?[0-9]{1,5}(?:[-.:/( ]|$)",
     r"|(?:E|LR ?)[0-9]{5,6}$", // UL and CSA file
     r"|(?:6[023]|NU ?[23])[0-9]{2}[-/ ]?(?:2?Z|2?RS|J?/?C3))", // bearing
-    r"|^[0-9]{1,3}[.,][0-9]{1,2}$|www|http|@|\.com",
+    r"|www|http|@|\.com",
 );
 
+define_pattern!(DECIMAL, r"^[0-9]{1,3}[.,][0-9]{1,2}$");
+define_pattern!(DATE_CODE, r"^[0-9]{2}/[0-9]{2}$");
 define_pattern!(COUNTED_NOUN, r"^[0-9]{1,2}[- ]?[A-Za-z]+$");
 
 /// Returns the leading words of `cell` that can form an identifier.
@@ -50,7 +52,9 @@ pub fn cut_identifier(cell: Span, kind: IdentifierKind) -> Option<Span> {
         }
         .text();
         let is_terminated = identifier.text().ends_with([',', ';']) || rest.starts_with('(');
-        if is_terminated || RATING.is_match(&rest) || !can_continue(identifier, word, kind) {
+        // The only number of a designation can resemble a rating, as in "TDS 540A".
+        let is_rating = RATING.is_match(&rest) && (identifier.has_digit() || word.end < cell.end);
+        if is_terminated || is_rating || !can_continue(identifier, word, kind) {
             break;
         }
         identifier.end = word.end;
@@ -61,8 +65,12 @@ pub fn cut_identifier(cell: Span, kind: IdentifierKind) -> Option<Span> {
 fn can_continue(identifier: Span, word: Span, kind: IdentifierKind) -> bool {
     let text = word.text();
     if word.has_digit() {
-        return !(identifier.has_digit()
-            && (OTHER_NUMBER.is_match(&text) || (is_date(&text) && text.len() > 4)));
+        let is_date_code = kind == IdentifierKind::SerialNumber
+            && DATE_CODE.is_match(&text)
+            && identifier.glyphs().len() > 6;
+        let is_other_number =
+            is_date_code || OTHER_NUMBER.is_match(&text) || (is_date(&text) && text.len() > 4);
+        return !(identifier.has_digit() && is_other_number);
     }
     let is_affix = count_letters(&text) <= MAX_AFFIX_LENGTH;
     match kind {
@@ -138,7 +146,7 @@ pub fn score_uncaptioned_shape(text: &str, kind: IdentifierKind) -> f32 {
 }
 
 fn is_other_value(text: &str) -> bool {
-    RATING.is_match(text) || is_date(text) || OTHER_NUMBER.is_match(text)
+    RATING.is_match(text) || DECIMAL.is_match(text) || is_date(text) || OTHER_NUMBER.is_match(text)
 }
 
 /// Whether `text` consists of short numbers only, as "208-230/460" and table rows do.

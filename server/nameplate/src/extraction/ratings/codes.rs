@@ -21,6 +21,7 @@ define_pattern!(
     IP_RATING,
     r"(?-u:\b)[I1l]\.?P[-.: ]{0,2}[0-6X][0-9X]K?(?-u:\b)"
 );
+define_pattern!(FRACTION, r"^\.[0-9]");
 define_pattern!(IP_DIGITS, r"^[0-6X][0-9]$");
 
 pub fn read_refrigerant(plate: &Plate) -> Option<Reading> {
@@ -89,7 +90,9 @@ fn read_notation(
         .lines
         .iter()
         .flat_map(|line| line.to_span().find_matches(pattern));
+    // "IP 10" also starts a network address.
     let readings = spans
+        .filter(|span| !FRACTION.is_match(&span.suffix().text()))
         .map(|span| Reading::from_checked_value(format_value(&span.text()), span, NOTATION_SCORE));
     select_best(readings, |reading| reading.confidence)
 }

@@ -3,6 +3,7 @@
 use super::plausibility::{is_mains_voltage_list, score_plausibility};
 use super::tokens::{Token, TokenKind, Unit, normalise_number, split_tokens};
 use crate::extraction::layout::{Direction, measure_link};
+use crate::extraction::patterns::define_pattern;
 use crate::extraction::plate::Plate;
 
 use crate::extraction::text::Span;
@@ -11,6 +12,10 @@ use crate::keys;
 const VOLT: Unit = Unit {
     key: keys::VOLTAGE,
     symbol: "V",
+};
+const HERTZ: Unit = Unit {
+    key: keys::FREQUENCY,
+    symbol: "Hz",
 };
 const UNITLESS_VOLTAGE_SCORE: f32 = 0.55;
 const ATTACHED_UNIT_WEIGHT: f32 = 1.0;
@@ -33,16 +38,20 @@ const IMPLIED_UNITS: [Unit; 4] = [
         key: keys::RATED_CURRENT,
         symbol: "A",
     },
-    Unit {
-        key: keys::FREQUENCY,
-        symbol: "Hz",
-    },
+    HERTZ,
     Unit {
         key: keys::ROTATIONAL_SPEED,
         symbol: "rpm",
     },
 ];
 const IMPLIED_UNIT_WEIGHT: f32 = 0.65;
+
+define_pattern!(
+    SUPPLY_NOTATION,
+    r"[0-9]{3}(?:[-/][0-9]{3})? ?V?[-/ ]+(?:[13]N?~?[-/ ]+[56]0(?:/60)?|[56]0[-/ ]+[13])(?-u:\b)"
+);
+define_pattern!(SUPPLY_VOLTAGE, r"^[0-9]{3}(?:[-/][0-9]{3})?");
+define_pattern!(SUPPLY_FREQUENCY, r"(?-u:\b)[56]0(?:/60)?(?-u:\b)");
 
 pub struct Quantity<'a> {
     pub number: Span<'a>,
@@ -73,6 +82,12 @@ pub fn find_quantities<'a>(plate: &Plate<'a>, identifier_spans: &[Span]) -> Vec<
             .flat_map(|unit| pair_with_captions(plate, unit)),
     );
     candidates.extend(lines.iter().flatten().filter_map(build_unitless_voltage));
+    candidates.extend(
+        plate
+            .cells
+            .iter()
+            .flat_map(|cell| split_supply_notation(*cell)),
+    );
     candidates.retain(|candidate| {
         !identifier_spans
             .iter()
@@ -159,6 +174,8 @@ fn pair_across_lines<'a>(tokens: &[Token<'a>], lines: &[Vec<Token<'a>>]) -> Vec<
             let nearest = lines
                 .iter()
                 .flatten()
+                // A column heading can continue in the row below its unit.
+                .filter(|token| direction != Direction::Below || token.kind != TokenKind::Word)
                 .filter_map(|token| Some((token, measure_link(unit.span, token.span, direction)?)))
                 .filter(|(_, link)| !is_blocked && link.is_aligned && link.gap <= MAX_UNIT_GAP)
                 .min_by(|a, b| a.1.gap.total_cmp(&b.1.gap));
@@ -185,4 +202,23 @@ fn pair_with_captions<'a>(plate: &Plate<'a>, unit: Unit) -> Vec<Quantity<'a>> {
             )
         })
         .collect()
+}
+
+/// Reads the voltage and the frequency from "400/3/50" or "208-230/60/1".
+fn split_supply_notation(cell: Span) -> Vec<Quantity> {
+    let mut quantities = Vec::new();
+    for notation in cell.find_matches(&SUPPLY_NOTATION) {
+        for (pattern, unit) in [(&SUPPLY_VOLTAGE, VOLT), (&SUPPLY_FREQUENCY, HERTZ)] {
+            quantities.extend(notation.find_matches(pattern).into_iter().map(|number| {
+                let score = LEADING_UNIT_WEIGHT * score_plausibility(&number.text(), unit);
+                Quantity {
+                    number,
+                    unit,
+                    unit_span: number,
+                    score,
+                }
+            }));
+        }
+    }
+    quantities
 }

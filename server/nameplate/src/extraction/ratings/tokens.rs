@@ -14,6 +14,7 @@ const MIN_PROSE_WORD_LENGTH: usize = 4;
 define_pattern!(
     TOKEN,
     r"(?i:(?:[1ru]|tr|giri)?/ ?min|min ?-?1)",
+    r"|[0-9]{3}~[0-9]{3}",
     r"|[0-9][0-9O]*(?:[.,][0-9O]+)?(?:(?:-| ?/ ?| - )[0-9][0-9O]*(?:[.,][0-9O]+)?)*",
     r"|(?:[A-Za-z]\.)+[A-Za-z](?-u:\b)|[A-Za-z]+(?:0[A-Za-z]{2,})?",
 );
@@ -50,7 +51,7 @@ static KNOWN_WORDS: LazyLock<HashMap<String, TokenKind>> = LazyLock::new(|| {
                 .split_once(' ')
                 .map(|(key, symbol)| Unit { key, symbol });
             (
-                fold_glyphs(term),
+                fold_unit(term),
                 unit.map_or(TokenKind::Qualifier, TokenKind::Unit),
             )
         })
@@ -116,10 +117,18 @@ fn classify_token(text: &str) -> TokenKind {
         TokenKind::Number
     } else {
         KNOWN_WORDS
-            .get(&fold_glyphs(text))
+            .get(&fold_unit(text))
             .copied()
             .unwrap_or(TokenKind::Word)
     }
+}
+
+/// Keeps "/min" apart from "min".
+fn fold_unit(text: &str) -> String {
+    text.split('/')
+        .map(fold_glyphs)
+        .collect::<Vec<_>>()
+        .join("/")
 }
 
 /// Returns the text of a number token without spaces and inner units, and with 0 for a misread O.
@@ -127,4 +136,5 @@ pub fn normalise_number(span: Span) -> String {
     UNIT_OR_SPACE
         .replace_all(&span.text(), "")
         .replace('O', "0")
+        .replace('~', "-")
 }
