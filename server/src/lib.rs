@@ -41,6 +41,7 @@ pub mod photos;
 pub mod search;
 pub mod statistics;
 pub mod sync;
+pub mod vision;
 pub mod workspaces;
 
 use axum::Router;

@@ -1,6 +1,6 @@
 //! The development entry point: the production server with stand-ins handed in.
 
-use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc};
+use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc, time::Duration};
 
 use anyhow::Context;
 use clap::Parser;
@@ -13,8 +13,9 @@ use platemark_server::{
     database::connect_database,
     media::open_directory_store,
     server::{bind_listener, cancel_on_signal, initialize_logging, report_exit, run_server},
-    settings::{Settings, parse_base_url},
+    settings::{DEFAULT_ANALYSIS_TIMEOUT_SECONDS, Settings, parse_base_url},
     state::{AppState, Services},
+    vision::VisionSettings,
 };
 
 /// The Platemark development server. Every option can also be set by its environment variable.
@@ -61,6 +62,9 @@ struct Arguments {
     /// Defaults to dashboard/dist
     #[arg(long, env)]
     dashboard_directory: Option<PathBuf>,
+
+    #[command(flatten)]
+    vision: VisionSettings,
 }
 
 #[derive(Clone, Copy, clap::ValueEnum)]
@@ -71,13 +75,17 @@ enum AnalyzerKind {
 
 impl Arguments {
     fn load_analyzer(&self) -> anyhow::Result<Arc<dyn Analyzer>> {
-        Ok(match self.analyzer {
+        let analyzer: Arc<dyn Analyzer> = match self.analyzer {
             AnalyzerKind::Real => Arc::new(NameplateAnalyzer::load(
                 &self.ocr_model_directory,
                 self.ocr_thread_count,
             )?),
             AnalyzerKind::Fake => Arc::new(FakeAnalyzer),
-        })
+        };
+        let analysis_timeout = Duration::from_secs(DEFAULT_ANALYSIS_TIMEOUT_SECONDS);
+        self.vision
+            .clone()
+            .wrap_analyzer(analyzer, analysis_timeout)
     }
 
     fn into_settings(self, listener_url: String) -> Settings {

@@ -1,4 +1,4 @@
-use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc};
+use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc, time::Duration};
 
 use anyhow::Context;
 use lettre::message::Mailbox;
@@ -11,6 +11,7 @@ use platemark_server::{
     server::{bind_listener, cancel_on_signal, run_server},
     settings::{Settings, parse_directory},
     state::{AppState, Services},
+    vision::VisionSettings,
 };
 
 use super::DatabaseArguments;
@@ -48,6 +49,9 @@ pub struct ServeArguments {
 
     #[command(flatten)]
     settings: Settings,
+
+    #[command(flatten)]
+    vision: VisionSettings,
 }
 
 pub async fn serve_api(arguments: ServeArguments) -> anyhow::Result<()> {
@@ -58,8 +62,11 @@ pub async fn serve_api(arguments: ServeArguments) -> anyhow::Result<()> {
     let analyzer =
         NameplateAnalyzer::load(&arguments.ocr_model_directory, arguments.ocr_thread_count)?;
     Fonts::load(&arguments.settings.font_directory).context("FONT_DIRECTORY is invalid")?;
+    let analysis_timeout = Duration::from_secs(arguments.settings.analysis_timeout_seconds);
     let services = Services {
-        analyzer: Arc::new(analyzer),
+        analyzer: arguments
+            .vision
+            .wrap_analyzer(Arc::new(analyzer), analysis_timeout)?,
         mailer: Arc::new(mailer),
         object_store,
     };

@@ -24,3 +24,4 @@ mod startup;
 mod statistics;
 mod sync;
 mod tree_examples;
+mod vision;
