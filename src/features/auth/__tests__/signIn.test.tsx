@@ -14,8 +14,8 @@ const invitation = {
   role: 'viewer',
 };
 
-function renderSignIn(url?) {
-  return renderApp({ url, routes: ['sign-in'], isSignedIn: false });
+function renderSignIn() {
+  return renderApp({ routes: ['sign-in'], isSignedIn: false });
 }
 
 async function submitEmail(email = EMAIL) {

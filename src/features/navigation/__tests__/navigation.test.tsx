@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { saveRecord } from '@/store/commands/saveRecords';
-import { buildFolder, INVENTORY_ID } from '@/testing/builders';
+import { buildAnalysis, buildAsset, buildFolder, INVENTORY_ID } from '@/testing/builders';
 import { ProblemResponse } from '@/testing/fakeServer/FakeDatabase';
 import { renderApp } from '@/testing/renderApp';
 import { pressButton } from '@/testing/userActions';
@@ -50,6 +50,14 @@ describe('tab bar', () => {
     await renderApp({ role: 'editor' });
 
     expect(screen.getByRole('button', { name: 'Capture' })).toBeOnTheScreen();
+  });
+
+  it('counts the captures that wait for review', async () => {
+    const asset = buildAsset();
+
+    await renderApp({ assets: [asset], analyses: [buildAnalysis({ assetId: asset.id })] });
+
+    expect(screen.getByRole('tab', { name: 'To review, 1' })).toBeOnTheScreen();
   });
 
   it('offers a viewer neither Capture nor To review', async () => {
