@@ -18,7 +18,6 @@ export const commonStrings = {
   chooseOption: 'Choose',
   noOptions: 'Nothing to choose from yet.',
   chooseDate: 'Choose a date',
-  actionFailed: 'That did not work, and nothing was changed. Try again.',
   /** Spaces make a screen reader spell the tag instead of pronouncing it. */
   spokenTag: (tag: string): string => `Tag ${[...tag].join(' ')}`,
   discard: {
