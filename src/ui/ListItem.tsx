@@ -4,7 +4,14 @@ import { Pressable, View, type AccessibilityProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, DISABLED_OPACITY, sizes, spacing, useIsLargeText } from './theme';
+import {
+  createThemedStyles,
+  DISABLED_OPACITY,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useIsNarrow,
+} from './theme';
 
 interface ListItemContentProps {
   /** A string, or inline text such as highlighted matches. */
@@ -15,7 +22,7 @@ interface ListItemContentProps {
   icon?: IconComponent;
   /** A thumbnail or IconTile. */
   leading?: ReactNode;
-  /** A badge at the end of the title line. */
+  /** A badge at the end of the title line, or under the text on a narrow screen. */
   titleAccessory?: ReactNode;
   /** Badges under the text. */
   badges?: ReactNode;
@@ -97,6 +104,8 @@ function ListItemContent({
 }: ListItemContentProps): ReactNode {
   const styles = useStyles();
   const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const wrappedAccessory = isNarrow && titleAccessory;
   const color = isDanger ? 'danger' : 'textPrimary';
   const numberOfLines = isStacked ? 0 : maxLineCount;
   const valueText = !!value && (
@@ -119,7 +128,7 @@ function ListItemContent({
           <Text variant="rowTitle" color={color} numberOfLines={numberOfLines} style={styles.title}>
             {title}
           </Text>
-          {titleAccessory}
+          {!isNarrow && titleAccessory}
         </View>
         {!!subtitle && (
           <Text variant="secondary" color="textSecondary" numberOfLines={numberOfLines}>
@@ -127,7 +136,12 @@ function ListItemContent({
           </Text>
         )}
         {isStacked && valueText}
-        {!!badges && <View style={styles.badges}>{badges}</View>}
+        {!!(wrappedAccessory || badges) && (
+          <View style={styles.badges}>
+            {wrappedAccessory}
+            {badges}
+          </View>
+        )}
       </View>
       {!isStacked && valueText}
       {trailing}
@@ -160,8 +174,6 @@ const useStyles = createThemedStyles((colors) => ({
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },

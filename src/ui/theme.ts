@@ -1,9 +1,11 @@
 import tokens from '@platemark/core/tokens.json';
 import type { Tone } from '@platemark/core/format/tone';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 export const { spacing, radii, sizes, durationsMs } = tokens;
 
+export type ThemeName = keyof typeof tokens.colors;
 export type Colors = typeof tokens.colors.light;
 export type ColorName = keyof Colors;
 
@@ -18,9 +20,13 @@ export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: Colo
 export const DISABLED_OPACITY = 0.45;
 
 const LARGE_TEXT_FONT_SCALE = 1.35;
+const NARROW_WIDTH = 360;
 
-export function useThemeName(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+/** Provided by UiProvider, so that the app has one subscription to the system's appearance. */
+export const ThemeNameContext = createContext<ThemeName>('light');
+
+export function useThemeName(): ThemeName {
+  return use(ThemeNameContext);
 }
 
 export function useColors(): Colors {
@@ -43,4 +49,10 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 /** True when the system font is so large that side-by-side content must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
+}
+
+/** True when the screen, relative to the font size, has no room for an accessory beside text. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WIDTH;
 }

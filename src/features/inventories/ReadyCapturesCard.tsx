@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { layoutStyles } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { createThemedStyles, radii, spacing, useIsLargeText } from '@/ui/theme';
+import { createThemedStyles, radii, spacing, useIsNarrow } from '@/ui/theme';
 
 const strings = inventoriesStrings.ready;
 
@@ -23,7 +23,7 @@ export function ReadyCapturesCard(): ReactNode {
   const readyAnalyses = useOpenAnalyses().openAnalyses.filter(
     ({ analysis }) => analysis.status === 'done',
   );
-  const previewedAnalyses = useIsLargeText() ? [] : readyAnalyses.slice(0, THUMBNAIL_COUNT);
+  const previewedAnalyses = useIsNarrow() ? [] : readyAnalyses.slice(0, THUMBNAIL_COUNT);
   if (!canEdit || readyAnalyses.length === 0) return null;
 
   return (

@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactNode {
           href="/sync"
           icon={RefreshCw}
           title={strings.syncStatus}
-          value={strings.unsentCount(unsentCount)}
+          subtitle={strings.unsentCount(unsentCount)}
         />
         <ListItem icon={Smartphone} title={strings.version} value={appVersion} />
       </RowGroup>
