@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

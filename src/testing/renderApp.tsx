@@ -10,6 +10,7 @@ import { WorkspaceContext } from '@/hooks/useWorkspaceStore';
 import type { OpenWorkspace } from '@/sync/openWorkspace';
 
 import { createTestDevice, type TestDeviceOptions } from './createTestDevice';
+import { setCameraPermission, type CameraPermissionStatus } from './fakeCamera';
 import { platformComponents } from './platformComponents';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../app');
@@ -22,6 +23,7 @@ export interface RenderAppOptions extends TestDeviceOptions {
   url?: string;
   /** Files under app/ to load, such as `asset/[id]/review`. Other routes are blank screens. */
   routes?: string[];
+  cameraPermission?: CameraPermissionStatus;
 }
 
 function loadRoutes(routes: string[]) {
@@ -39,7 +41,13 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Renders the real layouts, store and sync engine against a fake server, under fake timers. */
-export async function renderApp({ url = '/', routes = [], ...options }: RenderAppOptions = {}) {
+export async function renderApp({
+  url = '/',
+  routes = [],
+  cameraPermission = 'granted',
+  ...options
+}: RenderAppOptions = {}) {
+  setCameraPermission(cameraPermission);
   const device = await createTestDevice({
     ...options,
     dependencies: { components: platformComponents, ...options.dependencies },

@@ -1,8 +1,9 @@
 import { LEADING_FIELDS, type AssetField } from '@platemark/core/fields/assetFields';
+import { getStoredText } from '@platemark/core/fields/fieldTexts';
 import type { ReactNode } from 'react';
 
 import { AssetFieldInput } from './AssetFieldInput';
-import { FieldGrid } from './FieldGrid';
+import { FieldGrid, MAX_HALF_WIDTH_LENGTH } from './FieldGrid';
 import type { AssetForm } from './useAssetForm';
 
 interface AssetFieldsProps {
@@ -22,6 +23,9 @@ export function AssetFields({ form, children }: AssetFieldsProps): ReactNode {
       {children}
       <FieldGrid
         fields={form.context.fields.slice(LEADING_FIELDS.length)}
+        needsFullWidth={(field) =>
+          getStoredText(field, form.context).length > MAX_HALF_WIDTH_LENGTH
+        }
         renderField={renderField}
       />
     </>

@@ -16,6 +16,9 @@ const RATING_KEYS = [
   'ipRating',
 ];
 
+/** A longer value would be cut off in half a row. */
+export const MAX_HALF_WIDTH_LENGTH = 10;
+
 interface FieldGridProps {
   fields: readonly AssetField[];
   renderField(field: AssetField): ReactNode;

@@ -22,7 +22,7 @@ import { spacing } from '@/ui/theme';
 import { FullScreenModal } from '../FullScreenModal';
 import { OverlayPill } from '../photos/MediaFrame';
 import { SlotStrip } from '../photos/SlotStrip';
-import type { PhotoQueue } from '../photos/usePhotoQueue';
+import type { PendingUri, PhotoQueue } from '../photos/usePhotoQueue';
 import { CameraFrame } from './CameraFrame';
 import { CornerGuides } from './CornerGuides';
 import { NameplateCheck } from './NameplateCheck';
@@ -64,7 +64,7 @@ export function PhotoCamera({
     setLastShotSlot(null);
   }
 
-  async function takePicture(): Promise<string | null> {
+  async function takePicture(): PendingUri {
     haptics.playFeedback('shot');
     setIsCameraIdle(false);
     try {
@@ -74,16 +74,21 @@ export function PhotoCamera({
     }
   }
 
-  function addShot(getUri: () => Promise<string | null>): void {
-    if (!slot) return;
-    const pendingUri = getUri().then((uri) => {
-      if (uri !== null) {
-        setSelectedSlot(null);
-        setLastShotSlot(slot);
-      }
-      return uri;
-    });
-    queue.addPhoto(slot, pendingUri);
+  async function advanceAfterPhoto(photoSlot: PhotoSlot, pendingUri: PendingUri): PendingUri {
+    const uri = await pendingUri;
+    if (uri !== null) {
+      setSelectedSlot(null);
+      setLastShotSlot(photoSlot);
+    }
+    return uri;
+  }
+
+  function addShot(): void {
+    if (slot) queue.addShot(slot, advanceAfterPhoto(slot, takePicture()));
+  }
+
+  function addPickedPhoto(pendingUri: PendingUri): void {
+    if (slot) queue.addPickedPhoto(slot, advanceAfterPhoto(slot, pendingUri));
   }
 
   return (
@@ -128,9 +133,9 @@ export function PhotoCamera({
           <ShutterRow
             isDisabled={!slot}
             isCameraIdle={isCameraIdle}
-            onShutter={() => addShot(takePicture)}
-            onLibrary={() => addShot(() => imagePicker.pickFromLibrary())}
-            onSystemCamera={() => addShot(() => imagePicker.takePhoto())}
+            onShutter={addShot}
+            onLibrary={() => addPickedPhoto(imagePicker.pickFromLibrary())}
+            onSystemCamera={() => addPickedPhoto(imagePicker.takePhoto())}
           />
         )}
         <CameraActions

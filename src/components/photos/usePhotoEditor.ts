@@ -24,7 +24,7 @@ export function usePhotoEditor(options: PhotoQueueOptions): PhotoEditor {
   const [cameraSlot, setCameraSlot] = useState<PhotoSlot | null>(null);
 
   function openLibrary(slot: PhotoSlot): void {
-    queue.addPhoto(slot, imagePicker.pickFromLibrary());
+    queue.addPickedPhoto(slot, imagePicker.pickFromLibrary());
   }
 
   async function openCamera(slot: PhotoSlot): Promise<void> {

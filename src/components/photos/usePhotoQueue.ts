@@ -9,6 +9,9 @@ import type { LocalPhoto } from '@/store/localRecords';
 
 import type { SlotPhoto } from './AssetPhoto';
 
+/** Resolves to a temporary file, or to null when the user cancels. */
+export type PendingUri = Promise<string | null>;
+
 export interface PhotoQueueOptions {
   /** The photos of a saved asset. Their files belong to the store and are never deleted here. */
   savedPhotos?: LocalPhoto[];
@@ -23,8 +26,10 @@ export interface PhotoQueue {
   photos: SlotPhoto[];
   hasChanges: boolean;
   errorMessage: string | undefined;
-  /** Returns at once. `pendingUri` resolves to a temporary file, or to null when cancelled. */
-  addPhoto(slot: PhotoSlot, pendingUri: Promise<string | null>): void;
+  /** Queues at once, so that a save which follows the shutter includes the shot. */
+  addShot(slot: PhotoSlot, pendingUri: PendingUri): void;
+  /** Queues when the picker has closed. */
+  addPickedPhoto(slot: PhotoSlot, pendingUri: PendingUri): void;
   removePhoto(slot: PhotoSlot): Promise<void>;
   /** Empties every slot and deletes the unsaved files. */
   clearPhotos(): Promise<void>;
@@ -69,7 +74,7 @@ export function usePhotoQueue({
     await Promise.allSettled(unusedPaths.map((path) => files.deleteFile(path)));
   }
 
-  async function storeShot(slot: PhotoSlot, pendingUri: Promise<string | null>): Promise<void> {
+  async function storeShot(slot: PhotoSlot, pendingUri: PendingUri): Promise<void> {
     const previewUri = await pendingUri;
     if (previewUri === null) return;
     try {
@@ -86,7 +91,7 @@ export function usePhotoQueue({
     setErrorMessage(photoStrings.storeFailed);
   }
 
-  function addPhoto(slot: PhotoSlot, pendingUri: Promise<string | null>): void {
+  function addShot(slot: PhotoSlot, pendingUri: PendingUri): void {
     setErrorMessage(undefined);
     const previewedUri = pendingUri.then((previewUri) => {
       if (previewUri !== null) setPreviews((current) => setPhoto(current, { slot, previewUri }));
@@ -114,7 +119,9 @@ export function usePhotoQueue({
     hasChanges:
       photos.length !== savedPhotos.length || savedPhotos.some((photo) => !photos.includes(photo)),
     errorMessage,
-    addPhoto,
+    addShot,
+    addPickedPhoto: (slot, pendingUri) =>
+      pendingUri.then(() => addShot(slot, pendingUri), reportFailure),
     removePhoto: (slot) => enqueueTask(() => replacePhotos(removePhoto(photosRef.current, slot))),
     clearPhotos: () => enqueueTask(() => replacePhotos([])),
     commitPhotos,

@@ -15,14 +15,17 @@ import type { CaptureTarget } from './initialSettings';
 import { ManualEntryStep } from './ManualEntryStep';
 import { PhotoStep } from './PhotoStep';
 import { useCaptureDraft } from './useCaptureDraft';
+import { useDraftRevision } from './useDraftRevision';
 
 export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode {
   const inventories = useRecords('inventories');
   const assetTypes = useRecords('assetTypes');
   const isFirstPullComplete = useIsFirstPullComplete();
+  const draftRevision = useDraftRevision();
   const header = <ModalHeader title={captureStrings.title} />;
 
-  if (inventories.length > 0 && assetTypes.length > 0) return <CaptureSteps target={target} />;
+  if (inventories.length > 0 && assetTypes.length > 0)
+    return <CaptureSteps key={draftRevision} target={target} />;
   if (!isFirstPullComplete) {
     return (
       <ScrollScreen header={header}>

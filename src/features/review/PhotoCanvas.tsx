@@ -40,7 +40,7 @@ export function PhotoCanvas({ photo, layOutPhoto, boxes = [] }: PhotoCanvasProps
   const photoRect = layOutPhoto(viewport);
 
   function renderBox({ polygon, isDoubtful, onPress }: PhotoBox, index: number): ReactNode {
-    const rect = padRect(getLineRect(polygon, photoRect), BOX_PADDING);
+    const rect = padRect(getLineRect(polygon, photoRect), onPress ? 0 : BOX_PADDING);
     return (
       <Pressable
         key={index}
@@ -50,6 +50,7 @@ export function PhotoCanvas({ photo, layOutPhoto, boxes = [] }: PhotoCanvasProps
         style={({ pressed }) => [
           getRectStyle(rect),
           styles.box,
+          onPress && styles.thinBox,
           isDoubtful && styles.doubtfulBox,
           pressed && styles.pressedBox,
         ]}
@@ -78,6 +79,8 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineColor: colors.backdrop,
   },
+  // A plate may have a hundred selectable lines, which thick borders would hide.
+  thinBox: { borderWidth: 1, outlineWidth: 0.5 },
   doubtfulBox: { zIndex: 1, borderColor: colors.warningHighlight },
   pressedBox: { backgroundColor: colors.accent, opacity: 0.6 },
 }));

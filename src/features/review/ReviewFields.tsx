@@ -4,7 +4,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 
 import { AssetFieldInput } from '@/components/asset-form/AssetFieldInput';
-import { FieldGrid } from '@/components/asset-form/FieldGrid';
+import { FieldGrid, MAX_HALF_WIDTH_LENGTH } from '@/components/asset-form/FieldGrid';
 import { reviewStrings } from '@/i18n/review';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -29,6 +29,11 @@ export function ReviewFields({ review, onPickLine }: ReviewFieldsProps): ReactNo
   function needsCard(field: AssetField): boolean {
     const reviewField = reviewFieldsById.get(field.id);
     return !!reviewField && (reviewField.isFlagged || reviewField.isReplacement);
+  }
+
+  function needsFullWidth(field: AssetField): boolean {
+    const { storedText, proposedText = '' } = reviewFieldsById.get(field.id) ?? {};
+    return needsCard(field) || (storedText || proposedText).length > MAX_HALF_WIDTH_LENGTH;
   }
 
   function renderField(field: AssetField): ReactNode {
@@ -56,7 +61,7 @@ export function ReviewFields({ review, onPickLine }: ReviewFieldsProps): ReactNo
       <FieldGrid
         fields={section.map(({ field }) => field)}
         renderField={renderField}
-        needsFullWidth={needsCard}
+        needsFullWidth={needsFullWidth}
       />
     );
   }

@@ -39,10 +39,10 @@ export function ReviewPhoto({ review, textLines }: ReviewPhotoProps): ReactNode 
     const isDoubtful = review.unconfirmedFields.includes(reviewField);
     return source?.slot === photo.slot ? { polygon: source.boundingPolygon, isDoubtful } : [];
   });
-  const polygons = [
-    ...boxes.map(({ polygon }) => polygon),
-    ...textLines.filter(({ slot }) => slot === photo.slot).map((line) => line.boundingPolygon),
-  ];
+  const lines = textLines
+    .filter(({ slot }) => slot === photo.slot)
+    .map((line) => line.boundingPolygon);
+  const boxedLines = boxes.map(({ polygon }) => polygon);
 
   return (
     <View
@@ -55,7 +55,7 @@ export function ReviewPhoto({ review, textLines }: ReviewPhotoProps): ReactNode 
         <PhotoCanvas
           photo={photo}
           boxes={boxes}
-          layOutPhoto={(viewport) => layOutTextRegion(polygons, photo, viewport)}
+          layOutPhoto={(viewport) => layOutTextRegion(lines, photo, viewport, boxedLines)}
         />
       </ZoomableView>
     </View>

@@ -19,6 +19,13 @@ interface Point {
 }
 
 const QUARTER_TURN = Math.PI / 2;
+const REGION_MARGIN_FRACTION = 0.05;
+const WHOLE_PHOTO: Polygon = [
+  [0, 0],
+  [1, 0],
+  [1, 1],
+  [0, 1],
+];
 
 function rotatePoint({ x, y }: Point, rotation: number): Point {
   const [cos, sin] = [Math.cos(rotation), Math.sin(rotation)];
@@ -113,21 +120,22 @@ export function layOutLineCrop(polygon: Polygon, photoSize: Size, viewport: Size
 }
 
 /**
- * Returns where to draw the photo in `viewport` to show all of `polygons`, turned by the quarter
- * turns that make their text upright. Without polygons, the whole photo shows.
+ * Returns where to draw the photo in `viewport` to show `focusedLines`, or without any the whole
+ * photo. It is turned by the quarter turns that make most of `lines` upright.
  */
 export function layOutTextRegion(
-  polygons: readonly Polygon[],
+  lines: readonly Polygon[],
   photoSize: Size,
   viewport: Size,
+  focusedLines: readonly Polygon[] = lines,
 ): RotatedRect {
-  if (polygons.length === 0) {
-    const { width, height } = photoSize;
-    return fitRegion({ left: 0, top: 0, width, height, rotation: 0 }, photoSize, viewport);
+  const textRotation = getTextRotation(lines.map((line) => scalePolygon(line, photoSize)));
+  const rotation = Math.round(textRotation / QUARTER_TURN) * QUARTER_TURN;
+  if (focusedLines.length === 0) {
+    const wholePhoto = enclosePoints(scalePolygon(WHOLE_PHOTO, photoSize), rotation);
+    return fitRegion(wholePhoto, photoSize, viewport);
   }
-  const lines = polygons.map((polygon) => scalePolygon(polygon, photoSize));
-  const rotation = Math.round(getTextRotation(lines) / QUARTER_TURN) * QUARTER_TURN;
-  const region = enclosePoints(lines.flat(), rotation);
-  const margin = 0.025 * Math.max(photoSize.width, photoSize.height);
+  const region = enclosePoints(scalePolygon(focusedLines.flat(), photoSize), rotation);
+  const margin = REGION_MARGIN_FRACTION * Math.max(photoSize.width, photoSize.height);
   return closeGaps(fitRegion(padRect(region, margin), photoSize, viewport), viewport);
 }

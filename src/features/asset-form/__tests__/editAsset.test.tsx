@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildAsset, buildAssetType, buildFieldDefinition, buildPhoto } from '@/testing/builders';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { chooseOption, fillField, pressButton } from '@/testing/userActions';
+
+async function renderEditAsset({ field, asset: assetValues, ...options } = {}) {
+  const asset = buildAsset(assetValues);
+  const { server } = await renderApp({
+    url: `/asset/${asset.id}/edit`,
+    routes: ['asset/[id]/edit'],
+    assets: [asset],
+    assetTypes: [buildAssetType({ fieldDefs: [buildFieldDefinition(field)] })],
+    ...options,
+  });
+
+  async function saveForm() {
+    await pressButton('Save');
+    await advanceTime();
+    return server.getRecord('assets', asset.id);
+  }
+  return { saveForm };
+}
+
+it('stores a number typed with a decimal comma', async () => {
+  const getLocale = () => ({ languageTag: 'de-DE', decimalSeparator: ',', regionCode: 'DE' });
+  const { saveForm } = await renderEditAsset({
+    field: { key: 'mass', label: 'Mass', kind: 'number' },
+    dependencies: { getLocale },
+  });
+
+  await fillField('Mass', '27,83');
+
+  expect((await saveForm()).customFields).toEqual({ mass: 27.83 });
+});
+
+it('stores a picked day as a calendar date', async () => {
+  const { saveForm } = await renderEditAsset({
+    field: { key: 'installed', label: 'Installed', kind: 'date' },
+  });
+
+  await pressButton('Installed');
+  await fillField('Date', '2024-07-13');
+  if (Platform.OS === 'ios') await pressButton('Done');
+
+  expect((await saveForm()).customFields).toEqual({ installed: '2024-07-13' });
+});
+
+it('names an empty required field and saves nothing', async () => {
+  const { saveForm } = await renderEditAsset({ field: { label: 'Voltage', required: true } });
+  await fillField('Brand', 'ABB');
+
+  expect((await saveForm()).brand).toBeNull();
+  expect(screen.getByText('Check before saving: Voltage.')).toBeOnTheScreen();
+});
+
+it('replaces one photo and keeps the others', async () => {
+  const photos = [buildPhoto({ slot: 'equipment' }), buildPhoto({ slot: 'nameplate' })];
+  const { saveForm } = await renderEditAsset({ asset: { photos } });
+
+  await pressButton('Replace nameplate photo');
+  await pressButton('Choose from library');
+
+  const storageKey = expect.not.stringContaining(photos[1].storageKey);
+  expect((await saveForm()).photos).toMatchObject([photos[0], { slot: 'nameplate', storageKey }]);
+});
+
+it('asks before it discards an edit', async () => {
+  await renderEditAsset();
+  await fillField('Brand', 'ABB');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('switches between the photos of an asset in the viewer', async () => {
+  const asset = buildAsset({ photos: [buildPhoto({ slot: 'detail' }), buildPhoto()] });
+  await renderApp({
+    url: `/asset/${asset.id}/photo?slot=nameplate`,
+    routes: ['asset/[id]/photo'],
+    assets: [asset],
+  });
+
+  await chooseOption('Detail');
+
+  expect(screen.getByLabelText('Detail photo')).toBeOnTheScreen();
+});

@@ -1,0 +1,273 @@
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { getCaptureDraft, updateCaptureDraft } from '@/store/captureDraft';
+import { listRecords } from '@/store/queries/records';
+import { getStorageName } from '@/store/workspaceStore';
+import { openWorkspace } from '@/sync/openWorkspace';
+import {
+  ASSET_TYPE_ID,
+  buildAsset,
+  buildLocalPhoto,
+  buildLocation,
+  INVENTORY_ID,
+} from '@/testing/builders';
+import { showCodeToCamera } from '@/testing/fakeCamera';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { fillField, pressButton } from '@/testing/userActions';
+
+async function renderCapture(options = {}) {
+  const app = await renderApp({
+    url: '/capture',
+    routes: ['capture'],
+    isOnline: false,
+    ...options,
+  });
+  return {
+    ...app,
+    listSaved: (collection) => listRecords(app.getWorkspace().store, collection),
+    listPhotoFiles: () => app.dependencies.files.listFiles('photos'),
+  };
+}
+
+async function takePhoto(slot) {
+  await pressButton(`Add ${slot} photo`);
+  await pressButton('Take photo');
+  await pressButton('Done');
+}
+
+function pressCameraButton(name) {
+  return userEvent.press(within(screen.getByLabelText('Camera')).getByRole('button', { name }));
+}
+
+function delayPhotoStorage({ photos }, storePhoto = photos.storePhoto) {
+  jest.spyOn(photos, 'storePhoto').mockImplementation(async (uri, slot) => {
+    await new Promise((resolve) => setTimeout(resolve, 10_000));
+    return storePhoto(uri, slot);
+  });
+}
+
+describe('Analyse', () => {
+  it('saves the asset, queues its analysis and opens Review', async () => {
+    const { listSaved, getPathname } = await renderCapture();
+    await takePhoto('nameplate');
+
+    await pressButton(/^Analyse/);
+
+    const [asset] = listSaved('assets');
+    expect(asset.photos).toMatchObject([{ slot: 'nameplate' }]);
+    expect(listSaved('analyses')).toMatchObject([{ assetId: asset.id, status: 'queued' }]);
+    expect(getPathname()).toBe(`/asset/${asset.id}/review`);
+  });
+
+  it('is disabled with only a detail photo', async () => {
+    await renderCapture();
+
+    await takePhoto('detail');
+
+    expect(screen.getByRole('button', { name: /^Analyse/ })).toBeDisabled();
+  });
+
+  it('gives way to manual entry without credits', async () => {
+    await renderCapture({ workspace: { credits: 0 } });
+
+    expect(screen.queryByRole('button', { name: /^Analyse/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Enter manually' })).toBeEnabled();
+  });
+});
+
+describe('the camera', () => {
+  it('opens once the user accepts the permission prompt', async () => {
+    await renderCapture({ cameraPermission: 'undetermined' });
+
+    await pressButton('Add equipment photo');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('gives way to the library and a link to Settings when it is denied', async () => {
+    await renderCapture({ cameraPermission: 'denied' });
+
+    await pressButton('Add nameplate photo');
+
+    expect(screen.getByRole('button', { name: 'Replace nameplate photo' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  });
+
+  it('is ready for the next slot while the last shot is being stored', async () => {
+    const { dependencies } = await renderCapture();
+    delayPhotoStorage(dependencies);
+    await pressButton('Add equipment photo');
+
+    await pressButton('Take photo');
+
+    expect(screen.getByRole('radio', { name: 'Nameplate' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('keeps only the last file of a retaken nameplate', async () => {
+    const { listPhotoFiles } = await renderCapture();
+    await pressButton('Add nameplate photo');
+    await pressButton('Take photo');
+    const [firstPath] = listPhotoFiles();
+
+    await pressButton('Retake');
+    await pressButton('Take photo');
+
+    expect(listPhotoFiles()).toEqual([expect.not.stringContaining(firstPath)]);
+  });
+});
+
+describe('Save and next', () => {
+  it('saves each asset of a run at the same location, with its own photo', async () => {
+    const location = buildLocation();
+    const url = `/capture?inventoryId=${INVENTORY_ID}&locationId=${location.id}`;
+    const { listSaved, listPhotoFiles } = await renderCapture({ url, locations: [location] });
+    await pressButton('Add equipment photo');
+
+    for (let count = 0; count < 2; count++) {
+      await pressButton('Take photo');
+      await pressCameraButton('Save and next');
+    }
+
+    expect(listSaved('assets').map(({ locationId }) => locationId)).toEqual([
+      location.id,
+      location.id,
+    ]);
+    expect(listSaved('assets').map(({ photos }) => photos[0].localPath)).toEqual(listPhotoFiles());
+  });
+
+  it('includes a shot that is still being stored', async () => {
+    const { dependencies, listSaved } = await renderCapture();
+    delayPhotoStorage(dependencies);
+    await pressButton('Add equipment photo');
+    await pressButton('Take photo');
+
+    await pressCameraButton('Save and next');
+    await advanceTime(10_000);
+
+    expect(listSaved('assets')).toMatchObject([{ photos: [{ slot: 'equipment' }] }]);
+  });
+
+  it('saves nothing when that shot cannot be stored', async () => {
+    const { dependencies, listSaved } = await renderCapture();
+    delayPhotoStorage(dependencies, () => Promise.reject(new Error('disk full')));
+    await pressButton('Add equipment photo');
+    await pressButton('Take photo');
+
+    await pressCameraButton('Save and next');
+    await advanceTime(10_000);
+
+    expect(listSaved('assets')).toEqual([]);
+    expect(screen.getByText(/That photo could not be added/)).toBeOnTheScreen();
+  });
+});
+
+describe('the draft', () => {
+  it('survives a restart after each shot', async () => {
+    const { dependencies, session } = await renderCapture();
+    await takePhoto('equipment');
+
+    const { store } = await openWorkspace(dependencies, session);
+
+    expect(getCaptureDraft(store).photos).toMatchObject([{ slot: 'equipment' }]);
+  });
+
+  it('is offered on Inventories', async () => {
+    const { getWorkspace } = await renderCapture({ url: '/', routes: ['(tabs)/index', 'capture'] });
+    const settings = { inventoryId: INVENTORY_ID, typeId: ASSET_TYPE_ID, condition: 'good' };
+    await act(() => updateCaptureDraft(getWorkspace().store, settings, [buildLocalPhoto()]));
+
+    await pressButton('Continue capture');
+
+    expect(screen.getByRole('button', { name: 'Replace nameplate photo' })).toBeOnTheScreen();
+  });
+
+  it('is not shown again after a second Capture screen saved it', async () => {
+    await renderCapture();
+    await takePhoto('equipment');
+    await act(async () => router.push('/capture'));
+    await pressButton(/^Analyse/);
+
+    await act(async () => router.back());
+
+    expect(screen.getByRole('button', { name: 'Add equipment photo' })).toBeOnTheScreen();
+  });
+
+  it('is deleted with its files after a confirmation', async () => {
+    const { getWorkspace, listPhotoFiles } = await renderCapture();
+    await takePhoto('equipment');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect([getCaptureDraft(getWorkspace().store).photos, listPhotoFiles()]).toEqual([[], []]);
+  });
+});
+
+describe('manual entry', () => {
+  async function renderManualEntry(options) {
+    const app = await renderCapture(options);
+    await pressButton('Enter manually');
+    return app;
+  }
+
+  it('saves a name alone, without an analysis', async () => {
+    const { listSaved } = await renderManualEntry();
+    await fillField('Name', 'Forklift');
+
+    await pressButton('Save');
+
+    expect([listSaved('assets'), listSaved('analyses')]).toMatchObject([
+      [{ name: 'Forklift' }],
+      [],
+    ]);
+  });
+
+  it('needs a name or a photo', async () => {
+    await renderManualEntry();
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Add a name or a photo.')).toBeOnTheScreen();
+  });
+
+  it('shows an error and keeps its values when the storage write fails', async () => {
+    const { dependencies, session, listSaved } = await renderManualEntry();
+    await fillField('Name', 'Forklift');
+    jest
+      .spyOn(dependencies.openStorage(getStorageName(session)), 'setMany')
+      .mockRejectedValue(new Error('disk full'));
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/not (be )?save/i);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Forklift');
+    expect(listSaved('assets')).toEqual([]);
+  });
+
+  it('fills the serial number from a barcode', async () => {
+    await renderManualEntry();
+    await pressButton('Scan serial number');
+
+    await showCodeToCamera('000123\r\n');
+
+    expect(screen.getByLabelText('Serial number')).toHaveProp('value', '000123');
+  });
+
+  it('links to an asset with the same serial number', async () => {
+    const other = buildAsset({ serialNumber: 'AB-123' });
+    const { getPathname } = await renderManualEntry({ assets: [other] });
+    await fillField('Serial number', 'ab123');
+
+    await userEvent.press(await screen.findByRole('link', { name: /Possible duplicate/ }));
+
+    expect(getPathname()).toBe(`/asset/${other.id}`);
+  });
+});
+
+it('asks for an inventory when there is none', async () => {
+  await renderCapture({ inventories: [] });
+
+  expect(screen.getByRole('button', { name: 'New inventory' })).toBeOnTheScreen();
+});
