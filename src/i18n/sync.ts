@@ -46,7 +46,6 @@ export const syncStrings = {
     sections: { attention: 'Needs you', waiting: 'Waiting to upload', discarded: 'Not saved' },
     choose: 'Choose',
     retry: 'Retry',
-    resolve: 'Resolve',
     dismissAll: 'Dismiss all',
     actionOn: (action: string, subject: string): string => `${action}: ${subject}`,
     serverDidNotAnswer: 'Server did not answer',

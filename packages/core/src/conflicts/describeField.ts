@@ -70,7 +70,11 @@ function describeStructuredField(
   const slot = PHOTO_SLOTS.find((each) => key === `photos.${each}`);
   if (slot) {
     const photo = findPhoto(record.photos ?? [], slot);
-    return { label: `${PHOTO_SLOT_LABELS[slot]} photo`, text: photo ? 'Photo' : 'No photo', photo };
+    return {
+      label: `${PHOTO_SLOT_LABELS[slot]} photo`,
+      text: photo ? 'This photo' : 'No photo',
+      photo,
+    };
   }
   if (key.startsWith('fieldDefs.')) {
     return describeDefinition(key.slice('fieldDefs.'.length), record);

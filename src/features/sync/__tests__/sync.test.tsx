@@ -101,7 +101,7 @@ describe('Sync status', () => {
     await app.runCommand((store) => saveAsset(store, { ...asset, inventoryId: 'refused' }, null));
     await app.reconnect();
 
-    await pressButton('Resolve: Plant B');
+    await pressButton(/Plant B/);
     await pressButton('Send to another inventory');
     await pressButton('Plant A');
     await advanceTime();

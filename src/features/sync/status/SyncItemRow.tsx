@@ -51,7 +51,6 @@ export function SyncItemRow({ item, onOpenDetails }: SyncItemRowProps): ReactNod
     return (
       <ListItem
         title={title}
-        subtitle={item.kind === 'refusedInventory' && subtitle}
         leading={leading}
         badges={badge}
         action={
@@ -67,6 +66,19 @@ export function SyncItemRow({ item, onOpenDetails }: SyncItemRowProps): ReactNod
     );
   }
 
+  function renderDetailsRow(badge: ReactNode): ReactNode {
+    return (
+      <ListItem
+        hasChevron
+        title={title}
+        subtitle={subtitle}
+        leading={leading}
+        badges={badge}
+        onPress={() => onOpenDetails(item)}
+      />
+    );
+  }
+
   switch (item.kind) {
     case 'pending':
       return (
@@ -78,16 +90,7 @@ export function SyncItemRow({ item, onOpenDetails }: SyncItemRowProps): ReactNod
         />
       );
     case 'discarded':
-      return (
-        <ListItem
-          hasChevron
-          title={title}
-          subtitle={subtitle}
-          leading={leading}
-          badges={<StatusBadge label={discardText.title} />}
-          onPress={() => onOpenDetails(item)}
-        />
-      );
+      return renderDetailsRow(<StatusBadge label={discardText.title} />);
     case 'conflict':
       return renderActionRow(<SyncBadge syncState="conflict" />, strings.choose, () =>
         openPicker(item),
@@ -99,10 +102,8 @@ export function SyncItemRow({ item, onOpenDetails }: SyncItemRowProps): ReactNod
         () => engine.syncNow(),
       );
     default:
-      return renderActionRow(
+      return renderDetailsRow(
         <StatusBadge tone="danger" label={describeItemProblem(item).title} />,
-        strings.resolve,
-        () => onOpenDetails(item),
       );
   }
 }

@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+
+/** Drops every API request while the device still reports a network. Pages can still be loaded. */
+export async function blockApi(page: Page, apiUrl: string) {
+  await page.route(`${apiUrl}/**`, (route) => route.abort());
+}
+
+export async function unblockApi(page: Page) {
+  await page.unrouteAll();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+}
+
+/** Fills text fields, by label, in the asset's form and saves it. */
+export async function editAssetFields(page: Page, assetId: string, texts: Record<string, string>) {
+  await page.goto(`/asset/${assetId}/edit`);
+  for (const [name, text] of Object.entries(texts)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.waitForURL(({ pathname }) => !pathname.endsWith('/edit'));
+}
+
+export async function addLibraryPhoto(page: Page, slotLabel: string, buffer: Buffer) {
+  await page.getByRole('button', { name: 'Library', exact: true }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: `${slotLabel} photo`, exact: true }).click();
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await page.getByRole('button', { name: `Replace ${slotLabel} photo` }).waitFor();
+}
