@@ -1,20 +1,9 @@
-import { mergeVersions } from '@platemark/core/conflicts/merge';
-
-import { type LocalRecord, toLocalRecord } from '../localRecords';
-import type { Operation } from '../outbox/operation';
+import type { LocalRecord } from '../localRecords';
+import { rebaseOperation } from '../outbox/combineOperations';
 import type { PendingChange } from '../outbox/outbox';
 import { applyChanges } from '../queries/records';
 import type { Transaction } from '../storage/transaction';
 import type { WorkspaceStore } from '../workspaceStore';
-
-function rebaseOperation(operation: Operation, base: LocalRecord): Operation {
-  const { action, collection, record } = operation;
-  const merged =
-    action === 'save'
-      ? mergeVersions(collection, { base: operation.base, local: record, server: base })
-      : { ...base, deletedAt: record.deletedAt };
-  return { ...operation, base, record: toLocalRecord(collection, merged) };
-}
 
 /**
  * Applies consecutive `changes` of one record to `newBase`. It stops at an operation that was not

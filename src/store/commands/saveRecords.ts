@@ -3,6 +3,7 @@ import { mergeVersions } from '@platemark/core/conflicts/merge';
 
 import { COLLECTION_CONFIGS } from '../collections';
 import { type LocalRecord, type RecordValues, toLocalRecord } from '../localRecords';
+import { combineOperations } from '../outbox/combineOperations';
 import type { SideEffect } from '../outbox/operation';
 import { getRecord } from '../queries/records';
 import type { Transaction } from '../storage/transaction';
@@ -61,9 +62,9 @@ export function enqueueSave<C extends Collection>(
   enqueueOperation(store, transaction, { action: 'save', collection, base, record, sideEffects });
 
   // This edit may correct what the server rejected, so it must not wait behind the rejection.
-  const [oldest] = store.outbox.listRecordOperations(record.id);
+  const [oldest, ...laterOperations] = store.outbox.listRecordOperations(record.id);
   if (oldest?.status === 'rejected') {
-    replaceOperations(store, transaction, oldest, { base: oldest.base, record });
+    replaceOperations(store, transaction, oldest, { base: oldest.base, record: combineOperations(oldest, laterOperations) });
   }
   return record;
 }

@@ -2,6 +2,7 @@ import type { Collection } from '@platemark/core/api/records';
 import type { RecordVersions } from '@platemark/core/conflicts/merge';
 
 import type { LocalRecord } from '../localRecords';
+import { combineOperations } from '../outbox/combineOperations';
 import type { Operation } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';
 
@@ -17,24 +18,17 @@ export interface Conflict<C extends Collection = Collection> extends RecordVersi
 
 /** Returns the record's conflict, if it has one and its cached version is loaded. */
 export function getConflict(store: WorkspaceStore, recordId: string): Conflict | undefined {
-  const operations = store.outbox.listRecordOperations(recordId);
-  const [operation] = operations;
-  const latest = operations.at(-1);
-  if (operation?.status !== 'conflict' || !latest) {
+  const [operation, ...laterOperations] = store.outbox.listRecordOperations(recordId);
+  if (operation?.status !== 'conflict') {
     return undefined;
   }
   const { base, collection } = operation;
-  const server = store.cache.getRecord(collection, recordId);
-  return (
-    server && {
-      collection,
-      operation,
-      base,
-      server,
-      local: latest.record,
-      changedAt: latest.createdAt,
-    }
-  );
+  return store.revisions.memoize(`conflict/${recordId}`, [collection], () => {
+    const server = store.cache.getRecord(collection, recordId);
+    const local = combineOperations(operation, laterOperations);
+    const changedAt = (laterOperations.at(-1) ?? operation).createdAt;
+    return server && { collection, operation, base, server, local, changedAt };
+  });
 }
 
 export function listAssetConflictOperations(store: WorkspaceStore): readonly Operation[] {

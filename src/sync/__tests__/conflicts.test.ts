@@ -86,6 +86,20 @@ describe('an asset edited on both sides', () => {
     expect(device.server.getRecord('analyses', 'analysis').reviewedAt).not.toBeNull();
   });
 
+  it('does not take the old values of a long-open form for local changes', async () => {
+    const device = await startSyncDevice({ assets: [asset] });
+    device.server.updateRecord('assets', asset.id, { brand: 'Mycom' });
+    await waitUntilIdle();
+    await device.setIsOnline(false);
+    await device.editAsset(asset.id, { condition: 'fair' });
+    await saveRecord(device.store, 'assets', { ...asset, model: 'N160' }, asset);
+    device.server.updateRecord('assets', asset.id, { name: 'Renamed' });
+
+    await device.setIsOnline(true);
+
+    expect(getConflict(device.store, asset.id).local).toMatchObject({ brand: 'Mycom', condition: 'fair', model: 'N160' });
+  });
+
   it('needs no choice when both sides made the same change', async () => {
     const { device } = await createAssetConflict({ condition: 'fair' }, { condition: 'fair' });
 

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { LoadBoundary } from '@/components/LoadBoundary';
 import { useDependencies } from '@/hooks/useDependencies';
 import { type LoadState, useLoadState } from '@/hooks/useLoadState';
-import { useMemoizedQuery, useStoreQuery } from '@/hooks/useWorkspaceStore';
+import { useMemoizedQuery } from '@/hooks/useWorkspaceStore';
 import { syncStrings } from '@/i18n/sync';
 import { getInventoryId } from '@/store/localRecords';
 import { type Conflict, getConflict, listAssetConflictOperations } from '@/store/queries/conflicts';
@@ -25,7 +25,7 @@ function useConflictSnapshot(recordId: string): LoadState & { conflict?: Conflic
   const operation = useMemoizedQuery(({ outbox }) => outbox.listRecordOperations(recordId)[0]);
   const inventoryId = operation && getInventoryId(operation.collection, operation.record);
   const loadState = useLoadState(operation?.collection ?? 'inventories', inventoryId ?? undefined);
-  const currentConflict = useStoreQuery((store) => getConflict(store, recordId));
+  const currentConflict = useMemoizedQuery((store) => getConflict(store, recordId));
   const [conflict, setConflict] = useState(currentConflict);
   if (currentConflict && !conflict) {
     setConflict(currentConflict);

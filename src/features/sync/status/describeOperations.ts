@@ -9,6 +9,7 @@ import { joinDetails } from '@platemark/core/format/details';
 import type { HistoryContext } from '@platemark/core/history/describeChanges';
 
 import { syncStrings } from '@/i18n/sync';
+import { combineOperations } from '@/store/outbox/combineOperations';
 import { getReviewedAnalysisId, getSubjectId, type Operation } from '@/store/outbox/operation';
 import type { OperationGroup } from '@/store/queries/syncState';
 import { listRecordPhotos } from '@/store/recordPhotos';
@@ -20,10 +21,8 @@ export type NetChange = Pick<Operation, 'collection' | 'base' | 'record'>;
 
 /** Returns the subject before its first operation and after its last, if any of them writes it. */
 export function getNetChange(operations: OperationGroup): NetChange | undefined {
-  const ownOperations = operations.filter((each) => each.record.id === getSubjectId(each));
-  const [first] = ownOperations;
-  const last = ownOperations.at(-1);
-  return first && last && { collection: first.collection, base: first.base, record: last.record };
+  const [first, ...laterOperations] = operations.filter((each) => each.record.id === getSubjectId(each));
+  return first && { ...first, record: combineOperations(first, laterOperations) };
 }
 
 function describeNetChange(
