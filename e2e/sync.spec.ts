@@ -1,7 +1,8 @@
 import { drawEquipment } from '../dev/demo/drawEquipment';
 import { signIn } from './support/app';
+import { addLibraryPhoto } from './support/capture';
 import { expect, test } from './support/fixtures';
-import { addLibraryPhoto, blockApi, editAssetFields, unblockApi } from './support/sync';
+import { blockApi, editAssetFields, unblockApi } from './support/sync';
 
 test('an asset saved with 3 photos in airplane mode is local, and synced within a minute of reconnecting', async ({
   page,

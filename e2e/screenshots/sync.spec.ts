@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { drawEquipment, type EquipmentShape } from '../../dev/demo/drawEquipment';
 import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { signIn } from '../support/app';
+import { addLibraryPhoto } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { takeScreenshots } from '../support/screenshots';
-import { addLibraryPhoto, blockApi, editAssetFields, unblockApi } from '../support/sync';
+import { blockApi, editAssetFields, unblockApi } from '../support/sync';
 
 async function createAssetWithPhoto(
   owner: WorkspaceClient,

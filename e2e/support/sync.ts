@@ -19,11 +19,3 @@ export async function editAssetFields(page: Page, assetId: string, texts: Record
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.waitForURL(({ pathname }) => !pathname.endsWith('/edit'));
 }
-
-export async function addLibraryPhoto(page: Page, slotLabel: string, buffer: Buffer) {
-  await page.getByRole('button', { name: 'Library', exact: true }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: `${slotLabel} photo`, exact: true }).click();
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-  await page.getByRole('button', { name: `Replace ${slotLabel} photo` }).waitFor();
-}

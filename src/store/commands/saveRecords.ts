@@ -64,7 +64,10 @@ export function enqueueSave<C extends Collection>(
   // This edit may correct what the server rejected, so it must not wait behind the rejection.
   const [oldest, ...laterOperations] = store.outbox.listRecordOperations(record.id);
   if (oldest?.status === 'rejected') {
-    replaceOperations(store, transaction, oldest, { base: oldest.base, record: combineOperations(oldest, laterOperations) });
+    replaceOperations(store, transaction, oldest, {
+      base: oldest.base,
+      record: combineOperations(oldest, laterOperations),
+    });
   }
   return record;
 }

@@ -17,6 +17,12 @@ export function rebaseOperation(operation: Operation, base: LocalRecord): Operat
  * Returns the record after all its operations. That is not always the last operation's record, whose
  * form may have been opened before the earlier changes were made.
  */
-export function combineOperations(first: Operation, laterOperations: readonly Operation[]): LocalRecord {
-  return laterOperations.reduce((record, operation) => rebaseOperation(operation, record).record, first.record);
+export function combineOperations(
+  first: Operation,
+  laterOperations: readonly Operation[],
+): LocalRecord {
+  return laterOperations.reduce(
+    (record, operation) => rebaseOperation(operation, record).record,
+    first.record,
+  );
 }

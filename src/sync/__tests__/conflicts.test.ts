@@ -97,7 +97,11 @@ describe('an asset edited on both sides', () => {
 
     await device.setIsOnline(true);
 
-    expect(getConflict(device.store, asset.id).local).toMatchObject({ brand: 'Mycom', condition: 'fair', model: 'N160' });
+    expect(getConflict(device.store, asset.id).local).toMatchObject({
+      brand: 'Mycom',
+      condition: 'fair',
+      model: 'N160',
+    });
   });
 
   it('needs no choice when both sides made the same change', async () => {

@@ -21,7 +21,9 @@ export type NetChange = Pick<Operation, 'collection' | 'base' | 'record'>;
 
 /** Returns the subject before its first operation and after its last, if any of them writes it. */
 export function getNetChange(operations: OperationGroup): NetChange | undefined {
-  const [first, ...laterOperations] = operations.filter((each) => each.record.id === getSubjectId(each));
+  const [first, ...laterOperations] = operations.filter(
+    (each) => each.record.id === getSubjectId(each),
+  );
   return first && { ...first, record: combineOperations(first, laterOperations) };
 }
 
