@@ -31,6 +31,7 @@ pub mod assets;
 pub mod auth;
 pub mod exports;
 pub mod folders;
+pub mod imports;
 pub mod incidents;
 pub mod inventories;
 pub mod labels;
@@ -54,6 +55,7 @@ use crate::{jobs::JobRegistry, state::AppState};
 #[derive(OpenApi)]
 #[openapi(components(schemas(
     problem::Problem,
+    platemark_entity::import_problem::ImportProblemSeverity,
     live::dto::LiveCredentials,
     live::dto::LiveMessage,
     media::PhotoSize,
@@ -75,6 +77,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(exports::build_router())
         .merge(folders::build_router())
         .merge(http::health::build_router())
+        .merge(imports::build_router())
         .merge(inventories::build_router())
         .merge(live::build_router())
         .merge(locations::build_router())
@@ -88,8 +91,10 @@ pub fn build_job_registry() -> JobRegistry {
     JobRegistry::default()
         .register_job::<analyses::AnalysisJob>()
         .register_job::<exports::WriteExportJob>()
+        .register_job::<imports::ImportJob>()
         .register_job::<mail::Mail>()
         .register_cleanup(exports::remove_expired_exports)
+        .register_cleanup(imports::remove_expired_imports)
         .register_cleanup(jobs::remove_expired_rows)
         .register_cleanup(media::uploads::remove_expired_uploads)
 }

@@ -9,6 +9,8 @@ pub mod export_job;
 pub mod folder;
 pub mod history_entry;
 pub mod idempotency_key;
+pub mod import;
+pub mod import_problem;
 pub mod incident;
 pub mod inventory;
 pub mod job;

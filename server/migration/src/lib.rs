@@ -18,6 +18,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0003_infrastructure"),
     include_migration!("0004_search"),
     include_migration!("0005_exports"),
+    include_migration!("0006_imports"),
 ];
 
 #[derive(Clone, Copy, Hash)]

@@ -38,6 +38,8 @@ pub use rejected_rows::{RejectedRowsError, write_rejected_rows};
 pub use row::{Cell, Row};
 pub use sample_asset::SampleAsset;
 pub use source::Separator;
-pub use text::{clean_text, derive_field_key, is_same_name, split_path};
+pub use text::{
+    clean_text, derive_field_key, is_same_label, normalize_name, split_path, truncate_text,
+};
 pub use values::{DateOrder, DecimalSeparator, FieldValue};
 pub use vocabulary::is_placeholder;

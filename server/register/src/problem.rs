@@ -21,7 +21,9 @@ pub enum ProblemCode {
     RepeatedHeader,
     AmbiguousTag,
     AmbiguousLocation,
+    DuplicateField,
     LimitExceeded,
+    InvalidAsset,
     RepeatedTag,
     RoundedNumber,
 }

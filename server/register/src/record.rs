@@ -81,14 +81,14 @@ impl MappedCell {
             )
             .map(FieldValue::Number)
             .ok_or_else(|| {
-                let predicate = "is not a number in this column’s format.";
+                let predicate = "cannot be read as a number.";
                 self.build_problem(ProblemCode::InvalidNumber, predicate)
             })?,
             FieldKind::Date => {
                 select_reading(&list_date_readings(&self.content), self.column.date_order)
                     .map(FieldValue::Date)
                     .ok_or_else(|| {
-                        let predicate = "is not a date in this column’s format.";
+                        let predicate = "cannot be read as a date.";
                         self.build_problem(ProblemCode::InvalidDate, predicate)
                     })?
             }

@@ -1,7 +1,6 @@
 use std::ops::ControlFlow;
 
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
 
 use crate::error::RegisterError;
 use crate::layout::{detect_header_row, get_median, is_repeated_header, is_total_row};
@@ -15,16 +14,14 @@ use crate::text::{collapse_whitespace, truncate_text};
 const MAX_HEADER_LENGTH: usize = 220;
 
 /// How to find the table in a file. A setting that is absent is detected.
-#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
-#[schema(as = ImportReadOptions)]
 pub struct ReadOptions {
     /// The name of a workbook's sheet.
     pub sheet: Option<String>,
     /// The row number of the header, starting at 1. 0 means that the file has no header.
     pub header_row: Option<u32>,
-    /// A text file's WHATWG encoding label, such as `windows-1252`. Sending it answers the
-    /// `encoding` question.
+    /// A text file's WHATWG encoding label, such as `windows-1252`.
     pub encoding: Option<String>,
     pub separator: Option<Separator>,
 }

@@ -46,8 +46,13 @@ pub(crate) fn normalize_term(text: &str) -> String {
     split_words(text).concat()
 }
 
-/// Whether two names differ only in letter case and spacing.
-pub fn is_same_name(left: &str, right: &str) -> bool {
+/// The key by which a tag, or the name of a type, folder or location, is looked up.
+pub fn normalize_name(name: &str) -> String {
+    collapse_whitespace(&clean_text(name)).to_lowercase()
+}
+
+/// Whether two labels differ only in letter case and spacing.
+pub fn is_same_label(left: &str, right: &str) -> bool {
     fn fold_characters(text: &str) -> impl Iterator<Item = char> {
         text.nfc()
             .filter(|character| !character.is_whitespace())
@@ -56,7 +61,7 @@ pub fn is_same_name(left: &str, right: &str) -> bool {
     left == right || fold_characters(left).eq(fold_characters(right))
 }
 
-/// A camelCase ASCII key for a new custom field. The caller makes it unique within its type.
+/// A camelCase ASCII key for a new custom field. The caller makes it unique.
 pub fn derive_field_key(label: &str) -> String {
     let mut key = String::new();
     for word in split_words(label).iter().filter(|word| word.is_ascii()) {
@@ -85,7 +90,7 @@ pub(crate) fn collapse_whitespace(text: &str) -> String {
     text.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
-pub(crate) fn truncate_text(text: &str, max_length: usize) -> &str {
+pub fn truncate_text(text: &str, max_length: usize) -> &str {
     text.char_indices()
         .nth(max_length)
         .map_or(text, |(end, _)| text[..end].trim_end())

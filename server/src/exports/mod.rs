@@ -11,4 +11,7 @@ mod routes;
 mod row_cursor;
 mod storage;
 
-pub use self::{job::WriteExportJob, routes::build_router, storage::remove_expired_exports};
+pub use self::{
+    job::WriteExportJob, output::FileType, register::convert_asset_type, routes::build_router,
+    storage::remove_expired_exports,
+};

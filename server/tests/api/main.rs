@@ -12,6 +12,7 @@ mod auth;
 mod exports;
 mod folders;
 mod http;
+mod imports;
 mod inventories;
 mod jobs;
 mod live;

@@ -3,7 +3,7 @@ use super::own_export::is_own_export;
 use super::{CustomField, FieldKind, KnownField, find_known_field};
 use crate::limits::MAX_SHORT_TEXT_LENGTH;
 use crate::profile::{ColumnProfile, TableProfile};
-use crate::text::truncate_text;
+use crate::text::{is_same_label, truncate_text};
 
 /// Leaves room for a suffix such as " (200)".
 const MAX_LABEL_LENGTH: usize = MAX_SHORT_TEXT_LENGTH - 10;
@@ -24,7 +24,7 @@ pub(crate) fn suggest_custom_fields(
                 is_own_export || count_valid_values(column, field.kind) * 2 >= column.value_count
             })
             .or_else(|| find_by_synonym(column, known_fields, profile))
-            .filter(|field| !is_label_taken(&field.label, &fields))
+            .filter(|field| fields.iter().all(|other| other.label != field.label))
             .unwrap_or_else(|| create_field(column, known_fields, &fields));
         fields.push(field);
     }
@@ -72,7 +72,9 @@ fn create_field(
     let header = truncate_text(strip_header_markup(&column.name), MAX_LABEL_LENGTH);
     let is_available = |label: &str| {
         let mut namesakes = known_fields.iter().filter(|field| field.has_label(label));
-        !is_label_taken(label, other_fields)
+        other_fields
+            .iter()
+            .all(|other| !is_same_label(&other.label, label))
             && namesakes.all(|field| count_valid_values(column, field.kind) == column.value_count)
     };
     let mut label = header.to_owned();
@@ -87,10 +89,6 @@ fn create_field(
         label,
         kind: infer_kind(column),
     }
-}
-
-fn is_label_taken(label: &str, fields: &[CustomField]) -> bool {
-    fields.iter().any(|field| field.label == label)
 }
 
 /// A new field is a number or a date only when no value loses anything by it.

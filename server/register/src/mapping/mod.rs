@@ -19,7 +19,7 @@ pub use resolve::{ResolvedMapping, resolve_mapping};
 pub(crate) use suggest::suggest_mapping;
 
 use crate::profile::ColumnProfile;
-use crate::text::is_same_name;
+use crate::text::is_same_label;
 use crate::values::{DateOrder, DecimalSeparator};
 
 /// Joins the folders of a path in Platemark's own Excel export.
@@ -108,7 +108,7 @@ pub struct KnownField {
 
 impl KnownField {
     fn has_label(&self, label: &str) -> bool {
-        is_same_name(&self.label, label) || is_same_name(&self.export_header, label)
+        is_same_label(&self.label, label) || is_same_label(&self.export_header, label)
     }
 }
 
@@ -134,7 +134,7 @@ impl From<&KnownField> for CustomField {
 pub struct ColumnMapping {
     /// Starts at 0 for column A.
     pub column_index: usize,
-    /// The column's header, for the reader of a response. Ignored in a request.
+    /// The column's header in the preview.
     #[serde(default)]
     pub column_name: String,
     pub target: ColumnTarget,

@@ -1,3 +1,5 @@
+use std::mem;
+
 use super::{ColumnMapping, ColumnTarget};
 use crate::error::RegisterError;
 use crate::limits::{MAX_SHORT_TEXT_LENGTH, MAX_TYPE_COUNT};
@@ -64,13 +66,19 @@ pub(crate) fn complete_mapping(
 }
 
 fn complete_entry(mut entry: ColumnMapping, column: &ColumnProfile) -> ColumnMapping {
-    entry.column_name = column.name.clone();
+    let previewed_name = mem::replace(&mut entry.column_name, column.name.clone());
     entry.field = entry.get_custom_field().cloned();
     entry
         .path_separator
         .take_if(|separator| separator.is_empty());
     if let Some(field) = &mut entry.field {
-        field.label = clean_text(&field.label);
+        // An answer to the encoding question can change the header that the label was taken from.
+        let is_header = !field.label.is_empty() && field.label == previewed_name;
+        field.label = clean_text(if is_header {
+            &column.name
+        } else {
+            &field.label
+        });
         entry.decimal_separator = entry
             .decimal_separator
             .or(column.numbers.get_proven_format());

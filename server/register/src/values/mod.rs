@@ -30,14 +30,14 @@ pub(crate) fn is_ambiguous<Format, Value: PartialEq>(readings: &[(Format, Value)
     readings.windows(2).any(|pair| pair[0].1 != pair[1].1)
 }
 
-/// The reading in `format`. Without a format, the reading that all valid formats agree on.
+/// The reading in `format`, or else the one that all valid formats agree on.
 pub(crate) fn select_reading<Format: PartialEq, Value: Copy + PartialEq>(
     readings: &[(Format, Value)],
     format: Option<Format>,
 ) -> Option<Value> {
-    let reading = match format {
-        Some(format) => readings.iter().find(|reading| reading.0 == format),
-        None => readings.first().filter(|_| !is_ambiguous(readings)),
-    };
-    reading.map(|reading| reading.1)
+    let in_format = readings
+        .iter()
+        .find(|reading| Some(&reading.0) == format.as_ref());
+    let agreed = readings.first().filter(|_| !is_ambiguous(readings));
+    in_format.or(agreed).map(|reading| reading.1)
 }

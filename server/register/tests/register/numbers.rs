@@ -97,6 +97,15 @@ fn mixed_decimal_separators_are_read_when_no_value_is_ambiguous() {
 }
 
 #[test]
+fn rare_value_in_another_format_does_not_put_its_column_in_doubt() {
+    let values = [vec!["7,618", "8.25"], vec!["10,25"; 21]].concat();
+
+    let numbers = read_column("Longitude", &values);
+
+    assert_eq!(numbers.as_array().unwrap()[..2], [7.618, 8.25]);
+}
+
+#[test]
 fn column_that_numbers_would_change_stays_text() {
     for values in [
         ["01067", "22926"],

@@ -19,7 +19,7 @@ fn download_has_the_reason_and_the_cells_as_text() {
     let range = workbook.worksheet_range("Rejected rows").unwrap();
 
     let rows: Vec<_> = range.rows().collect();
-    let reason = "“@SUM(A1)” is not a number in this column’s format.";
+    let reason = "“@SUM(A1)” cannot be read as a number.";
     assert_eq!(rows.len(), 2);
     assert_eq!(rows[1][0], Data::Float(3.0));
     assert_eq!(

@@ -8,4 +8,7 @@ mod source;
 mod summary;
 mod write;
 
-pub use self::write::{check_register_request, write_register};
+pub use self::{
+    summary::convert_asset_type,
+    write::{check_register_request, write_register},
+};

@@ -79,7 +79,7 @@ pub async fn load_register(
     Ok((register, type_indexes))
 }
 
-fn convert_asset_type(asset_type: asset_type::Model) -> AssetType {
+pub fn convert_asset_type(asset_type: asset_type::Model) -> AssetType {
     let fields = asset_type
         .field_defs
         .0

@@ -1,0 +1,10 @@
+mod access;
+mod creation;
+mod custom_fields;
+mod interruptions;
+mod own_export;
+mod previews;
+mod problems;
+mod support;
+mod tree;
+mod updates;
