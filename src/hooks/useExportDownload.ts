@@ -13,6 +13,7 @@ import { useEffect, useRef, useState } from 'react';
 import { exportStrings } from '@/i18n/export';
 import type { OpenWorkspace } from '@/sync/openWorkspace';
 
+import { useDependencies } from './useDependencies';
 import { useOpenWorkspace } from './useWorkspaceStore';
 
 const EXPORT_DIRECTORY = 'exports';
@@ -88,7 +89,7 @@ export function useExportDownload(
   onDownloaded: (file: DownloadedExport) => void,
 ): ExportDownload {
   const workspace = useOpenWorkspace();
-  const { haptics, keepAwake } = workspace.dependencies;
+  const { haptics, keepAwake } = useDependencies();
   const controllerRef = useRef<AbortController>(null);
   const [state, setState] = useState<ExportState | null>(null);
   const isRunning = state?.status === 'preparing' || state?.status === 'downloading';
