@@ -1,6 +1,5 @@
 import type { Analysis } from '@platemark/core/api/records';
 
-import { isUnfinishedAnalysis } from '../collections';
 import type { LocalAsset } from '../localRecords';
 import { isOperationOn } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';
