@@ -22,17 +22,15 @@ export function useExportScope(inventoryId: string, selectedFolderId: string | n
   const tree = useInventoryTree(inventoryId);
   const { assets, isLoading, error } = useAssets(inventoryId);
   const hasEveryAsset = useIsFirstPullComplete() && !isLoading && !error;
-  const position = resolvePosition(tree, { folderId: selectedFolderId, locationId: null });
-  const { folderId } = position;
-  const assetCount = useMemo(
-    () => getSubtreeAssets(tree, assets, folderId).length,
-    [tree, assets, folderId],
-  );
 
-  return {
-    inventoryId,
-    folderId,
-    name: formatPath(getPathNames(tree, position)) || exportStrings.wholeInventory(inventoryName),
-    assetCount: hasEveryAsset ? assetCount : undefined,
-  };
+  return useMemo(() => {
+    const position = resolvePosition(tree, { folderId: selectedFolderId, locationId: null });
+    const { folderId } = position;
+    return {
+      inventoryId,
+      folderId,
+      name: formatPath(getPathNames(tree, position)) || exportStrings.wholeInventory(inventoryName),
+      assetCount: hasEveryAsset ? getSubtreeAssets(tree, assets, folderId).length : undefined,
+    };
+  }, [inventoryId, inventoryName, selectedFolderId, tree, assets, hasEveryAsset]);
 }
