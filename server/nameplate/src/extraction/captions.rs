@@ -73,7 +73,8 @@ pub fn find_captions<'a>(
                     previous.span.end = found.span.end;
                     previous.weight = previous.weight.max(found.value.weight);
                 } else if !is_start_of_value(previous, found) {
-                    captions.push(build_caption(found, false));
+                    let is_qualified = is_qualifier(previous);
+                    captions.push(build_caption(found, is_qualified));
                 }
             }
             previous => {
@@ -215,6 +216,13 @@ fn is_start_of_value(previous: &Caption, found: TermMatch<Meaning>) -> bool {
     announces_identifier
         && !has_colon
         && (is_abbreviation(found.span) || !found.is_delimited || is_followed_by_hyphen(found.span))
+}
+
+/// Whether `caption` modifies a caption directly after it, as in "Power supply model". Adjacent
+/// captions of identifiers are the headings of a table.
+fn is_qualifier(caption: &Caption) -> bool {
+    ![keys::SERIAL_NUMBER, keys::MODEL].contains(&caption.topic)
+        && caption.span.suffix().text().starts_with(' ')
 }
 
 fn is_followed_by_hyphen(span: Span) -> bool {

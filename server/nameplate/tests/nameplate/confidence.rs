@@ -43,6 +43,11 @@ fn value_after_a_bare_number_caption_is_flagged() {
 }
 
 #[test]
+fn value_below_a_blank_field_is_flagged_when_it_has_an_unknown_caption() {
+    assert!(is_flagged(&["Serial Number", "Key  48213377"]));
+}
+
+#[test]
 fn value_with_a_close_rival_is_flagged() {
     assert!(is_flagged(&["Serial No. 48213377", "Serial No. 77002154"]));
 }

@@ -87,7 +87,10 @@ fn prefers_the_model_to_the_type() {
 fn prefers_the_model_of_the_unit_to_that_of_an_accessory() {
     assert_values(
         MODEL,
-        &[("Use only with adapter model AD-12\nModel KX-200", "KX-200")],
+        &[
+            ("Use only with adapter model AD-12\nModel KX-200", "KX-200"),
+            ("Power supply model AD-12\nModel  KX-200", "KX-200"),
+        ],
     );
 }
 

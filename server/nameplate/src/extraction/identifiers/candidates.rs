@@ -15,6 +15,9 @@ const PART_NUMBER_TOPIC: &str = "partNumber";
 const PART_NUMBER_WEIGHT: f32 = 0.34;
 const MIN_PRIMARY_WEIGHT: f32 = 0.85;
 const SECONDARY_CAPTION_FACTOR: f32 = 0.75;
+const UNCERTAIN_FIELD_FACTOR: f32 = 0.7;
+/// Text within this many line heights before a value can be its caption.
+const MAX_CAPTION_GAP: f32 = 3.0;
 const UNCAPTIONED_WEIGHT: f32 = 0.4;
 /// A box that follows within this many line heights continues the value.
 const MAX_CONTINUATION_GAP: f32 = 0.8;
@@ -85,12 +88,31 @@ fn build_captioned_candidate<'a>(
     let shape_score = score_captioned_shape(&join_glyphs(&candidate.glyphs), kind);
     candidate.score = pairing.caption.weight * pairing.strength * shape_score;
 
+    if kind == IdentifierKind::SerialNumber && !is_own_field(plate, pairing) {
+        candidate.score *= UNCERTAIN_FIELD_FACTOR;
+    }
+
     let touches_caption =
         !pairing.caption.has_certain_end && span.is_in_line_of(pairing.caption.span);
     let is_cut_from_cell = span.glyphs().len() < pairing.value.glyphs().len();
     candidate.has_uncertain_extent |= kind == IdentifierKind::SerialNumber
         && (touches_caption || is_cut_from_cell || touches_next_caption(span));
     Some(candidate)
+}
+
+/// When a field is blank or illegible, the nearest value belongs to the next row. That value is out
+/// of line with the caption, or has an unknown caption before it.
+fn is_own_field(plate: &Plate, Pairing { caption, value, .. }: Pairing) -> bool {
+    let is_aligned = |direction| {
+        measure_link(caption.span, value, direction).is_some_and(|link| link.is_aligned)
+    };
+    let is_unknown_caption = |cell: &Span| {
+        let link = measure_link(*cell, value, Direction::Right);
+        !cell.has_digit() && link.is_some_and(|link| link.is_aligned && link.gap <= MAX_CAPTION_GAP)
+    };
+    value.is_in_line_of(caption.span)
+        || is_aligned(Direction::Right)
+        || (is_aligned(Direction::Below) && !plate.cells.iter().any(is_unknown_caption))
 }
 
 fn build_uncaptioned_candidate<'a>(
