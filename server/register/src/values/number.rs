@@ -24,7 +24,7 @@ impl DecimalSeparator {
 }
 
 pub(crate) fn list_number_readings(cell: &Cell) -> Readings<DecimalSeparator, f64> {
-    if let Some(number) = cell.number {
+    if let Some(number) = cell.number.map(round_to_spreadsheet_precision) {
         return DecimalSeparator::ALL
             .map(|separator| (separator, number))
             .to_vec();
@@ -101,7 +101,12 @@ fn parse_magnitude(text: &str, separator: DecimalSeparator) -> Option<f64> {
     let number: f64 = format!("{}.{fraction}e{exponent}", groups.concat())
         .parse()
         .ok()?;
-    number.is_finite().then_some(number)
+    Some(round_to_spreadsheet_precision(number)).filter(|number| number.is_finite())
+}
+
+/// Keeps 15 significant digits, which removes the binary noise of `14.280000000000001`.
+fn round_to_spreadsheet_precision(number: f64) -> f64 {
+    format!("{number:.14e}").parse().unwrap_or(number)
 }
 
 /// Accepts groups of thousands, and Indian grouping such as 12,34,567.

@@ -106,6 +106,14 @@ fn rare_value_in_another_format_does_not_put_its_column_in_doubt() {
 }
 
 #[test]
+fn floating_point_noise_is_removed() {
+    assert_eq!(
+        read_column("Height", &["14,280000000000001"]),
+        json!([14.28])
+    );
+}
+
+#[test]
 fn column_that_numbers_would_change_stays_text() {
     for values in [
         ["01067", "22926"],
