@@ -12,13 +12,14 @@ export const reviewStrings = {
   source: (slot: PhotoSlot): string =>
     slot === 'nameplate' ? 'From the nameplate' : `From the ${slot} photo`,
   check: (fieldLabel: string): string => `${fieldLabel}: check against the photo`,
+  shortCheck: (fieldLabel: string): string => `Check the ${fieldLabel.toLowerCase()}`,
   checked: (fieldLabel: string): string => `${fieldLabel}: checked`,
   uncertainCharacters: (characters: string[]): string => `Uncertain: ${characters.join(', ')}`,
   confirm: 'Confirm',
   confirmField: (fieldLabel: string): string => `Confirm ${fieldLabel.toLowerCase()}`,
   confirmToSave: (count: number): string => `Confirm ${formatCount(count, 'field')} to save`,
   changes: {
-    heading: 'Read differently',
+    heading: 'Changed values',
     useAll: 'Use all new',
     current: 'Current',
     proposed: 'New',

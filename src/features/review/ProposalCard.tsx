@@ -25,6 +25,8 @@ import { ValueChoice } from './ValueChoice';
 const CHARACTER_WIDTH = 12;
 const INPUT_PADDING_WIDTH = 30;
 
+const MIN_FULL_TITLE_WIDTH = 360;
+
 interface ProposalCardProps {
   review: Review;
   reviewField: ReviewField;
@@ -100,12 +102,14 @@ function CardTitle({
   isUnconfirmed,
 }: CardTitleProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
   if (isUnconfirmed) {
     return (
       <>
         <Icon icon={TriangleAlert} size={18} color="warning" />
         <Text role="alert" variant="label" color="warning" style={styles.title}>
-          {reviewStrings.check(field.label)}
+          {isNarrow ? reviewStrings.shortCheck(field.label) : reviewStrings.check(field.label)}
         </Text>
       </>
     );

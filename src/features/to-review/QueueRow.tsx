@@ -2,7 +2,7 @@ import type { Analysis } from '@platemark/core/api/records';
 import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import { formatRelativeTime } from '@platemark/core/format/dates';
 import { joinDetails } from '@platemark/core/format/details';
-import { CONFIDENCE_THRESHOLD } from '@platemark/core/review/reviewFields';
+import { hasLowConfidence } from '@platemark/core/review/reviewFields';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -28,7 +28,7 @@ const strings = toReviewStrings.status;
 function getStatusBadge(analysis: Analysis, isOnline: boolean): StatusBadgeProps {
   switch (analysis.status) {
     case 'done': {
-      const flagged = analysis.proposals.filter((each) => each.confidence < CONFIDENCE_THRESHOLD);
+      const flagged = analysis.proposals.filter(hasLowConfidence);
       return flagged.length > 0
         ? { label: strings.flagged(flagged.length), tone: 'warning', icon: TriangleAlert }
         : { label: strings.ready, tone: 'success', icon: Check };

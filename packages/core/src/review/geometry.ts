@@ -115,7 +115,7 @@ function closeGaps(photo: RotatedRect, viewport: Size): RotatedRect {
 export function layOutLineCrop(polygon: Polygon, photoSize: Size, viewport: Size): RotatedRect {
   const line = getLineRect(polygon, photoSize);
   // The margin at both ends reveals a first or last character that recognition cut off.
-  const size = { width: line.width + line.height, height: line.height * 1.1 };
+  const size = { width: line.width + line.height, height: line.height * 1.2 };
   return fitRegion(createRect(getCenter(line), size, line.rotation), photoSize, viewport);
 }
 

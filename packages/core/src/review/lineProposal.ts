@@ -1,6 +1,6 @@
 import type { Proposal, TextLine } from '../api/records';
 import type { AssetField } from '../fields/assetFields';
-import { CONFIDENCE_THRESHOLD } from './reviewFields';
+import { hasLowConfidence } from './reviewFields';
 
 /** A caption in any language that ends in the line's only colon. */
 const COLON_CAPTION_PATTERN = /^[^:\d][^:]*:\s*(?=[^:]+$)/;
@@ -30,9 +30,7 @@ export function createLineProposal(line: TextLine, field: AssetField): Proposal 
     .map((index) => index - startIndex)
     .filter((index) => index >= 0 && index < [...value].length);
   const isUncertain =
-    line.lowConfidenceIndexes.length > 0
-      ? lowConfidenceIndexes.length > 0
-      : line.confidence < CONFIDENCE_THRESHOLD;
+    line.lowConfidenceIndexes.length > 0 ? lowConfidenceIndexes.length > 0 : hasLowConfidence(line);
   return {
     key: field.key,
     value,

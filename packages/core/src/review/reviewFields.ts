@@ -10,7 +10,7 @@ import {
 import { formatNumberText } from '../fields/numberText';
 
 /** A proposal below this confidence must be confirmed or edited before the asset is saved. */
-export const CONFIDENCE_THRESHOLD = 0.6;
+const CONFIDENCE_THRESHOLD = 0.6;
 
 export interface ReviewField {
   field: AssetField;
@@ -25,6 +25,10 @@ export interface ReviewField {
 
 /** The text that the user confirmed, by field id. It counts only while the input still holds it. */
 export type Confirmations = FieldTexts;
+
+export function hasLowConfidence({ confidence }: Pick<Proposal, 'confidence'>): boolean {
+  return confidence < CONFIDENCE_THRESHOLD;
+}
 
 export function getProposedText(
   proposal: Proposal,
@@ -51,7 +55,7 @@ export function createReviewFields(
       proposal,
       storedText,
       proposedText,
-      isFlagged: proposal !== undefined && proposal.confidence < CONFIDENCE_THRESHOLD,
+      isFlagged: proposal !== undefined && hasLowConfidence(proposal),
       isReplacement: proposal !== undefined && storedText !== '' && storedText !== proposedText,
     };
   });
@@ -88,9 +92,13 @@ export interface ReviewSections {
 
 /** Splits the fields into the sections of Review, most urgent first. */
 export function groupReviewFields(reviewFields: readonly ReviewField[]): ReviewSections {
+  const flagged = reviewFields.filter(({ isFlagged }) => isFlagged);
   const unflagged = reviewFields.filter(({ isFlagged }) => !isFlagged);
   return {
-    flagged: reviewFields.filter(({ isFlagged }) => isFlagged),
+    flagged: [
+      ...flagged.filter(({ field }) => field.id === 'serialNumber'),
+      ...flagged.filter(({ field }) => field.id !== 'serialNumber'),
+    ],
     replacements: unflagged.filter(({ isReplacement }) => isReplacement),
     others: unflagged.filter(({ isReplacement }) => !isReplacement),
   };

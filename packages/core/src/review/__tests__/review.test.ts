@@ -1,6 +1,11 @@
 import { getAssetFields } from '../../fields/assetFields';
 import { createLineProposal } from '../lineProposal';
-import { createReviewFields, getInitialReviewTexts, needsConfirmation } from '../reviewFields';
+import {
+  createReviewFields,
+  getInitialReviewTexts,
+  groupReviewFields,
+  needsConfirmation,
+} from '../reviewFields';
 import { splitByConfidence } from '../textSegments';
 
 const fields = getAssetFields({
@@ -103,6 +108,15 @@ describe('filling a field from a recognised line', () => {
 
     expect(proposal).toMatchObject({ confidence: 1, lowConfidenceIndexes: [] });
   });
+});
+
+it('puts a doubtful serial number before the other flagged fields', () => {
+  const proposals = ['brand', 'serialNumber'].map((key) => ({ key, value: 'A', confidence: 0.4 }));
+  const reviewFields = createReviewFields(proposals, { asset: { customFields: {} }, fields });
+
+  const { flagged } = groupReviewFields(reviewFields);
+
+  expect(flagged.map(({ field }) => field.key)).toEqual(['serialNumber', 'brand']);
 });
 
 it('groups adjacent uncertain characters', () => {
