@@ -64,7 +64,6 @@ use crate::{jobs::JobRegistry, state::AppState};
     incidents::dto::IncidentInput,
     labels::dto::LabelInput,
     labels::dto::SavedLabel,
-    members::dto::MemberInput,
 )))]
 struct ExtraSchemas;
 
@@ -81,6 +80,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(inventories::build_router())
         .merge(live::build_router())
         .merge(locations::build_router())
+        .merge(members::build_router())
         .merge(photos::build_router())
         .merge(search::build_router())
         .merge(statistics::build_router())

@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use platemark_entity::member::{self, MemberStatus, Role};
-use serde::{Deserialize, Serialize};
+use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -47,13 +47,24 @@ impl From<member::Model> for Member {
 #[garde(allow_unvalidated)]
 #[serde(rename_all = "camelCase")]
 pub struct MemberInput {
+    /// Cannot change after creation.
     #[garde(custom(check_email))]
     pub email: String,
     pub role: Role,
-    /// Defaults to the stored status, or to `invited` for a new member.
+    /// `revoked` revokes access, and any other status invites a revoked member again. Only the
+    /// invited user can make a membership `active`.
     pub status: Option<MemberStatus>,
-    /// Null grants every inventory.
-    pub inventory_ids: Option<Vec<Uuid>>,
+    /// Null grants every inventory. Defaults to the stored value, or to null for a new member.
+    #[serde(default, deserialize_with = "deserialize_present")]
+    #[schema(value_type = Option<Vec<Uuid>>)]
+    pub inventory_ids: Option<Option<Vec<Uuid>>>,
     /// The version that the client last saw, or 0 to create the record.
     pub version: i32,
+}
+
+/// Reads null as `Some(None)`, so that it differs from an absent field.
+fn deserialize_present<'de, D: Deserializer<'de>, T: Deserialize<'de>>(
+    deserializer: D,
+) -> Result<Option<T>, D::Error> {
+    T::deserialize(deserializer).map(Some)
 }
