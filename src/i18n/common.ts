@@ -1,29 +1,13 @@
+import { sharedCommonStrings } from '@platemark/core/i18n/common';
+
 export const commonStrings = {
-  appName: 'Platemark',
+  ...sharedCommonStrings,
   back: 'Back',
-  cancel: 'Cancel',
-  close: 'Close',
-  delete: 'Delete',
   dismiss: 'Dismiss',
-  done: 'Done',
-  edit: 'Edit',
-  loading: 'Loading',
-  moreActions: 'More actions',
-  optional: 'Optional',
-  save: 'Save',
-  tryAgain: 'Try again',
-  undo: 'Undo',
-  clearSearch: 'Clear search',
   clearField: (label: string): string => `Clear ${label}`,
   chooseOption: 'Choose',
   noOptions: 'Nothing to choose from yet.',
   chooseDate: 'Choose a date',
   /** Spaces make a screen reader spell the tag instead of pronouncing it. */
   spokenTag: (tag: string): string => `Tag ${[...tag].join(' ')}`,
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
 } as const;

@@ -1,4 +1,10 @@
 import {
+  DOWNSCALE_FACTOR,
+  getPhotoBudget,
+  JPEG_QUALITIES,
+  type PhotoBudget,
+} from '@platemark/core/assets/photoBudget';
+import {
   ImageManipulator,
   SaveFormat,
   type ImageRef,
@@ -7,27 +13,10 @@ import {
 
 import type { FileService, PhotoPurpose, PhotoService, RandomService } from './dependencies';
 
-interface PhotoBudget {
-  maxLongSide: number;
-  maxByteCount: number;
-}
-
-// On Android the request timeout covers a whole upload, so each file must stay small.
-const NAMEPLATE_BUDGET: PhotoBudget = { maxLongSide: 2048, maxByteCount: 600_000 };
-const DEFAULT_BUDGET: PhotoBudget = { maxLongSide: 1600, maxByteCount: 300_000 };
-
-/** Tried in order at each size. Below the last one, fewer pixels read better than more artefacts. */
-const JPEG_QUALITIES = [0.8, 0.65, 0.5];
-const DOWNSCALE_FACTOR = 0.8;
-
 /** Access to the encoder's output, which lies outside the document directory. */
 export interface TemporaryFiles {
   getByteCount(uri: string): Promise<number>;
   deleteFile(uri: string): void;
-}
-
-function getBudget(purpose: PhotoPurpose): PhotoBudget {
-  return purpose === 'nameplate' ? NAMEPLATE_BUDGET : DEFAULT_BUDGET;
 }
 
 /** Decoding applies the EXIF orientation, so the result has upright dimensions. */
@@ -90,7 +79,7 @@ export function createPhotoService(
       try {
         const { uri, width, height } = await encodeWithinBudget(
           original,
-          getBudget(purpose),
+          getPhotoBudget(purpose),
           temporaryFiles,
         );
         const path = `photos/${random.generateUuid()}.jpg`;

@@ -1,6 +1,7 @@
 import type { AssetField } from '@platemark/core/fields/assetFields';
 import { PURCHASE_COST_KEY } from '@platemark/core/fields/formattedValues';
 import { joinDetails } from '@platemark/core/format/details';
+import type { AssetForm } from '@platemark/core/fields/useAssetForm';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
@@ -14,7 +15,6 @@ import { SelectField } from '@/ui/SelectField';
 import { TextField } from '@/ui/TextField';
 
 import { isScannableField, ScanFieldButton } from './ScanFieldButton';
-import type { AssetForm } from './useAssetForm';
 
 // The decimal pad of iOS has no minus sign.
 const NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

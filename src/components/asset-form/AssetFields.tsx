@@ -1,10 +1,10 @@
 import { LEADING_FIELDS, type AssetField } from '@platemark/core/fields/assetFields';
 import { getStoredText } from '@platemark/core/fields/fieldTexts';
+import type { AssetForm } from '@platemark/core/fields/useAssetForm';
 import type { ReactNode } from 'react';
 
 import { AssetFieldInput } from './AssetFieldInput';
 import { FieldGrid, MAX_HALF_WIDTH_LENGTH } from './FieldGrid';
-import type { AssetForm } from './useAssetForm';
 
 interface AssetFieldsProps {
   form: Pick<AssetForm, 'context' | 'control' | 'texts'>;

@@ -1,10 +1,11 @@
+import { useAssetForm } from '@platemark/core/fields/useAssetForm';
 import { useState, type ReactNode } from 'react';
 
 import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
 import { AssetFields } from '@/components/asset-form/AssetFields';
 import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
 import { TypeAndConditionFields } from '@/components/asset-form/TypeAndConditionFields';
-import { useAssetForm, useFieldFormContext } from '@/components/asset-form/useAssetForm';
+import { useFieldFormContext } from '@/components/asset-form/useFieldFormContext';
 import { PhotoSlots } from '@/components/photos/PhotoSlots';
 import { usePhotoEditor } from '@/components/photos/usePhotoEditor';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

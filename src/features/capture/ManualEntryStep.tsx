@@ -1,11 +1,12 @@
 import type { Asset } from '@platemark/core/api/records';
+import { useAssetForm } from '@platemark/core/fields/useAssetForm';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { AssetFields } from '@/components/asset-form/AssetFields';
 import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
-import { useAssetForm, useFieldFormContext } from '@/components/asset-form/useAssetForm';
+import { useFieldFormContext } from '@/components/asset-form/useFieldFormContext';
 import { PhotoSlots } from '@/components/photos/PhotoSlots';
 import { useAvailableCredits } from '@/hooks/useAnalyses';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

@@ -1,10 +1,10 @@
 import type { ReviewField } from '@platemark/core/review/reviewFields';
+import type { AssetForm } from '@platemark/core/fields/useAssetForm';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { getKeyboardProps } from '@/components/asset-form/AssetFieldInput';
-import type { AssetForm } from '@/components/asset-form/useAssetForm';
 import { reviewStrings } from '@/i18n/review';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { Input } from '@/ui/Input';

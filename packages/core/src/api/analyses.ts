@@ -16,3 +16,8 @@ export async function createAnalysis(
 export async function getAnalysis(client: ApiClient, analysisId: string): Promise<Analysis> {
   return (await client.get<Analysis>(`/analyses/${analysisId}`)).data;
 }
+
+/** Resolves to the asset's analyses, newest first. */
+export async function listAssetAnalyses(client: ApiClient, assetId: string): Promise<Analysis[]> {
+  return (await client.get<Analysis[]>(`/assets/${assetId}/analyses`)).data;
+}

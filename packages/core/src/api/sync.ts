@@ -7,6 +7,8 @@ export interface SyncQuery {
   /** The previous page's `nextCursor`, or null for the first page. */
   since: string | null;
   inventoryId?: string;
+  /** The collections to fill, separated by commas. Defaults to all. */
+  collections?: string;
 }
 
 export async function getSyncPage(client: ApiClient, query: SyncQuery): Promise<SyncPage> {

@@ -1,5 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getAssetFields, type AssetValues } from '@platemark/core/fields/assetFields';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { sharedAssetFormStrings } from '../i18n/assetForm';
+import type { AssetValues } from './assetFields';
 import {
   applyFieldTexts,
   createFieldTextsSchema,
@@ -7,12 +10,7 @@ import {
   getTrimmedText,
   type FieldFormContext,
   type FieldTexts,
-} from '@platemark/core/fields/fieldTexts';
-import { useForm, useWatch, type Control } from 'react-hook-form';
-
-import { useDependencies } from '@/hooks/useDependencies';
-import { useRecord } from '@/hooks/useRecords';
-import { assetFormStrings } from '@/i18n/assetForm';
+} from './fieldTexts';
 
 export interface AssetForm<Values extends AssetValues = AssetValues> {
   context: FieldFormContext<Values>;
@@ -24,14 +22,6 @@ export interface AssetForm<Values extends AssetValues = AssetValues> {
   setText(fieldId: string, text: string): void;
   /** Calls `save` with the edited asset, unless a field is invalid. */
   submitValues(save: (values: Values) => Promise<void>): Promise<void>;
-}
-
-export function useFieldFormContext<Values extends AssetValues>(
-  asset: Values,
-  typeId: string,
-): FieldFormContext<Values> {
-  const { decimalSeparator } = useDependencies().getLocale();
-  return { asset, fields: getAssetFields(useRecord('assetTypes', typeId)), decimalSeparator };
 }
 
 export function useAssetForm<Values extends AssetValues>(
@@ -55,7 +45,7 @@ export function useAssetForm<Values extends AssetValues>(
       (field) => getTrimmedText(texts, field) !== getTrimmedText(initialTexts, field),
     ),
     errorSummary:
-      invalidLabels.length > 0 ? assetFormStrings.checkFields(invalidLabels) : undefined,
+      invalidLabels.length > 0 ? sharedAssetFormStrings.checkFields(invalidLabels) : undefined,
     setText: (fieldId, text) => setValue(fieldId, text, { shouldValidate: true }),
     submitValues: (save) =>
       handleSubmit((validTexts) => save(applyFieldTexts(validTexts, context)))(),

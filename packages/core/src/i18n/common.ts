@@ -1,0 +1,21 @@
+export const sharedCommonStrings = {
+  appName: 'Platemark',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  optional: 'Optional',
+  save: 'Save',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  clearSearch: 'Clear search',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+} as const;

@@ -1,0 +1,31 @@
+export const sharedTreeStrings = {
+  folder: {
+    createTitle: 'New folder',
+    editTitle: 'Rename folder',
+    create: 'Add folder',
+    namePlaceholder: 'For example, Production hall',
+  },
+  location: {
+    createTitle: 'New location',
+    editTitle: 'Edit location',
+    create: 'Add location',
+    namePlaceholder: 'For example, Compressor room',
+  },
+  nameLabel: 'Name',
+  noteLabel: 'Note',
+  notePlaceholder: 'How to find it or get in',
+  inParent: (parentName: string): string => `In ${parentName}`,
+  picker: {
+    fieldLabel: 'Location',
+    title: 'Choose a location',
+    search: 'Search or add a location',
+    searchFolders: 'Search folders',
+    recent: 'Recent',
+    all: 'Folders and locations',
+    root: 'Top level',
+    addNamed: (name: string): string => `Add location “${name}”`,
+    addInside: (parentName: string): string => `New location in ${parentName}`,
+    noMatchTitle: 'No folder found',
+    noMatchMessage: 'Check the spelling, or clear the search to see every folder.',
+  },
+} as const;

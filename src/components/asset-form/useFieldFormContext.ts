@@ -1,0 +1,13 @@
+import { getAssetFields, type AssetValues } from '@platemark/core/fields/assetFields';
+import type { FieldFormContext } from '@platemark/core/fields/fieldTexts';
+
+import { useDependencies } from '@/hooks/useDependencies';
+import { useRecord } from '@/hooks/useRecords';
+
+export function useFieldFormContext<Values extends AssetValues>(
+  asset: Values,
+  typeId: string,
+): FieldFormContext<Values> {
+  const { decimalSeparator } = useDependencies().getLocale();
+  return { asset, fields: getAssetFields(useRecord('assetTypes', typeId)), decimalSeparator };
+}
