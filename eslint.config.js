@@ -23,12 +23,14 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1).flat(),
 }));
 
-const featureZones = fs.readdirSync(`${__dirname}/src/features`).map((feature) => ({
-  target: `src/features/${feature}`,
-  from: 'src/features',
-  except: [feature],
-  message: 'A feature reaches another feature by route, not by import.',
-}));
+const featureZones = ['src/features', 'dashboard/src/features'].flatMap((directory) =>
+  fs.readdirSync(`${__dirname}/${directory}`).map((feature) => ({
+    target: `${directory}/${feature}`,
+    from: directory,
+    except: [feature],
+    message: 'A feature reaches another feature by route, not by import.',
+  })),
+);
 
 const productionZones = [
   {

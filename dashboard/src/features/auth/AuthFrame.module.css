@@ -1,0 +1,25 @@
+.page {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 100dvh;
+  padding: var(--space-lg);
+}
+
+.card {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-lg);
+  width: 27rem;
+  min-width: 0;
+  padding: var(--space-xxl);
+  border: var(--border);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+  --control-height: 3rem;
+}
+
+.title {
+  margin-block: var(--space-sm) 6px;
+  font: var(--font-screen-title);
+}

@@ -1,0 +1,33 @@
+import type { ReactNode, SubmitEvent } from 'react';
+
+import text from '../../ui/text.module.css';
+import { Wordmark } from '../../ui/Wordmark';
+import styles from './AuthFrame.module.css';
+
+interface AuthFrameProps {
+  title: string;
+  introduction: ReactNode;
+  children: ReactNode;
+  onSubmit?(): unknown;
+}
+
+/** A page with one centred card, for the states in which no workspace is open. */
+export function AuthFrame({ title, introduction, children, onSubmit }: AuthFrameProps): ReactNode {
+  function handleSubmit(event: SubmitEvent): void {
+    event.preventDefault();
+    onSubmit?.();
+  }
+
+  return (
+    <main className={styles.page}>
+      <form noValidate className={styles.card} onSubmit={handleSubmit}>
+        <Wordmark />
+        <div>
+          <h1 className={styles.title}>{title}</h1>
+          <p className={text.secondary}>{introduction}</p>
+        </div>
+        {children}
+      </form>
+    </main>
+  );
+}

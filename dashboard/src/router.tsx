@@ -1,0 +1,29 @@
+import { createBrowserRouter } from 'react-router';
+
+import { SessionGate } from './features/auth/SessionGate';
+import { CrashPage, NotFoundPage } from './features/layout/FallbackPages';
+import { Layout } from './features/layout/Layout';
+import { OverviewPage } from './features/overview/OverviewPage';
+import { EditorRoutes } from './features/layout/EditorRoutes';
+
+const pageRoutes = [
+  { index: true, Component: OverviewPage },
+  {
+    Component: EditorRoutes,
+    children: [],
+  },
+  { path: '*', Component: NotFoundPage },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: SessionGate,
+      ErrorBoundary: CrashPage,
+      children: [
+        { Component: Layout, children: [{ ErrorBoundary: CrashPage, children: pageRoutes }] },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);

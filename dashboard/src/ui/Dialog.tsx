@@ -1,0 +1,77 @@
+import { X } from 'lucide-react';
+import { Dialog as RadixDialog } from 'radix-ui';
+import { useState, type ReactNode, type SubmitEvent } from 'react';
+
+import { commonStrings } from '../i18n/common';
+import { IconButton } from './Button';
+import styles from './Dialog.module.css';
+import text from './text.module.css';
+
+export interface DialogProps {
+  title: string;
+  description?: string;
+  size?: 'small' | 'medium' | 'large';
+  /** Pinned above the actions. */
+  alert?: ReactNode;
+  actions?: ReactNode;
+  children?: ReactNode;
+  /** Called for a submit button, and for Enter in a field. */
+  onSubmit?(): unknown;
+  onClose(): void;
+}
+
+/** A modal dialog that is open while it is mounted. */
+export function Dialog({
+  title,
+  description,
+  size = 'small',
+  alert,
+  actions,
+  children,
+  onSubmit,
+  onClose,
+}: DialogProps): ReactNode {
+  const [opener] = useState(document.activeElement);
+
+  function handleSubmit(event: SubmitEvent): void {
+    event.preventDefault();
+    // React events bubble through portals, into the form of a dialog that opened this one.
+    event.stopPropagation();
+    onSubmit?.();
+  }
+
+  return (
+    <RadixDialog.Root open onOpenChange={onClose}>
+      <RadixDialog.Portal>
+        <RadixDialog.Overlay className={styles.backdrop}>
+          <RadixDialog.Content
+            className={styles[size]}
+            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+            {...(!description && { 'aria-describedby': undefined })}
+          >
+            <form noValidate className={styles.form} onSubmit={handleSubmit}>
+              <div className={styles.header}>
+                <RadixDialog.Title>{title}</RadixDialog.Title>
+                {description && (
+                  <RadixDialog.Description className={text.secondary}>
+                    {description}
+                  </RadixDialog.Description>
+                )}
+              </div>
+              <div className={styles.body}>{children}</div>
+              {actions && (
+                <div className={styles.footer}>
+                  {alert}
+                  <div className={styles.actions}>{actions}</div>
+                </div>
+              )}
+            </form>
+            <div className={styles.close}>
+              <IconButton icon={X} label={commonStrings.close} onClick={onClose} />
+            </div>
+          </RadixDialog.Content>
+        </RadixDialog.Overlay>
+      </RadixDialog.Portal>
+    </RadixDialog.Root>
+  );
+}

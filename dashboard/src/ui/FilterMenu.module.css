@@ -1,0 +1,5 @@
+.label {
+  max-width: 14rem;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
