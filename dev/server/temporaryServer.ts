@@ -10,7 +10,8 @@ import { PROJECT_DIRECTORY, startDevServer, stopProcess } from './serverProcess'
 export interface TemporaryServer {
   apiUrl: string;
   databaseUrl: string;
-  processId: number;
+  getProcessId(): number;
+  restart(): Promise<void>;
   /** Stops the process and deletes its database and media. */
   stop(): Promise<void>;
 }
@@ -24,7 +25,7 @@ export async function startTemporaryServer(
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'platemark-media-'));
   const port = await probePort(0);
   const apiUrl = `http://127.0.0.1:${port}`;
-  const child = await startDevServer(apiUrl, {
+  const serverEnvironment = {
     API_HOST: '127.0.0.1',
     API_PORT: String(port),
     DASHBOARD_DIRECTORY: path.join(PROJECT_DIRECTORY, 'dashboard/dist'),
@@ -33,7 +34,13 @@ export async function startTemporaryServer(
     PUBLIC_BASE_URL: apiUrl,
     RUST_LOG: process.env.RUST_LOG ?? 'error',
     ...environment,
-  });
+  };
+  let child = await startDevServer(apiUrl, serverEnvironment);
+
+  async function restart(): Promise<void> {
+    await stopProcess(child);
+    child = await startDevServer(apiUrl, serverEnvironment);
+  }
 
   async function stop(): Promise<void> {
     await stopProcess(child);
@@ -41,5 +48,5 @@ export async function startTemporaryServer(
     await rm(mediaDirectory, { recursive: true });
   }
 
-  return { apiUrl, databaseUrl, processId: Number(child.pid), stop };
+  return { apiUrl, databaseUrl, getProcessId: () => Number(child.pid), restart, stop };
 }
