@@ -5,8 +5,10 @@ import { joinDetails } from '@platemark/core/format/details';
 import { normalizeText } from '@platemark/core/search/normalizeText';
 import { formatPath } from '@platemark/core/tree/paths';
 import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useFullPathNames } from '@/hooks/useInventoryTree';
 import { useRecord } from '@/hooks/useRecords';
@@ -16,6 +18,7 @@ import { assetStrings } from '@/i18n/assets';
 import { commonStrings } from '@/i18n/common';
 import { syncStrings } from '@/i18n/sync';
 import type { LocalAsset } from '@/store/localRecords';
+import { getOpenAnalysis } from '@/store/queries/analyses';
 import { countUnresolvedIncidents } from '@/store/queries/incidents';
 import { Checkbox } from '@/ui/Checkbox';
 import { ListItem, type ListItemProps } from '@/ui/ListItem';
@@ -36,14 +39,20 @@ interface AssetRowProps extends Partial<ListItemProps> {
   isChecked?: boolean;
 }
 
-/** Returns brand and model, preceded by the serial number or barcode if a search matched it. */
+/** Returns brand and model, after the serial number or barcode if only that explains a match. */
 function describeIdentity(asset: LocalAsset, searchTerms: readonly string[]): string {
-  const hasMatch = (text: string | null): text is string =>
-    text !== null && searchTerms.some((term) => normalizeText(text).includes(term));
+  const { brand, model, serialNumber, barcode } = asset;
+  const hasMatch = (text: string | null, term: string): boolean =>
+    normalizeText(text ?? '').includes(term);
+  const hiddenTerms = searchTerms.filter(
+    (term) => ![asset.name, brand, model, asset.tag].some((text) => hasMatch(text, term)),
+  );
+  const isNeeded = (text: string | null): text is string =>
+    hiddenTerms.some((term) => hasMatch(text, term));
   return joinDetails(
-    hasMatch(asset.serialNumber) && assetStrings.serialNumber(asset.serialNumber),
-    hasMatch(asset.barcode) && assetStrings.barcode(asset.barcode),
-    [asset.brand, asset.model].filter(Boolean).join(' '),
+    isNeeded(serialNumber) && assetStrings.serialNumber(serialNumber),
+    isNeeded(barcode) && assetStrings.barcode(barcode),
+    [brand, model].filter(Boolean).join(' '),
   );
 }
 
@@ -59,15 +68,18 @@ export function AssetRow({
   const [inventoryName = '', ...pathNames] = useFullPathNames(asset.inventoryId, asset);
   const syncState = useSyncState(asset.id);
   const incidentCount = useStoreQuery((store) => countUnresolvedIncidents(store, asset.id));
+  const isToReview = useStoreQuery((store) => getOpenAnalysis(store, asset.id) !== undefined);
 
   const identity = describeIdentity(asset, searchTerms);
   const path = formatPath([...(showsInventory ? [inventoryName] : []), ...pathNames.slice(-1)]);
+  const inlinePath = showsInventory ? '' : path;
   const spokenParts = [
     name,
     identity,
     path,
     commonStrings.spokenTag(asset.tag),
     CONDITION_LABELS[asset.condition],
+    isToReview && assetStrings.toReview,
     incidentCount > 0 && assetStrings.openIncidents(incidentCount),
     syncState !== 'synced' && syncStrings.badge[syncState],
   ];
@@ -77,16 +89,26 @@ export function AssetRow({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       aria-label={spokenParts.filter(Boolean).join(', ')}
-      leading={<AssetThumbnail asset={asset} />}
+      leading={
+        <View>
+          <AssetThumbnail asset={asset} />
+          {isChecked !== undefined && (
+            <View style={styles.checkbox}>
+              <Checkbox isChecked={isChecked} />
+            </View>
+          )}
+        </View>
+      }
+      overline={showsInventory ? path : undefined}
       title={<HighlightedText text={name} terms={searchTerms} />}
       subtitle={
         identity ? (
           <>
             <HighlightedText text={identity} terms={searchTerms} />
-            {path && ` · ${path}`}
+            {inlinePath && ` · ${inlinePath}`}
           </>
         ) : (
-          path
+          inlinePath
         )
       }
       badges={
@@ -95,6 +117,7 @@ export function AssetRow({
             <HighlightedText text={asset.tag} terms={searchTerms} isOnAccent />
           </TagBadge>
           <ConditionBadge condition={asset.condition} />
+          {isToReview && <StatusBadge icon={Sparkles} label={assetStrings.toReview} />}
           {incidentCount > 0 && (
             <StatusBadge tone="danger" icon={TriangleAlert} label={formatNumber(incidentCount)} />
           )}
@@ -102,9 +125,13 @@ export function AssetRow({
         </>
       }
       isSelected={isChecked}
-      trailing={isChecked !== undefined && <Checkbox isChecked={isChecked} />}
       onPress={() => router.navigate(`/asset/${asset.id}`)}
       {...itemProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Over the thumbnail, so that starting a selection does not reflow the rows.
+  checkbox: { position: 'absolute', top: -6, left: -6 },
+});

@@ -28,9 +28,9 @@ const TO_REVIEW_SQL: &str = "
     )";
 
 pub struct FilterConditions {
-    /// Selects the requested inventories that the caller may view.
+    /// Selects the inventories that the caller may view, or the requested inventory or location.
     pub scope: Condition,
-    /// Selects the matches in them.
+    /// Selects the matches within `scope`.
     pub criteria: Condition,
 }
 
@@ -41,17 +41,10 @@ impl FilterConditions {
         filter: AssetFilter,
     ) -> ApiResult<Self> {
         validate_input(&filter)?;
-        let inventory_ids = list_inventory_ids(connection, access, filter.inventory_id).await?;
-        // Only `=` lets PostgreSQL read the index on `inventory_id` in sort order.
-        let inventory_condition = match inventory_ids[..] {
-            [inventory_id] => Column::InventoryId.eq(inventory_id),
-            _ => Column::InventoryId.eq_any(inventory_ids.clone()),
-        };
-        let scope = Condition::all()
-            .add(Column::WorkspaceId.eq(access.workspace.id))
-            .add(inventory_condition);
-        let criteria = build_node_condition(connection, access, &filter)
-            .await?
+        let scope = load_scope(connection, access, &filter).await?;
+        let folder_condition = load_folder_condition(connection, access, filter.folder_id).await?;
+        let criteria = Condition::all()
+            .add_option(folder_condition)
             .add(build_query_condition(
                 filter.query.as_deref().unwrap_or_default(),
             ))
@@ -94,22 +87,37 @@ pub fn build_to_review_condition(workspace_id: Uuid) -> Expr {
     Expr::cust_with_values(TO_REVIEW_SQL, [workspace_id])
 }
 
-async fn build_node_condition(
+async fn load_scope(
     connection: &impl ConnectionTrait,
     access: &Access,
     filter: &AssetFilter,
 ) -> ApiResult<Condition> {
-    let mut condition = Condition::all();
-    if let Some(id) = filter.folder_id {
-        let folder = get_record::<folder::Entity>(connection, access, id).await?;
-        let subtree = Subtree::load(connection, &folder).await?;
-        condition = condition.add(Column::NodeId.eq_any(subtree.list_node_ids()));
-    }
+    let inventory_ids = list_inventory_ids(connection, access, filter.inventory_id).await?;
+    // Only `=` lets PostgreSQL read the index on `inventory_id` in sort order.
+    let inventory_condition = match inventory_ids[..] {
+        [inventory_id] => Column::InventoryId.eq(inventory_id),
+        _ => Column::InventoryId.eq_any(inventory_ids),
+    };
     if let Some(id) = filter.location_id {
-        let location = get_record::<location::Entity>(connection, access, id).await?;
-        condition = condition.add(Column::NodeId.eq(location.id));
+        get_record::<location::Entity>(connection, access, id).await?;
     }
-    Ok(condition)
+    Ok(Condition::all()
+        .add(Column::WorkspaceId.eq(access.workspace.id))
+        .add(inventory_condition)
+        .add_option(filter.location_id.map(|id| Column::NodeId.eq(id))))
+}
+
+async fn load_folder_condition(
+    connection: &impl ConnectionTrait,
+    access: &Access,
+    folder_id: Option<Uuid>,
+) -> ApiResult<Option<Expr>> {
+    let Some(folder_id) = folder_id else {
+        return Ok(None);
+    };
+    let folder = get_record::<folder::Entity>(connection, access, folder_id).await?;
+    let subtree = Subtree::load(connection, &folder).await?;
+    Ok(Some(Column::NodeId.eq_any(subtree.list_node_ids())))
 }
 
 /// A query of separators alone, such as `%`, matches nothing. No term holds a `LIKE` wildcard.

@@ -1,36 +1,36 @@
-//! Counts assets along every dimension in one scan of `search_entries`.
+//! Counts assets along four dimensions in one scan of `search_entries`.
 
 use std::collections::HashMap;
 
-use chrono::{DateTime, Utc};
 use platemark_entity::asset::Condition;
 use sea_orm::{ConnectionTrait, FromQueryResult};
 use uuid::Uuid;
 
 use crate::{database::build_statement, error::ApiResult, search::BLANK_KEY};
 
+// The inner grouping can run in parallel, which grouping sets cannot.
 const ASSET_GROUPS_SQL: &str = "
-    SELECT inventory_id, node_id, type_id, condition, has_serial_number, week_index, count(*)
+    SELECT inventory_id, node_id, type_id, condition,
+        sum(count)::bigint AS count,
+        sum(without_serial_number_count)::bigint AS without_serial_number_count
     FROM (
-        SELECT *,
-            serial_number_key <> $2 AS has_serial_number,
-            width_bucket(created_at, $3) - 1 AS week_index
+        SELECT inventory_id, node_id, type_id, condition, count(*),
+            count(*) FILTER (WHERE serial_number_key = $2) AS without_serial_number_count
         FROM search_entries
         WHERE inventory_id = ANY($1)
-    ) entries
-    GROUP BY GROUPING SETS (inventory_id, node_id, type_id, condition, has_serial_number, week_index)";
+        GROUP BY inventory_id, node_id, type_id, condition
+    ) combinations
+    GROUP BY GROUPING SETS (inventory_id, node_id, type_id, condition)";
 
-/// The assets that share the one value that is set.
+/// The assets that share the one optional value that is set.
 #[derive(FromQueryResult)]
 pub struct AssetGroup {
     pub inventory_id: Option<Uuid>,
     pub node_id: Option<Uuid>,
     pub type_id: Option<Uuid>,
-    pub condition: Option<Condition>,
-    pub has_serial_number: Option<bool>,
-    /// An index into `week_starts`, or -1 for earlier assets.
-    pub week_index: Option<i32>,
-    count: i64,
+    condition: Option<Condition>,
+    pub count: i64,
+    pub without_serial_number_count: i64,
 }
 
 pub struct AssetGroups(Vec<AssetGroup>);
@@ -39,24 +39,23 @@ impl AssetGroups {
     pub async fn load(
         connection: &impl ConnectionTrait,
         inventory_ids: &[Uuid],
-        week_starts: Vec<DateTime<Utc>>,
     ) -> ApiResult<Self> {
-        let values = [
-            inventory_ids.to_vec().into(),
-            BLANK_KEY.into(),
-            week_starts.into(),
-        ];
-        let statement = build_statement(ASSET_GROUPS_SQL, values);
-        Ok(Self(
-            AssetGroup::find_by_statement(statement)
-                .all(connection)
-                .await?,
-        ))
+        let values = [inventory_ids.to_vec().into(), BLANK_KEY.into()];
+        let select = AssetGroup::find_by_statement(build_statement(ASSET_GROUPS_SQL, values));
+        Ok(Self(select.all(connection).await?))
     }
 
-    pub fn count_where(&self, is_match: impl Fn(&AssetGroup) -> bool) -> i64 {
-        let groups = self.0.iter().filter(|group| is_match(group));
-        groups.map(|group| group.count).sum()
+    pub fn sum_inventories(&self, get_count: impl Fn(&AssetGroup) -> i64) -> i64 {
+        let groups = self.0.iter().filter(|group| group.inventory_id.is_some());
+        groups.map(get_count).sum()
+    }
+
+    pub fn count_condition(&self, condition: Condition) -> i64 {
+        let group = self
+            .0
+            .iter()
+            .find(|group| group.condition == Some(condition));
+        group.map_or(0, |group| group.count)
     }
 
     pub fn count_by(&self, get_id: impl Fn(&AssetGroup) -> Option<Uuid>) -> HashMap<Uuid, i64> {

@@ -1,6 +1,5 @@
 use std::{cmp::Reverse, collections::HashMap};
 
-use chrono::Utc;
 use platemark_entity::{asset::Condition, search_entry};
 use sea_orm::{
     ColumnTrait, ConnectionTrait, EntityTrait, FromQueryResult, Iterable, PaginatorTrait,
@@ -12,7 +11,7 @@ use super::{
     asset_groups::AssetGroups,
     dto::{ConditionCount, IncidentCount, RecordCount, Statistics, StatisticsQuery},
     tree_counts::TreeCounts,
-    weeks::list_weeks,
+    weeks::count_assets_per_week,
 };
 use crate::{
     access::Access,
@@ -36,21 +35,17 @@ pub async fn read_statistics(
 ) -> ApiResult<Statistics> {
     validate_input(query)?;
     let inventory_ids = list_inventory_ids(connection, access, query.inventory_id).await?;
-    let mut weeks = list_weeks(Utc::now(), query.utc_offset_minutes);
-    let week_starts = weeks.iter().map(|week| week.created_from).collect();
-    let groups = AssetGroups::load(connection, &inventory_ids, week_starts).await?;
+    let weeks = count_assets_per_week(connection, &inventory_ids, query.utc_offset_minutes).await?;
+    let groups = AssetGroups::load(connection, &inventory_ids).await?;
     let direct_counts = groups.count_by(|group| group.node_id);
     let tree_counts = TreeCounts::load(connection, &inventory_ids, direct_counts).await?;
-    for (index, week) in (0..).zip(&mut weeks) {
-        week.count = groups.count_where(|group| group.week_index == Some(index));
-    }
 
     Ok(Statistics {
         to_review_count: count_assets_to_review(connection, access, &inventory_ids).await?,
         incidents: count_incidents(connection, access, &inventory_ids).await?,
-        asset_count: groups.count_where(|group| group.inventory_id.is_some()),
+        asset_count: groups.sum_inventories(|group| group.count),
         without_serial_number_count: groups
-            .count_where(|group| group.has_serial_number == Some(false)),
+            .sum_inventories(|group| group.without_serial_number_count),
         by_condition: count_conditions(&groups),
         by_type: sort_counts(groups.count_by(|group| group.type_id)),
         by_inventory: sort_counts(groups.count_by(|group| group.inventory_id)),
@@ -63,7 +58,7 @@ pub async fn read_statistics(
 fn count_conditions(groups: &AssetGroups) -> Vec<ConditionCount> {
     let counts = Condition::iter().map(|condition| ConditionCount {
         condition,
-        count: groups.count_where(|group| group.condition == Some(condition)),
+        count: groups.count_condition(condition),
     });
     counts.collect()
 }

@@ -2,7 +2,7 @@ import { ASSET_SORT_ORDERS } from '@platemark/core/search/sortAssets';
 import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ASSET_TYPE_ICONS } from '@/components/assetTypeIcons';
 import { CONDITION_OPTIONS } from '@/components/conditionOptions';
@@ -10,9 +10,9 @@ import { useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import { listAllRecords } from '@/store/queries/records';
 import { FilterChip } from '@/ui/FilterChip';
-import { layoutStyles } from '@/ui/layout';
 import type { Option } from '@/ui/option';
 import { OptionSheet } from '@/ui/OptionSheet';
+import { sizes, spacing } from '@/ui/theme';
 
 import { MultiSelectFilter } from './MultiSelectFilter';
 import type { AssetList } from './useAssetList';
@@ -37,7 +37,13 @@ export function FilterBar({ list }: { list: AssetList }): ReactNode {
   const typeOptions = useTypeOptions(list);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   return (
-    <View style={layoutStyles.wrappingRow}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
       <MultiSelectFilter
         label={strings.filter.type}
         options={typeOptions}
@@ -66,6 +72,12 @@ export function FilterBar({ list }: { list: AssetList }): ReactNode {
         onChange={setSortOrder}
         onClose={() => setIsSortSheetOpen(false)}
       />
-    </View>
+    </ScrollView>
   );
 }
+
+// The padding keeps the chips' touch targets inside the scroll view, which would clip them.
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: -sizes.gutter, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+});

@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AssetRow } from '@/components/AssetRow';
 import { IncrementalList } from '@/components/IncrementalList';
+import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import type { NodeRecord } from '@/store/commands/treeNodes';
 import type { LocalAsset } from '@/store/localRecords';
@@ -110,6 +111,7 @@ export function ScopeList({
         <ScopeHeading scope={scope} list={list} isAboveRows={rows[0] !== 'assetHeading'} />
       }
       ListFooterComponent={list.matches.length === 0 ? <NoAssetsView list={list} /> : null}
+      refreshControl={<SyncRefreshControl />}
       onScroll={(event) =>
         onTitleHiddenChange(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
       }

@@ -33,8 +33,7 @@ export const sharedInventoryDetailStrings = {
       'The folders and locations inside it are deleted too. You can restore them from Recently deleted.',
     choice: 'What happens to its assets',
     keepAssets: (count: number): string => `Keep ${countAssets(count)}`,
-    keepEffect: (inventoryName: string): string =>
-      `Moved to the top level of ${inventoryName}, without a location`,
+    keepEffect: (inventoryName: string): string => `Moved to ${inventoryName}, without a location`,
     deleteAssets: (count: number): string => `Delete ${countAssets(count)} too`,
     deleteEffect: 'QR labels will read “no longer available”',
   },
