@@ -1,4 +1,4 @@
-import { formatNumber } from '@platemark/core/format/counts';
+import { formatCount, formatNumber } from '@platemark/core/format/counts';
 import { sharedInventoryDetailStrings } from '@platemark/core/i18n/inventoryDetail';
 
 export const inventoryDetailStrings = {
@@ -16,7 +16,7 @@ export const inventoryDetailStrings = {
     severalValues: (label: string, count: number): string => `${label} · ${count}`,
     spokenValues: (label: string, values: string[]): string => `${label}: ${values.join(', ')}`,
     clear: 'Clear',
-    showResults: (count: number): string => `Show ${countAssets(count)}`,
+    showResults: (count: number): string => `Show ${formatCount(count, 'asset')}`,
   },
   sort: {
     title: 'Sort by',

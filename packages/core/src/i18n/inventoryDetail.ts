@@ -1,3 +1,5 @@
+import { formatCount } from '../format/counts';
+
 export const sharedInventoryDetailStrings = {
   inventory: {
     search: 'Search this inventory',
@@ -32,17 +34,17 @@ export const sharedInventoryDetailStrings = {
     messageWithNodes:
       'The folders and locations inside it are deleted too. You can restore them from Recently deleted.',
     choice: 'What happens to its assets',
-    keepAssets: (count: number): string => `Keep ${countAssets(count)}`,
+    keepAssets: (count: number): string => `Keep ${formatCount(count, 'asset')}`,
     keepEffect: (inventoryName: string): string => `Moved to ${inventoryName}, without a location`,
-    deleteAssets: (count: number): string => `Delete ${countAssets(count)} too`,
+    deleteAssets: (count: number): string => `Delete ${formatCount(count, 'asset')} too`,
     deleteEffect: 'QR labels will read “no longer available”',
   },
   deleteLocationMessage: (assetCount: number, parentName: string): string =>
     assetCount === 0
       ? 'It holds no assets. You can restore it from Recently deleted.'
-      : `No asset is deleted: ${countAssets(assetCount)} will move to ${parentName}, without a location.`,
+      : `No asset is deleted: ${formatCount(assetCount, 'asset')} will move to ${parentName}, without a location.`,
   deleteInventoryMessage: (assetCount: number): string =>
-    `The inventory and its ${countAssets(assetCount)} leave the workspace for everyone, and their QR labels will read “no longer available”. You can restore it from Recently deleted.`,
+    `The inventory and its ${formatCount(assetCount, 'asset')} leave the workspace for everyone, and their QR labels will read “no longer available”. You can restore it from Recently deleted.`,
   empty: {
     title: 'No assets here yet',
     message: 'Photograph a nameplate to add the first one.',
