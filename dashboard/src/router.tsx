@@ -1,6 +1,8 @@
 import { createBrowserRouter } from 'react-router';
 
 import { SessionGate } from './features/auth/SessionGate';
+import { ImportPage } from './features/import/ImportPage';
+import { UploadPage } from './features/import/UploadPage';
 import { CrashPage, NotFoundPage } from './features/layout/FallbackPages';
 import { Layout } from './features/layout/Layout';
 import { OverviewPage } from './features/overview/OverviewPage';
@@ -10,7 +12,10 @@ const pageRoutes = [
   { index: true, Component: OverviewPage },
   {
     Component: EditorRoutes,
-    children: [],
+    children: [
+      { path: 'import', Component: UploadPage },
+      { path: 'import/:importId', Component: ImportPage },
+    ],
   },
   { path: '*', Component: NotFoundPage },
 ];

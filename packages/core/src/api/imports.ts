@@ -5,10 +5,13 @@ export type Import = Schemas['Import'];
 export type ImportPreview = Schemas['ImportPreview'];
 export type ImportSettings = Schemas['ImportSettingsInput'];
 export type ColumnMapping = Schemas['ImportColumnMapping'];
+export type ImportColumn = Schemas['ImportColumn'];
 export type ImportQuestion = Schemas['ImportQuestion'];
+export type ImportRowProblem = Schemas['ImportRowProblem'];
 
 export const IMPORT_POLL_INTERVAL_MS = 1_000;
-export const MAX_IMPORT_FILE_BYTES = 60 * 1024 * 1024;
+export const MAX_IMPORT_FILE_MEGABYTES = 60;
+export const MAX_IMPORT_FILE_BYTES = MAX_IMPORT_FILE_MEGABYTES * 1024 * 1024;
 
 /** The server reads the whole file for a preview and for a commit. */
 const FILE_READ_TIMEOUT_MS = 60_000;
@@ -17,18 +20,20 @@ const UPLOAD_TIMEOUT_MS = 600_000;
 export interface RegisterUpload {
   inventoryId: string;
   file: Blob;
+  signal?: AbortSignal;
   /** Called with the fraction of the file that has been sent. */
   onProgress?(fraction: number): void;
 }
 
 export async function uploadRegister(
   client: ApiClient,
-  { inventoryId, file, onProgress }: RegisterUpload,
+  { inventoryId, file, signal, onProgress }: RegisterUpload,
 ): Promise<ImportPreview> {
   const form = new FormData();
   form.append('inventoryId', inventoryId);
   form.append('file', file);
   const response = await client.postForm<ImportPreview>('/imports', form, {
+    signal,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });

@@ -1,0 +1,78 @@
+.frame {
+  flex: none;
+  isolation: isolate;
+}
+
+.mapping {
+  min-width: 44rem;
+  table-layout: fixed;
+
+  th:nth-child(1) {
+    width: 23%;
+  }
+
+  th:nth-child(3) {
+    width: 27%;
+  }
+
+  th:nth-child(4) {
+    width: 19%;
+  }
+
+  tbody :is(th, td) {
+    padding-block: var(--space-sm);
+  }
+
+  tr > :last-child {
+    padding-left: 0;
+  }
+}
+
+.columnOptions {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+}
+
+/* One line high: values that do not fit wrap out of view. */
+.sampleValues {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  max-height: 1.625rem;
+  overflow: hidden;
+
+  > li {
+    padding: 0.25rem var(--space-sm);
+    border-radius: var(--radius-tag);
+    background: var(--color-background);
+    font: var(--font-caption);
+  }
+}
+
+.ignoredColumn {
+  color: var(--color-text-secondary);
+
+  li {
+    text-decoration: line-through;
+  }
+}
+
+.assets :is(th, td) {
+  max-width: 20rem;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.problems {
+  overflow-wrap: anywhere;
+
+  th:nth-child(1) {
+    width: 6rem;
+  }
+
+  th:nth-child(2) {
+    width: 22%;
+  }
+}
