@@ -1,5 +1,6 @@
 use axum::{extract::State, http::StatusCode, response::Response};
-use platemark_entity::analysis;
+use platemark_entity::{analysis, asset};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, QueryOrder};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -18,7 +19,7 @@ use crate::{
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(create_analysis))
+        .routes(routes!(create_analysis, list_asset_analyses))
         .routes(routes!(get_analysis))
 }
 
@@ -42,6 +43,22 @@ async fn create_analysis(
     request
         .commit_with_status(transaction, StatusCode::ACCEPTED, Analysis::from(analysis))
         .await
+}
+
+/// Lists an asset's analyses, newest first.
+#[utoipa::path(get, path = "/assets/{id}/analyses", responses((status = OK, body = Vec<Analysis>)))]
+async fn list_asset_analyses(
+    State(state): State<AppState>,
+    access: Access,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<Vec<Analysis>>> {
+    let asset = get_record::<asset::Entity>(&state.database, &access, id).await?;
+    let analyses = analysis::Entity::find()
+        .filter(analysis::Column::AssetId.eq(asset.id))
+        .order_by_desc(analysis::Column::CreatedAt)
+        .all(&state.database)
+        .await?;
+    Ok(Json(analyses.into_iter().map(Analysis::from).collect()))
 }
 
 /// Returns an analysis with its proposals.
