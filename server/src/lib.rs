@@ -25,10 +25,12 @@ pub mod write_request;
 pub mod write_transaction;
 
 // Features.
+pub mod account;
 pub mod analyses;
 pub mod asset_types;
 pub mod assets;
 pub mod auth;
+pub mod billing;
 pub mod exports;
 pub mod folders;
 pub mod imports;
@@ -69,10 +71,12 @@ struct ExtraSchemas;
 
 fn build_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(ExtraSchemas::openapi())
+        .merge(account::build_router())
         .merge(analyses::build_router())
         .merge(asset_types::build_router())
         .merge(assets::build_router())
         .merge(auth::build_router())
+        .merge(billing::build_router())
         .merge(exports::build_router())
         .merge(folders::build_router())
         .merge(http::health::build_router())
@@ -85,6 +89,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(search::build_router())
         .merge(statistics::build_router())
         .merge(sync::build_router())
+        .merge(workspaces::build_router())
 }
 
 pub fn build_job_registry() -> JobRegistry {
@@ -93,6 +98,8 @@ pub fn build_job_registry() -> JobRegistry {
         .register_job::<exports::WriteExportJob>()
         .register_job::<imports::ImportJob>()
         .register_job::<mail::Mail>()
+        .register_job::<workspaces::RemoveWorkspaceJob>()
+        .register_cleanup(billing::refresh_google_play_subscriptions)
         .register_cleanup(exports::remove_expired_exports)
         .register_cleanup(imports::remove_expired_imports)
         .register_cleanup(jobs::remove_expired_rows)

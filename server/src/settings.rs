@@ -27,6 +27,10 @@ pub struct Settings {
     /// The time after which a running analysis fails
     #[arg(long, env, default_value_t = DEFAULT_ANALYSIS_TIMEOUT_SECONDS)]
     pub analysis_timeout_seconds: u64,
+
+    /// The e-mail address or https URL at which owners ask for a plan or credits
+    #[arg(long, env, value_parser = parse_contact)]
+    pub billing_contact: Option<String>,
 }
 
 /// Returns the origin of `text`, which has no trailing slash.
@@ -43,4 +47,13 @@ pub fn parse_directory(text: &str) -> anyhow::Result<PathBuf> {
     let path = PathBuf::from(text);
     anyhow::ensure!(path.is_dir(), "no such directory");
     Ok(path)
+}
+
+fn parse_contact(text: &str) -> anyhow::Result<String> {
+    let is_url = text.starts_with("https://") && Url::parse(text).is_ok();
+    anyhow::ensure!(
+        is_url || text.parse::<lettre::Address>().is_ok(),
+        "expected an e-mail address or an https URL"
+    );
+    Ok(text.to_owned())
 }

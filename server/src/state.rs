@@ -1,8 +1,10 @@
 //! What handlers and jobs share.
 
-use std::sync::Arc;
+use std::{collections::HashMap, sync::Arc};
 
 use object_store::ObjectStore;
+use platemark_entity::purchase::Store;
+use platemark_receipts::ReceiptVerifier;
 use sea_orm::DatabaseConnection;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
@@ -18,12 +20,16 @@ use crate::{
     write_transaction::{WorkspaceLocks, WriteTransaction},
 };
 
+/// A store without an entry accepts no purchases.
+pub type ReceiptVerifiers = HashMap<Store, Arc<dyn ReceiptVerifier>>;
+
 /// The outside services, which the entry point chooses.
 #[derive(Clone)]
 pub struct Services {
     pub analyzer: Arc<dyn Analyzer>,
     pub mailer: Arc<dyn Mailer>,
     pub object_store: Arc<dyn ObjectStore>,
+    pub receipt_verifiers: ReceiptVerifiers,
 }
 
 #[derive(Clone)]
@@ -33,6 +39,7 @@ pub struct AppState {
     pub analyzer: Arc<dyn Analyzer>,
     pub mailer: Arc<dyn Mailer>,
     pub media: MediaStore,
+    pub receipt_verifiers: Arc<ReceiptVerifiers>,
     pub token_keys: Arc<TokenKeys>,
     pub notifications: Arc<Notifications>,
     /// Cancelling it stops the server gracefully.
@@ -53,6 +60,7 @@ impl AppState {
             analyzer: services.analyzer,
             mailer: services.mailer,
             media: MediaStore::new(services.object_store),
+            receipt_verifiers: Arc::new(services.receipt_verifiers),
             notifications: Arc::default(),
             shutdown: CancellationToken::new(),
             workspace_locks: Arc::default(),

@@ -5,8 +5,9 @@ use std::{net::IpAddr, num::NonZeroUsize, path::PathBuf, sync::Arc, time::Durati
 use anyhow::Context;
 use clap::Parser;
 use platemark_dev::{
-    FakeAnalyzer, RecordingMailer, build_dev_router, build_dev_settings, create_database_if_absent,
-    get_checkout_path, get_test_model_directory,
+    FakeAnalyzer, RecordingMailer, build_dev_router, build_dev_settings,
+    build_fake_receipt_verifiers, create_database_if_absent, get_checkout_path,
+    get_test_model_directory,
 };
 use platemark_server::{
     analyzer::{Analyzer, NameplateAnalyzer},
@@ -119,6 +120,7 @@ async fn serve_api(arguments: Arguments) -> anyhow::Result<()> {
         analyzer: arguments.load_analyzer()?,
         mailer: mailer.clone(),
         object_store: open_directory_store(&arguments.media_directory)?,
+        receipt_verifiers: build_fake_receipt_verifiers(),
     };
     let listener = bind_listener(arguments.api_host, arguments.api_port).await?;
     let settings = arguments.into_settings(format!("http://{}", listener.local_addr()?));

@@ -8,10 +8,10 @@ use axum::{
     routing::{get, post},
 };
 use chrono::{DateTime, Utc};
-use platemark_entity::workspace::{self, Plan};
+use platemark_entity::workspace::Plan;
 use platemark_server::{
     access::SignedInUser,
-    build_router,
+    billing, build_router,
     credits::{CreditCause, change_credit_balance},
     error::ApiResult,
     http::extract::{Json, Query},
@@ -20,7 +20,6 @@ use platemark_server::{
     state::AppState,
     workspaces::dto::Workspace,
 };
-use sea_orm::Set;
 use serde::Deserialize;
 use tower_http::cors::CorsLayer;
 
@@ -66,12 +65,7 @@ async fn set_plan(
 ) -> ApiResult<Json<Workspace>> {
     let mut transaction = state.begin_write(caller.claims.workspace_id).await?;
     if let Some(plan) = input.plan {
-        let changes = workspace::ActiveModel {
-            plan: Set(plan),
-            plan_expires_at: Set(input.plan_expires_at),
-            ..Default::default()
-        };
-        transaction.update_workspace(changes).await?;
+        billing::set_plan(&mut transaction, plan, input.plan_expires_at).await?;
     }
     let balance = transaction.workspace().credits;
     if let Some(credits) = input.credits.filter(|&credits| credits != balance) {

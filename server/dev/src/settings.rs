@@ -24,5 +24,6 @@ pub fn build_dev_settings(public_base_url: String) -> Settings {
         ),
         dashboard_directory: get_checkout_path("dashboard/dist"),
         analysis_timeout_seconds: DEFAULT_ANALYSIS_TIMEOUT_SECONDS,
+        billing_contact: Some("billing@example.com".to_owned()),
     }
 }

@@ -17,6 +17,7 @@ pub mod job;
 pub mod label;
 pub mod location;
 pub mod member;
+pub mod purchase;
 pub mod rate_limit;
 pub mod search_entry;
 pub mod session;

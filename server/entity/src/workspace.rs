@@ -34,7 +34,8 @@ impl Model {
     }
 }
 
-#[derive(Clone, Copy, Debug, Eq, PartialEq, DeriveActiveEnum, EnumIter)]
+/// In ascending order.
+#[derive(Clone, Copy, Debug, Eq, Ord, PartialEq, PartialOrd, DeriveActiveEnum, EnumIter)]
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
 #[derive(Deserialize, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]

@@ -19,6 +19,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0004_search"),
     include_migration!("0005_exports"),
     include_migration!("0006_imports"),
+    include_migration!("0008_purchases"),
 ];
 
 #[derive(Clone, Copy, Hash)]

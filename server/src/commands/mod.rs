@@ -1,5 +1,6 @@
 //! The subcommands of the production binary.
 
+mod billing;
 mod serve;
 
 use std::path::PathBuf;
@@ -14,6 +15,10 @@ use sea_orm::DatabaseConnection;
 pub enum Command {
     /// Migrates the database, then serves the API and runs jobs
     Serve(Box<serve::ServeArguments>),
+    /// Sets a workspace's plan
+    SetPlan(billing::SetPlanArguments),
+    /// Adds credits to a workspace's balance
+    GrantCredits(billing::GrantCreditsArguments),
     /// Makes every device pull all records again. Run it after restoring a backup
     RenewSyncEpoch(DatabaseArguments),
     /// Writes the OpenAPI document
@@ -24,6 +29,8 @@ impl Command {
     pub async fn run(self) -> anyhow::Result<()> {
         match self {
             Self::Serve(arguments) => serve::serve_api(*arguments).await?,
+            Self::SetPlan(arguments) => arguments.run().await?,
+            Self::GrantCredits(arguments) => arguments.run().await?,
             Self::RenewSyncEpoch(database) => {
                 let sync_epoch = renew_sync_epoch(&database.connect().await?).await?;
                 println!("The sync epoch is now {sync_epoch}.");

@@ -5,6 +5,7 @@ use lettre::message::Mailbox;
 use platemark_reports::pdf::Fonts;
 use platemark_server::{
     analyzer::NameplateAnalyzer,
+    billing::StoreSettings,
     build_router,
     mail::SmtpMailer,
     media::MediaSettings,
@@ -51,6 +52,9 @@ pub struct ServeArguments {
     settings: Settings,
 
     #[command(flatten)]
+    stores: StoreSettings,
+
+    #[command(flatten)]
     vision: VisionSettings,
 }
 
@@ -69,6 +73,7 @@ pub async fn serve_api(arguments: ServeArguments) -> anyhow::Result<()> {
             .wrap_analyzer(Arc::new(analyzer), analysis_timeout)?,
         mailer: Arc::new(mailer),
         object_store,
+        receipt_verifiers: arguments.stores.load_verifiers()?,
     };
     let state = AppState::new(arguments.settings, database, services)?;
     let listener = bind_listener(arguments.api_host, arguments.api_port).await?;

@@ -70,6 +70,12 @@ async fn restore_member(
 ) -> ApiResult<Response> {
     let (mut transaction, access) = request.begin().await?;
     let mut member = get_member_as_owner(&transaction, &access, id).await?;
+    if member.email.is_empty() {
+        return Err(ApiError::invalid_field(
+            "email",
+            "was erased with the account",
+        ));
+    }
     if member.deleted_at.is_some() {
         let base_url = &state.settings.public_base_url;
         member = invite_member(&mut transaction, &access, member, base_url).await?;

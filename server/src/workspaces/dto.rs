@@ -1,8 +1,11 @@
 use chrono::{DateTime, Utc};
+use garde::Validate;
 use platemark_entity::workspace::{self, Plan};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
+
+use crate::validation::{MAX_SHORT_TEXT_LENGTH, check_not_blank};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -44,4 +47,21 @@ impl Workspace {
             deleted_at: workspace.deleted_at,
         }
     }
+}
+
+/// An absent field keeps its stored value.
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct WorkspaceInput {
+    #[garde(inner(custom(check_not_blank)), length(chars, max = MAX_SHORT_TEXT_LENGTH))]
+    pub name: Option<String>,
+    /// An ISO 4217 code. Changing it converts no amount.
+    #[garde(inner(custom(check_currency)))]
+    pub currency: Option<String>,
+}
+
+fn check_currency(code: &str, _context: &()) -> garde::Result {
+    if code.len() != 3 || !code.bytes().all(|byte| byte.is_ascii_uppercase()) {
+        return Err(garde::Error::new("must be three capital letters"));
+    }
+    Ok(())
 }

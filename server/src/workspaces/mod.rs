@@ -2,5 +2,11 @@
 
 mod create;
 pub mod dto;
+mod removal;
+mod routes;
 
-pub use create::create_workspace;
+pub use self::{
+    create::create_workspace,
+    removal::{RemoveWorkspaceJob, schedule_workspace_removal},
+    routes::build_router,
+};

@@ -63,6 +63,33 @@ impl LiveSocket {
     }
 }
 
+/// Returns 200 if the server sends a notice, or else the HTTP status in its close code.
+pub async fn get_subscription_status(client: &TestClient) -> StatusCode {
+    let credentials = json!({ "token": client.session["token"] });
+    let mut socket = LiveSocket::open(client, "", credentials).await;
+    match socket.receive_message().await {
+        Message::Close(frame) => {
+            StatusCode::from_u16(u16::from(frame.unwrap().code) - 4_000).unwrap()
+        }
+        _ => StatusCode::OK,
+    }
+}
+
+#[tokio::test]
+async fn role_change_sends_a_change_notice_to_the_member() {
+    let server = TestServer::start().await;
+    let editor = server.add_member(Role::Editor, None).await;
+    let member = editor.get_member().await;
+    let mut socket = LiveSocket::subscribe(&editor).await;
+
+    server
+        .owner
+        .edit_record("members", &member, json!({ "role": "viewer" }))
+        .await;
+
+    socket.assert_change_notice().await;
+}
+
 #[tokio::test]
 async fn write_sends_a_change_notice() {
     let server = TestServer::start().await;

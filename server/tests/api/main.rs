@@ -5,10 +5,13 @@
 mod support;
 
 mod access;
+mod access_matrix;
+mod account;
 mod analyses;
 mod asset_types;
 mod assets;
 mod auth;
+mod billing;
 mod exports;
 mod folders;
 mod http;
@@ -18,6 +21,7 @@ mod jobs;
 mod live;
 mod locations;
 mod media_failures;
+mod members;
 mod photos;
 mod search;
 mod search_order;

@@ -92,7 +92,7 @@ export const PROBLEM_TEXTS: Partial<Record<ProblemCode, ErrorText>> = {
   },
   last_owner: {
     title: 'The workspace needs an owner',
-    message: 'Its only owner can’t leave it or change role.',
+    message: 'Make another member an owner first.',
   },
   photo_required: {
     title: 'A photo is needed',

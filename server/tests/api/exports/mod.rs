@@ -11,7 +11,7 @@ use self::fixtures::*;
 use crate::support::*;
 
 /// Asks for the whole inventory as a workbook, unless `overrides` says otherwise.
-async fn post_export(client: &TestClient, inventory: &Value, overrides: Value) -> TestResponse {
+pub async fn post_export(client: &TestClient, inventory: &Value, overrides: Value) -> TestResponse {
     let body = json!({ "inventoryId": inventory["id"], "format": "xlsx", "includePhotos": false });
     client.post("/exports", &merge_json(&body, overrides)).await
 }

@@ -1,5 +1,3 @@
-use reqwest::multipart::{Form, Part};
-
 pub use crate::support::*;
 
 /// A server with one inventory, into which `client` imports.
@@ -21,18 +19,7 @@ impl ImportFixture {
     }
 
     pub async fn post_file(&self, file: impl AsRef<[u8]>) -> TestResponse {
-        let form = Form::new()
-            .text("inventoryId", get_id(&self.inventory).to_string())
-            .part(
-                "file",
-                Part::bytes(file.as_ref().to_vec()).file_name("register.csv"),
-            );
-        send_request(
-            self.client
-                .build_request(Method::POST, "/imports")
-                .multipart(form),
-        )
-        .await
+        self.client.post_register(&self.inventory, file).await
     }
 
     pub async fn upload_file(&self, file: impl AsRef<[u8]>) -> Value {

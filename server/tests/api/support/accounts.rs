@@ -5,6 +5,21 @@ use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 
 use super::*;
 
+pub fn generate_email() -> String {
+    format!("member-{}@example.com", Uuid::new_v4().simple())
+}
+
+impl TestClient {
+    pub async fn get_member(&self) -> Value {
+        self.pull_changes().await["currentMember"].take()
+    }
+
+    pub async fn delete_account(&self, workspace_ids: &[Uuid]) -> TestResponse {
+        let request = self.build_request(Method::DELETE, "/account");
+        send_request(request.json(&json!({ "deleteWorkspaceIds": workspace_ids }))).await
+    }
+}
+
 impl TestServer {
     /// Requests a sign-in code and reads it from the recorded mail.
     pub async fn request_code(&self, email: &str) -> String {
@@ -41,7 +56,7 @@ impl TestServer {
 
     /// Puts the owner's workspace on the pro plan, adds a member to it and signs that member in.
     pub async fn add_member(&self, role: Role, inventory_ids: Option<Vec<Uuid>>) -> TestClient {
-        let email = format!("member-{}@example.com", Uuid::new_v4().simple());
+        let email = generate_email();
         self.owner.set_plan(json!({ "plan": "pro" })).await;
         self.store_invitation(&email, role, inventory_ids).await;
         self.sign_in(&email, json!({ "workspaceId": self.owner.workspace_id() }))

@@ -34,6 +34,12 @@ impl TestDatabase {
         Self { name }
     }
 
+    pub fn get_url(&self) -> String {
+        let mut url = url::Url::parse(&get_cluster_url()).unwrap();
+        url.set_path(&self.name);
+        url.into()
+    }
+
     pub fn get_options(&self) -> PgConnectOptions {
         get_cluster_options()
             .database(&self.name)
@@ -127,9 +133,14 @@ async fn connect_to_cluster() -> PgConnection {
         .expect("tests connect to TEST_DATABASE_URL")
 }
 
+fn get_cluster_url() -> String {
+    std::env::var("TEST_DATABASE_URL").unwrap_or("postgres:///postgres".to_owned())
+}
+
 fn get_cluster_options() -> PgConnectOptions {
-    let url = std::env::var("TEST_DATABASE_URL").unwrap_or("postgres:///postgres".to_owned());
-    url.parse().expect("TEST_DATABASE_URL is invalid")
+    get_cluster_url()
+        .parse()
+        .expect("TEST_DATABASE_URL is invalid")
 }
 
 fn get_name_prefix(date: NaiveDate) -> String {

@@ -16,7 +16,10 @@ pub use reqwest::{Method, StatusCode};
 pub use serde_json::{Value, json};
 pub use uuid::Uuid;
 
-pub use self::{client::*, database::TestDatabase, faults::*, images::*, records::*, server::*};
+pub use self::{
+    accounts::generate_email, client::*, database::TestDatabase, faults::*, images::*, records::*,
+    server::*,
+};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(120);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);

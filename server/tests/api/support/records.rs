@@ -130,6 +130,14 @@ impl TestClient {
         send_request(self.build_request(Method::POST, "/photos").multipart(form)).await
     }
 
+    pub async fn post_register(&self, inventory: &Value, file: impl AsRef<[u8]>) -> TestResponse {
+        let part = Part::bytes(file.as_ref().to_vec()).file_name("register.csv");
+        let form = Form::new()
+            .text("inventoryId", get_id(inventory).to_string())
+            .part("file", part);
+        send_request(self.build_request(Method::POST, "/imports").multipart(form)).await
+    }
+
     /// Uploads a small JPEG and returns an entry for an asset's `photos`.
     pub async fn upload_photo(&self, asset_id: Uuid, slot: &str) -> Value {
         let photo = self

@@ -1,7 +1,10 @@
 use std::sync::Arc;
 
 use object_store::memory::InMemory;
-use platemark_dev::{FakeAnalyzer, RecordingMailer, build_dev_router, build_dev_settings};
+use platemark_dev::{
+    FakeAnalyzer, RecordingMailer, build_dev_router, build_dev_settings,
+    build_fake_receipt_verifiers,
+};
 use platemark_entity::{asset, job};
 use platemark_server::{
     access::Access,
@@ -53,6 +56,7 @@ impl TestServer {
             analyzer: Arc::new(FakeAnalyzer),
             mailer: mailer.clone(),
             object_store: Arc::new(InMemory::new()),
+            receipt_verifiers: build_fake_receipt_verifiers(),
         };
         let database = Arc::new(TestDatabase::create().await);
         let mut server = Self::start_instance(database, mailer, services, configure).await;
