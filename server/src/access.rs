@@ -60,6 +60,18 @@ impl Access {
         Self::from_membership(user_id, membership)
     }
 
+    /// Returns the access of every member who can use `workspace` under its current plan.
+    pub async fn list_for_workspace(
+        connection: &impl ConnectionTrait,
+        workspace: &workspace::Model,
+    ) -> ApiResult<Vec<Self>> {
+        let members = select_active_members(workspace.id).all(connection).await?;
+        let accesses = members.into_iter().filter_map(|member| {
+            Self::from_membership(member.user_id?, Some((member, workspace.clone()))).ok()
+        });
+        Ok(accesses.collect())
+    }
+
     fn from_membership(
         user_id: Uuid,
         membership: Option<(member::Model, workspace::Model)>,
@@ -201,9 +213,12 @@ fn select_session(claims: &SessionClaims) -> Select<session::Entity> {
 }
 
 fn select_active_member(workspace_id: Uuid, user_id: Uuid) -> Select<member::Entity> {
+    select_active_members(workspace_id).filter(member::Column::UserId.eq(user_id))
+}
+
+fn select_active_members(workspace_id: Uuid) -> Select<member::Entity> {
     member::Entity::find()
         .filter(member::Column::WorkspaceId.eq(workspace_id))
-        .filter(member::Column::UserId.eq(user_id))
         .filter(member::Column::Status.eq(MemberStatus::Active))
         .filter(member::Column::DeletedAt.is_null())
 }

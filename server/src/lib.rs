@@ -41,6 +41,7 @@ pub mod live;
 pub mod locations;
 pub mod members;
 pub mod photos;
+pub mod public;
 pub mod search;
 pub mod statistics;
 pub mod sync;
@@ -63,9 +64,6 @@ use crate::{jobs::JobRegistry, state::AppState};
     media::PhotoSize,
     search::dto::AssetSort,
     search::dto::SortDirection,
-    incidents::dto::IncidentInput,
-    labels::dto::LabelInput,
-    labels::dto::SavedLabel,
 )))]
 struct ExtraSchemas;
 
@@ -81,11 +79,14 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(folders::build_router())
         .merge(http::health::build_router())
         .merge(imports::build_router())
+        .merge(incidents::build_router())
         .merge(inventories::build_router())
+        .merge(labels::build_router())
         .merge(live::build_router())
         .merge(locations::build_router())
         .merge(members::build_router())
         .merge(photos::build_router())
+        .merge(public::build_router())
         .merge(search::build_router())
         .merge(statistics::build_router())
         .merge(sync::build_router())
@@ -108,8 +109,9 @@ pub fn build_job_registry() -> JobRegistry {
 
 pub fn build_router(state: AppState) -> Router {
     let dashboard = http::build_dashboard_router(&state.settings.dashboard_directory);
+    let public_files = public::build_static_router(&state.settings.font_directory);
     let api = Router::from(build_api_router()).with_state(state);
-    http::apply_layers(api.merge(dashboard))
+    http::apply_layers(api.merge(dashboard).merge(public_files))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

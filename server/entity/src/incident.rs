@@ -27,6 +27,21 @@ pub struct Model {
     pub deleted_at: Option<DateTimeUtc>,
 }
 
+impl Model {
+    pub fn is_urgent(&self) -> bool {
+        let has_high_priority = matches!(
+            self.priority,
+            IncidentPriority::High | IncidentPriority::Critical
+        );
+        has_high_priority && self.status != IncidentStatus::Resolved
+    }
+}
+
+/// Returns the first 8 digits of an incident's `id`, by which people refer to it.
+pub fn format_reference(id: Uuid) -> String {
+    format!("{:08X}", id.as_fields().0)
+}
+
 #[derive(Clone, Copy, Debug, Default, Eq, PartialEq, DeriveActiveEnum, EnumIter)]
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
 #[derive(Deserialize, Serialize, ToSchema)]
@@ -37,6 +52,17 @@ pub enum IncidentPriority {
     Medium,
     High,
     Critical,
+}
+
+impl IncidentPriority {
+    pub fn label(self) -> &'static str {
+        match self {
+            Self::Low => "Low",
+            Self::Medium => "Medium",
+            Self::High => "High",
+            Self::Critical => "Critical",
+        }
+    }
 }
 
 #[derive(Clone, Copy, Debug, Default, Eq, PartialEq, DeriveActiveEnum, EnumIter)]

@@ -5,7 +5,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::validation::{MAX_INCIDENT_DESCRIPTION_LENGTH, MAX_SHORT_TEXT_LENGTH, check_not_blank};
+use crate::validation::{
+    MAX_INCIDENT_DESCRIPTION_LENGTH, MAX_SHORT_TEXT_LENGTH, check_not_blank, check_timestamp,
+};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -66,6 +68,9 @@ pub struct IncidentInput {
     pub status: IncidentStatus,
     #[garde(length(chars, max = MAX_INCIDENT_DESCRIPTION_LENGTH))]
     pub note: Option<String>,
+    /// When an offline report was made. Read only on creation; defaults to, and is at most, now.
+    #[garde(inner(custom(check_timestamp)))]
+    pub created_at: Option<DateTime<Utc>>,
     /// The version that the client last saw, or 0 to create the record.
     pub version: i32,
 }

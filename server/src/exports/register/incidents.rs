@@ -33,12 +33,7 @@ pub fn convert_incident(record: IncidentRecord, source: &SnapshotSource) -> Inci
         asset_tag: record.asset_tag,
         asset_name: record.asset_name,
         placement: source.scope.get_placement(record.placement_index),
-        priority: match record.priority {
-            IncidentPriority::Low => "Low",
-            IncidentPriority::Medium => "Medium",
-            IncidentPriority::High => "High",
-            IncidentPriority::Critical => "Critical",
-        },
+        priority: record.priority.label(),
         status: match record.status {
             IncidentStatus::Open => "Open",
             IncidentStatus::InProgress => "In progress",
