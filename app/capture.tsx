@@ -8,6 +8,7 @@ export default function CaptureRoute(): ReactNode {
     inventoryId?: string;
     folderId?: string;
     locationId?: string;
+    labelToken?: string;
   }>();
   return <CaptureScreen target={target} />;
 }

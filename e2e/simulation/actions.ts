@@ -1,9 +1,12 @@
 import { PHOTO_SLOTS, setPhoto } from '@platemark/core/assets/photos';
+import { encodeQrToken } from '@platemark/core/assets/qrToken';
 import { compareVersions } from '@platemark/core/conflicts/merge';
 import { validateFolderMove } from '@platemark/core/tree/move';
 import { getSubtreeAssets } from '@platemark/core/tree/subtree';
 
 import { deleteFolder, deleteRecords, restoreRecords } from '@/store/commands/deleteRecords';
+import { reportIncident } from '@/store/commands/incidents';
+import { bindLabel, createBlankLabels } from '@/store/commands/labels';
 import { acceptDeletion, keepMergedRecord } from '@/store/commands/resolveConflict';
 import { saveAsset } from '@/store/commands/saveAsset';
 import { saveRecord } from '@/store/commands/saveRecords';
@@ -122,6 +125,28 @@ const addTypeField: Action = async ({ store, random, typeId }) => {
   return key;
 };
 
+const addIncident: Action = async (context) => {
+  const { store, random } = context;
+  const asset = random.pickItem(listRecords(store, 'assets'));
+  if (!asset) return;
+  const description = random.generateMarker();
+  const photoLocalPath = (await takePhoto(context)).localPath;
+  await reportIncident(store, asset, { priority: 'low', description, photoLocalPath });
+  return description;
+};
+
+const printLabel: Action = async ({ store, random }) => {
+  const token = encodeQrToken(random.generateBytes(16));
+  await createBlankLabels(store, [token]);
+  return token;
+};
+
+const scanBlankLabel: Action = async ({ store, random }) => {
+  const label = listRecords(store, 'labels').find(({ assetId }) => assetId === null);
+  const asset = random.pickItem(listRecords(store, 'assets'));
+  if (label && asset) await bindLabel(store, label.token, asset);
+};
+
 export const resolveConflicts: Action = async ({ store, random }) => {
   for (const { record } of store.outbox.listOperations()) {
     const conflict = getConflict(store, record.id);
@@ -153,6 +178,9 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [2, moveFolder],
   [1, removeFolder],
   [1, addTypeField],
+  [1, addIncident],
+  [1, printLabel],
+  [2, scanBlankLabel],
   [2, resolveConflicts],
   [3, goOffline],
   [8, waitForSync],

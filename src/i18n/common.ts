@@ -5,6 +5,8 @@ export const commonStrings = {
   back: 'Back',
   dismiss: 'Dismiss',
   clearField: (label: string): string => `Clear ${label}`,
+  decrease: (label: string): string => `${label}: decrease`,
+  increase: (label: string): string => `${label}: increase`,
   chooseOption: 'Choose',
   noOptions: 'Nothing to choose from yet.',
   chooseDate: 'Choose a date',

@@ -8,7 +8,8 @@ import { deviceFiles } from './files';
 export const devicePrinting: PrintingService = {
   async printToPdf({ html, width, height, path }) {
     const margins = { top: 0, right: 0, bottom: 0, left: 0 };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without `textZoom`, Android's web view applies the system font size.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     await deviceFiles.importFile(uri, path);
   },
   async readBundledAsset(moduleId) {

@@ -5,10 +5,14 @@ import type { RandomService } from '@/services/dependencies';
 
 import type { WorkspaceStore } from './workspaceStore';
 
+export function generateQrToken(random: RandomService): string {
+  return encodeQrToken(random.generateBytes(QR_TOKEN_BYTE_COUNT));
+}
+
 export function generateAssetIdentity(store: WorkspaceStore, random: RandomService): AssetIdentity {
   return {
     id: store.generateUuid(),
-    qrToken: encodeQrToken(random.generateBytes(QR_TOKEN_BYTE_COUNT)),
+    qrToken: generateQrToken(random),
     createdAt: store.getTimestamp(),
   };
 }

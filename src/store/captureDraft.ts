@@ -10,7 +10,10 @@ export const CAPTURE_DRAFT_KEY = 'captureDraft';
 export type CaptureSettings = Pick<
   Asset,
   'inventoryId' | 'folderId' | 'locationId' | 'typeId' | 'condition'
->;
+> & {
+  /** A blank label to bind to the asset. It alone is not passed on. */
+  labelToken?: string;
+};
 
 /** The capture in progress. Without photos, it only remembers the settings of the last one. */
 export interface CaptureDraft {

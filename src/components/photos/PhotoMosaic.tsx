@@ -49,7 +49,7 @@ export function MosaicLayout({ tiles, aspectRatio, firstTileFlex }: MosaicLayout
 
 interface PhotoTileProps {
   /** Undefined draws an empty slot. */
-  photo: SlotPhoto | undefined;
+  photo: Omit<SlotPhoto, 'slot'> | undefined;
   label: string;
   onPress(): void;
   children?: ReactNode;

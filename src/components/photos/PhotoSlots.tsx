@@ -1,14 +1,11 @@
 import type { PhotoSlot } from '@platemark/core/api/records';
 import { findPhoto, PHOTO_SLOT_LABELS, PHOTO_SLOTS } from '@platemark/core/assets/photos';
 import Camera from 'lucide-react-native/icons/camera';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDependencies } from '@/hooks/useDependencies';
-import { cameraStrings } from '@/i18n/camera';
 import { photoStrings } from '@/i18n/photos';
 import { Icon } from '@/ui/Icon';
 import { InlineAlert } from '@/ui/InlineAlert';
@@ -16,6 +13,7 @@ import { layoutStyles } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
+import { CameraDeniedAlert } from '../camera/CameraDeniedAlert';
 import { PhotoCamera, type CameraSaveAction } from '../camera/PhotoCamera';
 import { OverlayPill } from './MediaFrame';
 import { MosaicLayout, PhotoTile } from './PhotoMosaic';
@@ -40,7 +38,6 @@ export function PhotoSlots({
   isCompact = false,
   cameraSaveAction,
 }: PhotoSlotsProps): ReactNode {
-  const { linking } = useDependencies();
   const [sheetSlot, setSheetSlot] = useState<PhotoSlot | null>(null);
   const sheetPhoto = sheetSlot && findPhoto(editor.photos, sheetSlot);
   const tiles = PHOTO_SLOTS.map((slot) => (
@@ -57,14 +54,7 @@ export function PhotoSlots({
         <LibraryButton editor={editor} />
       </View>
       <InlineAlert tone="danger" message={editor.cameraSlot ? undefined : editor.errorMessage} />
-      {editor.isCameraDenied && (
-        <InlineAlert
-          icon={CameraOff}
-          title={cameraStrings.permission.deniedTitle}
-          message={cameraStrings.permission.libraryFallback}
-          action={{ label: cameraStrings.permission.openSettings, onPress: linking.openSettings }}
-        />
-      )}
+      {editor.isCameraDenied && <CameraDeniedAlert />}
       {sheetPhoto && (
         <ReplacePhotoSheet photo={sheetPhoto} editor={editor} onClose={() => setSheetSlot(null)} />
       )}

@@ -7,6 +7,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { DeleteAssetsSheet } from '@/components/asset-actions/DeleteAssetsSheet';
 import { SetConditionSheet } from '@/components/asset-actions/SetConditionSheet';
@@ -16,6 +17,7 @@ import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { assetDetailStrings as strings } from '@/i18n/assetDetail';
 import { assetStrings } from '@/i18n/assets';
 import { commonStrings } from '@/i18n/common';
+import { incidentStrings } from '@/i18n/incidents';
 import { generateAssetIdentity } from '@/store/assetIdentity';
 import { saveAsset } from '@/store/commands/saveAsset';
 import type { LocalAsset } from '@/store/localRecords';
@@ -28,7 +30,7 @@ import { useSnackbar } from '@/ui/useSnackbar';
 
 export function getFooterActions(asset: LocalAsset): {
   primary: ButtonProps;
-  secondary?: ButtonProps;
+  secondary: ButtonProps;
 } {
   const analysisAction = hasAnalysablePhoto(asset.photos)
     ? {
@@ -41,7 +43,15 @@ export function getFooterActions(asset: LocalAsset): {
         label: strings.addPhotos,
         onPress: () => router.navigate(`/asset/${asset.id}/edit`),
       };
-  return { primary: { variant: 'outlined', ...analysisAction } };
+  return {
+    secondary: analysisAction,
+    primary: {
+      variant: 'outlined',
+      icon: TriangleAlert,
+      label: incidentStrings.report.title,
+      onPress: () => router.navigate(`/asset/${asset.id}/report`),
+    },
+  };
 }
 
 export function useMenuItems(asset: LocalAsset, openSheet: OpenAssetActionSheet): MenuItem[] {

@@ -5,6 +5,8 @@ import type { LocalAsset } from '@/store/localRecords';
 import { FieldsSection } from './FieldsSection';
 import { HeadingSection } from './HeadingSection';
 import { HistorySection } from './history/HistorySection';
+import { IncidentsSection } from './IncidentsSection';
+import { LabelSection } from './label/LabelSection';
 import { LocationSection } from './LocationSection';
 import { NoticesSection } from './NoticesSection';
 
@@ -14,5 +16,7 @@ export const DETAIL_SECTIONS: ComponentType<{ asset: LocalAsset }>[] = [
   NoticesSection,
   LocationSection,
   FieldsSection,
+  LabelSection,
+  IncidentsSection,
   HistorySection,
 ];

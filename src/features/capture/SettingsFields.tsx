@@ -8,9 +8,10 @@ import { useRecords } from '@/hooks/useRecords';
 import { captureStrings } from '@/i18n/capture';
 import { SelectField } from '@/ui/SelectField';
 
+import { PrintedLabelField } from './PrintedLabelField';
 import type { CaptureDraftEditor } from './useCaptureDraft';
 
-/** The fields whose values carry over to the next capture. */
+/** The values of these fields, except the printed label, carry over to the next capture. */
 export function SettingsFields({ draft }: { draft: CaptureDraftEditor }): ReactNode {
   const { settings, updateSettings } = draft;
   const inventories = sortByKey(useRecords('inventories'), ({ name }) => buildNaturalSortKey(name));
@@ -41,6 +42,10 @@ export function SettingsFields({ draft }: { draft: CaptureDraftEditor }): ReactN
           onChange={updateSettings}
         />
       )}
+      <PrintedLabelField
+        token={settings.labelToken}
+        onChange={(labelToken) => updateSettings({ labelToken })}
+      />
     </>
   );
 }

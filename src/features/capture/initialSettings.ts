@@ -5,7 +5,7 @@ import type { CaptureDraft, CaptureSettings } from '@/store/captureDraft';
 
 /** Where the user asked to add an asset. It is empty when Capture opens from the tab bar. */
 export type CaptureTarget = Partial<
-  Pick<CaptureSettings, 'inventoryId' | 'folderId' | 'locationId'>
+  Pick<CaptureSettings, 'inventoryId' | 'folderId' | 'locationId' | 'labelToken'>
 >;
 
 interface SettingsSources {
@@ -38,5 +38,6 @@ export function getInitialSettings(sources: SettingsSources): CaptureSettings {
     locationId,
     typeId: assetType?.id ?? '',
     condition: DEFAULT_CONDITION,
+    labelToken: sources.target.labelToken,
   };
 }

@@ -58,6 +58,7 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
   const [identity, setIdentity] = useState(() => generateAssetIdentity(store, random));
   const [savedCount, setSavedCount] = useState(0);
   const [settings, setSettings] = useState(readSettings);
+  const { labelToken, ...assetSettings } = settings;
   // A shot is stored in the background, by which time the settings may have changed.
   const settingsRef = useRef(settings);
   const photoEditor = usePhotoEditor({
@@ -79,11 +80,12 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
   }
 
   async function saveDraft(values: Asset, { shouldAnalyse }: SaveOptions): Promise<LocalAsset> {
-    const nextDraft: CaptureDraft = { settings, photos: [], capturedAt: null };
+    const nextDraft: CaptureDraft = { settings: assetSettings, photos: [], capturedAt: null };
     const asset = await photoEditor.commitPhotos((photos) => {
       const capturedAt = getCaptureDraft(store)?.capturedAt ?? store.getTimestamp();
       return saveAsset(store, { ...values, photos, capturedAt }, null, {
         requestAnalysis: shouldAnalyse && hasAnalysablePhoto(photos),
+        labelToken,
         localValues: { [CAPTURE_DRAFT_KEY]: nextDraft },
       });
     });
@@ -93,6 +95,7 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
 
   async function startNextDraft(): Promise<void> {
     await photoEditor.clearPhotos();
+    updateSettings({ labelToken: undefined });
     setIdentity(generateAssetIdentity(store, random));
     setIsRestored(false);
     setSavedCount((count) => count + 1);
@@ -102,7 +105,7 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
   return {
     settings,
     photoEditor,
-    asset: createAsset(identity, settings),
+    asset: createAsset(identity, assetSettings),
     hasInventory,
     canChooseInventory:
       !hasInventory || (inventories.length > 1 && (isRestored || !target.inventoryId)),

@@ -5,11 +5,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { getPositionParams } from '@/components/tree/nodeRoutes';
 import { commonStrings } from '@/i18n/common';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
+import { labelStrings } from '@/i18n/labels';
 import { getNodeKind, type NodeRecord } from '@/store/commands/treeNodes';
 import type { Permissions } from '@/store/queries/permissions';
 import type { IconButtonProps } from '@/ui/IconButton';
@@ -28,6 +30,15 @@ export function listHeaderActions(context: ActionContext): (IconButtonProps | fa
   const { inventory, position } = context.scope;
   const folderParams = getPositionParams({ ...position, locationId: null });
   return [
+    context.permissions.canEdit && {
+      icon: QrCode,
+      label: labelStrings.printLabels,
+      onPress: () =>
+        router.navigate({
+          pathname: '/labels',
+          params: { inventoryId: inventory.id, ...getPositionParams(position) },
+        }),
+    },
     {
       icon: FileDown,
       label: strings.export,

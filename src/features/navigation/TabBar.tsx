@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useOpenAnalyses } from '@/hooks/useAnalyses';
-import { useRecords } from '@/hooks/useRecords';
+import { useIncidents } from '@/hooks/useIncidents';
 import { usePermissions } from '@/hooks/useWorkspace';
 import { navigationStrings } from '@/i18n/navigation';
 import { isUnfinishedAnalysis } from '@/store/collections';
@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { role } = usePermissions();
   const { openAnalyses } = useOpenAnalyses();
   const reviewCount = openAnalyses.filter(({ analysis }) => !isUnfinishedAnalysis(analysis)).length;
-  const incidentCount = useRecords('incidents').filter(({ status }) => status === 'open').length;
+  const incidentCount = useIncidents().incidents.filter(({ status }) => status === 'open').length;
   const { tabs } = navigationStrings;
 
   function renderTab(routeName: string, label: string, icon: IconComponent, count = 0): ReactNode {

@@ -1,20 +1,16 @@
 import { getCoverPhoto, PHOTO_SLOT_LABELS, sortPhotos } from '@platemark/core/assets/photos';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AssetPhoto } from '@/components/photos/AssetPhoto';
-import { MediaFrame, OverlayPill } from '@/components/photos/MediaFrame';
+import { EnlargedPhoto } from '@/components/photos/EnlargedPhoto';
+import { MediaFrame } from '@/components/photos/MediaFrame';
 import { SlotStrip } from '@/components/photos/SlotStrip';
-import { ZoomableView } from '@/components/photos/ZoomableView';
 import { useAsset } from '@/hooks/useAssets';
 import { photoStrings } from '@/i18n/photos';
-import type { LocalPhoto } from '@/store/localRecords';
 import { EmptyView } from '@/ui/EmptyView';
 import { ModalHeader } from '@/ui/Header';
-import { layoutStyles } from '@/ui/layout';
 import { goBack } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { spacing } from '@/ui/theme';
@@ -47,7 +43,11 @@ export function PhotoViewerScreen({ assetId, initialSlot }: PhotoViewerScreenPro
 
   return (
     <MediaFrame title={PHOTO_SLOT_LABELS[photo.slot]} onClose={goBack}>
-      <EnlargedPhoto key={photo.slot} photo={photo} />
+      <EnlargedPhoto
+        key={photo.slot}
+        photo={photo}
+        label={photoStrings.describePhoto(PHOTO_SLOT_LABELS[photo.slot])}
+      />
       <View style={[styles.strip, { marginBottom: insets.bottom }]}>
         {photos.length > 1 && (
           <SlotStrip
@@ -62,35 +62,6 @@ export function PhotoViewerScreen({ assetId, initialSlot }: PhotoViewerScreenPro
   );
 }
 
-function EnlargedPhoto({ photo }: { photo: LocalPhoto }): ReactNode {
-  const [hasLoadError, setHasLoadError] = useState(false);
-  return (
-    <>
-      <View
-        accessible
-        role="img"
-        aria-label={photoStrings.describePhoto(PHOTO_SLOT_LABELS[photo.slot])}
-        style={layoutStyles.fill}
-      >
-        <ZoomableView>
-          <AssetPhoto
-            photo={photo}
-            contentFit="contain"
-            isZoomable
-            onError={() => setHasLoadError(true)}
-          />
-        </ZoomableView>
-      </View>
-      {hasLoadError && (
-        <View role="status" style={styles.notice}>
-          <OverlayPill icon={CloudOff} variant="label" label={photoStrings.unavailable} />
-        </View>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   strip: { padding: spacing.md },
-  notice: { alignItems: 'center', paddingHorizontal: spacing.lg },
 });

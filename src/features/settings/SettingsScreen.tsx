@@ -1,6 +1,7 @@
 import { ROLE_LABELS } from '@platemark/core/members/roles';
 import { router, type Href } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -11,6 +12,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { useSession } from '@/hooks/useSession';
 import { useSyncSummary } from '@/hooks/useSyncStatus';
 import { usePermissions, useWorkspace } from '@/hooks/useWorkspace';
+import { labelStrings } from '@/i18n/labels';
 import { settingsStrings as strings } from '@/i18n/settings';
 import { BackHeader, ScreenTitle } from '@/ui/Header';
 import { IconTile } from '@/ui/IconTile';
@@ -44,6 +46,7 @@ export function SettingsScreen(): ReactNode {
         {canEdit && (
           <LinkRow href="/settings/asset-types" icon={Shapes} title={strings.assetTypes} />
         )}
+        {canEdit && <LinkRow href="/labels" icon={QrCode} title={labelStrings.printBlankLabels} />}
         {canEdit && (
           <LinkRow href="/settings/deleted" icon={Trash} title={strings.recentlyDeleted} />
         )}

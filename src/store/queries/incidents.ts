@@ -1,5 +1,18 @@
+import type { LocalIncident } from '../localRecords';
 import type { WorkspaceStore } from '../workspaceStore';
-import { listRecords } from './records';
+import { getRecord, listRecords } from './records';
+
+/** Omits the incidents of an asset that is loaded and deleted. */
+export function listActiveAssetIncidents(store: WorkspaceStore): readonly LocalIncident[] {
+  return store.revisions.memoize(
+    'activeAssetIncidents',
+    ['incidents', 'assets', 'inventories'],
+    () =>
+      listRecords(store, 'incidents').filter(
+        ({ assetId }) => !getRecord(store, 'assets', assetId)?.deletedAt,
+      ),
+  );
+}
 
 /** Counts the incidents of `assetId` that are open or in progress. */
 export function countUnresolvedIncidents(store: WorkspaceStore, assetId: string): number {

@@ -1,7 +1,7 @@
 import { deriveTag } from '@platemark/core/assets/qrToken';
 
 import { createBlankLabels } from '@/store/commands/labels';
-import { resolveToken } from '@/store/queries/labels';
+import { resolveCode } from '@/store/queries/labels';
 import { buildAsset, buildLabel, buildQrToken } from '@/testing/builders';
 import { startSyncDevice } from '@/testing/startSyncDevice';
 
@@ -71,7 +71,7 @@ describe('when another device has bound the label first', () => {
   });
 });
 
-describe('resolveToken', () => {
+describe('resolveCode', () => {
   const asset = buildAsset();
   const replacedLabel = buildLabel({ assetId: asset.id, inventoryId: asset.inventoryId });
 
@@ -84,6 +84,8 @@ describe('resolveToken', () => {
     const labels = [label, replacedLabel];
     const device = await startSyncDevice({ assets: [asset], labels, isOnline: false });
 
-    expect(await resolveToken(device.store, token)).toEqual(expected);
+    expect(await resolveCode(device.store, `https://old.example.test/q/${token}`)).toEqual(
+      expected,
+    );
   });
 });

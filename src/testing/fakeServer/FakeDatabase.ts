@@ -3,6 +3,8 @@ import type { Collection, Member, ProblemCode, Workspace } from '@platemark/core
 import { COLLECTIONS } from '@/store/collections';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
 
+export const PUBLIC_BASE_URL = 'https://platemark.example.test';
+
 export type RecordLists = { [C in Collection]?: LocalRecord<C>[] };
 
 /** Thrown by a request handler to answer with problem JSON. */
@@ -109,7 +111,7 @@ export class FakeDatabase {
       accessibleInventoryIds: this.listRecords('inventories')
         .map(({ id }) => id)
         .filter((id) => this.isAccessible(id)),
-      publicBaseUrl: 'https://platemark.example.test',
+      publicBaseUrl: PUBLIC_BASE_URL,
       syncEpoch: this.syncEpoch,
       nextCursor: String(hasMore ? rows.at(-1)!.changeNumber : this.lastChangeNumber),
       hasMore,

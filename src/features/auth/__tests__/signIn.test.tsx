@@ -134,3 +134,12 @@ it('joins the workspace of an accepted invitation', async () => {
 
   expect(server.listRequests(/verify/).at(-1).body.workspaceId).toBe(WORKSPACE_ID);
 });
+
+it('opens a label link after the sign-in that it required', async () => {
+  const app = await renderApp({ url: '/q/label-token', routes: ['sign-in'], isSignedIn: false });
+  await submitEmail();
+
+  await submitCode();
+
+  expect(app.getPathname()).toBe('/q/label-token');
+});

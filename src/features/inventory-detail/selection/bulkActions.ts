@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Globe from 'lucide-react-native/icons/globe';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentType } from 'react';
 
@@ -7,8 +10,10 @@ import type { AssetActionSheetProps } from '@/components/asset-actions/useAssetA
 import { DeleteAssetsSheet } from '@/components/asset-actions/DeleteAssetsSheet';
 import { MoveAssetsSheet } from '@/components/asset-actions/MoveAssetsSheet';
 import { SetConditionSheet } from '@/components/asset-actions/SetConditionSheet';
+import { SetPublicRecordSheet } from '@/components/asset-actions/SetPublicRecordSheet';
 import { assetStrings } from '@/i18n/assets';
 import { commonStrings } from '@/i18n/common';
+import { labelStrings } from '@/i18n/labels';
 import type { LocalAsset } from '@/store/localRecords';
 import type { IconComponent } from '@/ui/Icon';
 
@@ -28,7 +33,11 @@ export interface BulkActionContext {
 }
 
 /** Five actions fit a phone that is 320 wide. */
-export function listBulkActions({ openSheet }: BulkActionContext): BulkAction[] {
+export function listBulkActions({
+  inventoryId,
+  assets,
+  openSheet,
+}: BulkActionContext): BulkAction[] {
   return [
     { icon: FolderInput, label: assetStrings.move, onPress: () => openSheet(MoveAssetsSheet) },
     {
@@ -36,6 +45,22 @@ export function listBulkActions({ openSheet }: BulkActionContext): BulkAction[] 
       label: assetStrings.condition,
       'aria-label': assetStrings.setCondition,
       onPress: () => openSheet(SetConditionSheet),
+    },
+    {
+      icon: QrCode,
+      label: labelStrings.labels,
+      'aria-label': labelStrings.printLabels,
+      onPress: () =>
+        router.navigate({
+          pathname: '/labels',
+          params: { inventoryId, assetIds: assets.map(({ id }) => id).join(',') },
+        }),
+    },
+    {
+      icon: Globe,
+      label: labelStrings.publicRecord.shortTitle,
+      'aria-label': labelStrings.publicRecord.title,
+      onPress: () => openSheet(SetPublicRecordSheet),
     },
     {
       icon: Trash,
