@@ -1,18 +1,24 @@
 import { createBrowserRouter } from 'react-router';
 
+import { AssetsPage } from './features/assets/AssetsPage';
 import { SessionGate } from './features/auth/SessionGate';
 import { ImportPage } from './features/import/ImportPage';
 import { UploadPage } from './features/import/UploadPage';
+import { IncidentsPage } from './features/incidents/IncidentsPage';
+import { EditorRoutes } from './features/layout/EditorRoutes';
 import { CrashPage, NotFoundPage } from './features/layout/FallbackPages';
 import { Layout } from './features/layout/Layout';
 import { OverviewPage } from './features/overview/OverviewPage';
-import { EditorRoutes } from './features/layout/EditorRoutes';
+import { ReviewPage } from './features/review/ReviewPage';
 
 const pageRoutes = [
   { index: true, Component: OverviewPage },
+  { path: 'assets', Component: AssetsPage },
+  { path: 'incidents', Component: IncidentsPage },
   {
     Component: EditorRoutes,
     children: [
+      { path: 'review/:assetId?', Component: ReviewPage },
       { path: 'import', Component: UploadPage },
       { path: 'import/:importId', Component: ImportPage },
     ],
@@ -30,5 +36,6 @@ export const router = createBrowserRouter(
       ],
     },
   ],
-  { basename: import.meta.env.BASE_URL },
+  // Without the trailing slash, so that `/dashboard` matches too.
+  { basename: '/dashboard' },
 );

@@ -1,15 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Inventory } from '@platemark/core/api/records';
-import { putRecord } from '@platemark/core/api/recordWrites';
 import { inventorySchema, type InventoryValues } from '@platemark/core/inventories/inventorySchema';
 import { SITE_KIND_LABELS, SITE_KINDS } from '@platemark/core/inventories/siteKinds';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 
-import { apiClient } from '../data/apiClient';
 import { generateUuid } from '../data/identifiers';
-import { saveRecord } from '../data/saveRecord';
+import { createRecord, saveRecord } from '../data/saveRecord';
 import { useWrite } from '../data/useWrite';
 import { useWorkspace } from '../data/workspace';
 import { commonStrings } from '../i18n/common';
@@ -75,12 +73,7 @@ function InventoryForm({ inventory, onClose }: InventoryDialogProps): ReactNode 
     (values: InventoryValues) =>
       base
         ? saveRecord('inventories', { base, local: { ...base, ...values } })
-        : putRecord(
-            apiClient,
-            'inventories',
-            { ...values, id: newId, version: 0 },
-            { idempotencyKey: newId },
-          ),
+        : createRecord('inventories', newId, values),
     ({ id }) => {
       onClose();
       if (!base) void navigate(buildUrl('/assets', { inventoryId: id }), { replace: true });

@@ -32,3 +32,12 @@ export async function saveRecord<C extends Collection>(
     return saveRecord(collection, mergedEdit, inputFields);
   }
 }
+
+/** A form keeps one `id`, so that a retry after a lost response creates no second record. */
+export function createRecord<C extends Collection>(
+  collection: C,
+  id: string,
+  fields: object,
+): Promise<RecordsByCollection[C]> {
+  return putRecord(apiClient, collection, { ...fields, id, version: 0 }, { idempotencyKey: id });
+}

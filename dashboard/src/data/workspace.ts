@@ -1,4 +1,5 @@
 import type {
+  Asset,
   AssetType,
   Folder,
   Inventory,
@@ -8,6 +9,7 @@ import type {
   Workspace,
 } from '@platemark/core/api/records';
 import type { SyncPage } from '@platemark/core/api/sync';
+import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import type { HistoryContext } from '@platemark/core/history/describeChanges';
 import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
 import { buildTree } from '@platemark/core/tree/buildTree';
@@ -35,6 +37,7 @@ export interface WorkspaceData {
   findInventory(inventoryId: string | undefined): Inventory | undefined;
   /** A deleted type stays valid for its assets. */
   findAssetType(typeId: string): AssetType | undefined;
+  getAssetName(asset: Pick<Asset, 'name' | 'tag' | 'typeId'>): string;
   getTree(inventoryId: string): Tree;
   /** Returns the inventory's name, then the names of the folders and the location. */
   getFullPathNames(position: TreePosition & { inventoryId: string }): string[];
@@ -77,6 +80,7 @@ function buildWorkspaceData(snapshot: SyncPage): WorkspaceData {
     assetTypes: listActiveByName(snapshot.assetTypes),
     findInventory: (inventoryId) => inventoriesById.get(inventoryId),
     findAssetType: (typeId) => assetTypesById.get(typeId),
+    getAssetName: (asset) => getAssetDisplayName(asset, assetTypesById.get(asset.typeId)),
     getTree,
     getFullPathNames: (position) => [
       inventoriesById.get(position.inventoryId)?.name ?? '',

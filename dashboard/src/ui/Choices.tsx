@@ -29,7 +29,7 @@ interface GroupProps<Value extends string, Item> {
   label: string;
   options: readonly Item[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 type RichOption<Value> = { value: Value } & Pick<ChoiceProps, 'label' | 'description'>;

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import styles from './FilterMenu.module.css';
 import type { Option } from './FormFields';
 import { Menu, MenuCheckbox } from './Menu';
+import { useUrlParameters } from './useUrlParameters';
 
 interface FilterButtonProps extends ComponentProps<'button'> {
   label: string;
@@ -25,11 +26,15 @@ export function FilterButton({ label, selectedLabels, ...props }: FilterButtonPr
 interface FilterMenuProps {
   label: string;
   options: readonly Option[];
-  values: readonly string[];
-  onChange(values: string[]): void;
+  /** The URL parameter that holds the chosen values, separated by commas. */
+  parameterName: string;
 }
 
-export function FilterMenu({ label, options, values, onChange }: FilterMenuProps): ReactNode {
+export function FilterMenu({ label, options, parameterName }: FilterMenuProps): ReactNode {
+  const [parameters, updateParameters] = useUrlParameters();
+  const values = parameters[parameterName]?.split(',') ?? [];
+  const setValues = (newValues: string[]): void =>
+    updateParameters({ [parameterName]: newValues.join() });
   const selectedLabels = options
     .filter(({ value }) => values.includes(value))
     .map((option) => option.label);
@@ -41,7 +46,7 @@ export function FilterMenu({ label, options, values, onChange }: FilterMenuProps
           label={option.label}
           isChecked={values.includes(option.value)}
           onChange={(isChecked) =>
-            onChange(
+            setValues(
               isChecked
                 ? [...values, option.value]
                 : values.filter((value) => value !== option.value),

@@ -10,7 +10,7 @@ import { SubmitButton } from './SubmitButton';
 interface FormDialogProps extends Omit<DialogProps, 'actions'> {
   submitLabel: string;
   /** The state of the request that `onSubmit` starts. */
-  submission: { isPending: boolean; error: unknown };
+  submission?: { isPending: boolean; error: unknown };
   isDestructive?: boolean;
   /** Closing then asks first. */
   isDirty?: boolean;
@@ -39,7 +39,7 @@ export function FormDialog({
       alert={
         <>
           {alert}
-          <ErrorAlert error={submission.error} />
+          <ErrorAlert error={submission?.error} />
         </>
       }
       actions={
@@ -48,7 +48,7 @@ export function FormDialog({
           <SubmitButton
             label={submitLabel}
             isDestructive={isDestructive}
-            isLoading={submission.isPending}
+            isLoading={submission?.isPending ?? false}
             disabledReason={disabledReason}
           />
         </>

@@ -57,7 +57,7 @@ textarea.control {
   resize: vertical;
 }
 
-select.control {
+:is(select, button).control {
   padding-right: 36px;
   cursor: pointer;
 }

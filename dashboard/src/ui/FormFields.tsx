@@ -1,4 +1,4 @@
-import { ChevronDown } from 'lucide-react';
+import { ChevronDown, ChevronRight } from 'lucide-react';
 import { useId, type ComponentProps, type ReactNode } from 'react';
 
 import styles from './FormFields.module.css';
@@ -108,6 +108,19 @@ export function SelectField({
             </option>
           ))}
         </select>
+      )}
+    />
+  );
+}
+
+/** A field whose value is chosen in a dialog. */
+export function PickerField(props: FieldProps & ComponentProps<'button'>): ReactNode {
+  return (
+    <FormField
+      {...props}
+      trailing={<ChevronRight size={18} className={styles.chevron} />}
+      renderControl={(controlProps) => (
+        <button type="button" aria-haspopup="dialog" {...controlProps} />
       )}
     />
   );

@@ -3,6 +3,8 @@ import type { Tone } from '@platemark/core/format/tone';
 import { CircleAlert, CircleCheck, Info, TriangleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
+import { commonStrings } from '../i18n/common';
+import { Button } from './Button';
 import { joinClassNames } from './classNames';
 import styles from './InlineAlert.module.css';
 import tones from './tones.module.css';
@@ -49,6 +51,8 @@ export function InlineAlert({
 }
 
 /** Describes any thrown value. Nothing is rendered without one. */
-export function ErrorAlert({ error }: { error: unknown }): ReactNode {
-  return error ? <InlineAlert tone="danger" {...describeError(error)} /> : null;
+export function ErrorAlert({ error, onRetry }: { error: unknown; onRetry?(): unknown }): ReactNode {
+  if (!error) return null;
+  const action = onRetry && <Button onClick={() => onRetry()}>{commonStrings.tryAgain}</Button>;
+  return <InlineAlert tone="danger" {...describeError(error)} action={action} />;
 }

@@ -1,0 +1,67 @@
+import { getAssetHistory, type HistoryEntry } from '@platemark/core/api/history';
+import type { Asset } from '@platemark/core/api/records';
+import { formatDateTime } from '@platemark/core/format/dates';
+import { joinDetails } from '@platemark/core/format/details';
+import { formatChange } from '@platemark/core/history/describeChanges';
+import { describeAuthor, describeEntry } from '@platemark/core/history/describeEntry';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { apiClient } from '../../data/apiClient';
+import { useIncidents } from '../../data/incidents';
+import { LIVE_QUERY_KEY } from '../../data/queryClient';
+import { useWorkspace } from '../../data/workspace';
+import { assetDetailStrings as strings } from '../../i18n/assets';
+import { ErrorAlert } from '../../ui/InlineAlert';
+import { LoadingPlaceholder } from '../../ui/StateViews';
+import text from '../../ui/text.module.css';
+import { IncidentCard } from '../incidents/IncidentCard';
+import styles from './AssetPanel.module.css';
+
+export function IncidentsSection({ assetId }: { assetId: string }): ReactNode {
+  const { data = [], error, isLoadingError, refetch } = useIncidents();
+  const incidents = data.filter((incident) => incident.assetId === assetId);
+  if (incidents.length === 0 && !isLoadingError) return null;
+  return (
+    <section className={styles.section}>
+      <h3>{strings.incidents}</h3>
+      {isLoadingError && <ErrorAlert error={error} onRetry={refetch} />}
+      {incidents.map((incident) => (
+        <IncidentCard key={incident.id} incident={incident} />
+      ))}
+    </section>
+  );
+}
+
+export function HistorySection({ asset }: { asset: Asset }): ReactNode {
+  const { data, error, isPending, isLoadingError, refetch } = useQuery({
+    queryKey: [LIVE_QUERY_KEY, 'history', asset.id],
+    queryFn: () => getAssetHistory(apiClient, asset.id),
+  });
+  return (
+    <section className={styles.section}>
+      <h3>{strings.history.title}</h3>
+      {isPending && <LoadingPlaceholder heights={[38, 38]} />}
+      {isLoadingError && <ErrorAlert error={error} onRetry={refetch} />}
+      {data?.map((entry) => (
+        <HistoryRow key={entry.id} entry={entry} typeId={asset.typeId} />
+      ))}
+    </section>
+  );
+}
+
+function HistoryRow({ entry, typeId }: { entry: HistoryEntry; typeId: string }): ReactNode {
+  const { currentMember, getFormatContext } = useWorkspace();
+  const { title, changes } = describeEntry(entry, getFormatContext(typeId));
+  return (
+    <div>
+      <p className={text.label}>{title}</p>
+      {changes.map((change, index) => (
+        <p key={index}>{formatChange(change)}</p>
+      ))}
+      <p className={text.caption}>
+        {joinDetails(describeAuthor(entry, currentMember.userId ?? ''), formatDateTime(entry.at))}
+      </p>
+    </div>
+  );
+}

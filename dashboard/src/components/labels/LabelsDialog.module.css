@@ -1,0 +1,11 @@
+.preview {
+  justify-self: end;
+  overflow: hidden;
+  border-radius: var(--radius-tag);
+  outline: var(--border-control);
+
+  > iframe {
+    border: 0;
+    transform-origin: 0 0;
+  }
+}

@@ -1,0 +1,79 @@
+.stage {
+  position: relative;
+  overflow: clip;
+  border-radius: var(--radius-card);
+}
+
+.noPhoto {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: var(--space-sm);
+  border-radius: var(--radius-card);
+  background: var(--color-surface-selected);
+  color: var(--color-text-secondary);
+}
+
+.canvas {
+  position: absolute;
+  inset: 0;
+  overflow: clip;
+  background: var(--color-media-background);
+}
+
+.box {
+  border: 3px solid var(--color-accent);
+  border-radius: var(--radius-thumbnail);
+  box-shadow: 0 0 0 1px var(--color-overlay);
+}
+
+.doubtfulBox {
+  composes: box;
+  border-color: var(--color-warning-highlight);
+}
+
+.line {
+  composes: box;
+  border: 2px solid var(--color-on-overlay);
+
+  &:is(:hover, :focus-visible) {
+    border-color: var(--color-accent);
+    outline: 2px solid var(--color-accent);
+    outline-offset: 0;
+    background: color-mix(in srgb, var(--color-accent) 25%, transparent);
+    box-shadow: 0 0 0 4px var(--color-overlay);
+  }
+}
+
+.toolbar,
+.prompt {
+  position: absolute;
+  inset-inline: var(--space-md);
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+  pointer-events: none;
+
+  button {
+    pointer-events: auto;
+  }
+}
+
+.toolbar {
+  bottom: var(--space-md);
+  flex-wrap: wrap;
+}
+
+.zoomButton {
+  margin-left: auto;
+}
+
+.prompt {
+  top: var(--space-md);
+  justify-content: space-between;
+  padding: 6px 6px 6px var(--space-lg);
+  border-radius: var(--radius-alert);
+  background: var(--color-overlay);
+  color: var(--color-on-overlay);
+  font: var(--font-label);
+}
