@@ -11,6 +11,6 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
   return {
     ...config,
     ios: { ...config.ios, associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined },
-    extra: { ...config.extra, apiUrl },
+    extra: { ...config.extra, apiUrl, sentryDsn: process.env.SENTRY_DSN },
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RootLayout } from '@/features/navigation/RootLayout';
+import { PurchaseRecovery } from '@/features/plan/PurchaseRecovery';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 
 /** Puts the tabs under a screen that a link opens, so that Back stays in the app. */
@@ -10,6 +11,7 @@ export default function RootRoute(): ReactNode {
   return (
     <RootLayout>
       <SyncNotices />
+      <PurchaseRecovery />
     </RootLayout>
   );
 }

@@ -7,16 +7,24 @@ import { createRootComponent } from '@/bootstrap/createRootComponent';
 import { createAppDependencies } from '@/services/createAppDependencies';
 import type { AppDependencies } from '@/services/dependencies';
 
+import { createFakeBilling, type PaymentPrompt } from './billing/createFakeBilling';
+import { promptInBrowser, promptOnDevice } from './billing/paymentPrompts';
 import { createBrowserDependencies } from './browser/createBrowserDependencies';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8080';
 
-function startApp(dependencies: AppDependencies): void {
-  registerRootComponent(createRootComponent(dependencies));
+/** Set it to `none` in the preview's local storage to run without billing, as a release does. */
+const BILLING_OVERRIDE_KEY = 'platemark.dev.billing';
+
+function startApp(dependencies: AppDependencies, promptForPayment?: PaymentPrompt): void {
+  const billing = promptForPayment && createFakeBilling(dependencies, promptForPayment);
+  registerRootComponent(createRootComponent({ ...dependencies, billing }));
 }
 
 if (Platform.OS === 'web') {
-  void createBrowserDependencies(apiUrl).then(startApp);
+  const prompt =
+    localStorage.getItem(BILLING_OVERRIDE_KEY) === 'none' ? undefined : promptInBrowser;
+  void createBrowserDependencies(apiUrl).then((dependencies) => startApp(dependencies, prompt));
 } else {
-  startApp(createAppDependencies(apiUrl));
+  startApp(createAppDependencies(apiUrl), promptOnDevice);
 }

@@ -6,6 +6,8 @@ import { SessionProvider } from '@/hooks/SessionProvider';
 import { DependenciesContext } from '@/hooks/useDependencies';
 import type { AppDependencies } from '@/services/dependencies';
 
+import { ErrorBoundary } from './ErrorBoundary';
+
 export function createRootComponent(dependencies: AppDependencies): ComponentType {
   // The root layout hides the splash screen once the fonts and the session have loaded.
   void preventAutoHideAsync();
@@ -13,9 +15,11 @@ export function createRootComponent(dependencies: AppDependencies): ComponentTyp
   return function Root() {
     return (
       <DependenciesContext value={dependencies}>
-        <SessionProvider>
-          <ExpoRoot context={require.context('../../app')} />
-        </SessionProvider>
+        <ErrorBoundary crashReporter={dependencies.crashReporter}>
+          <SessionProvider>
+            <ExpoRoot context={require.context('../../app')} />
+          </SessionProvider>
+        </ErrorBoundary>
       </DependenciesContext>
     );
   };

@@ -17,12 +17,15 @@ interface InvitationCardProps {
   invitation: Invitation;
   isAccepting: boolean;
   onAccept(): void;
+  /** Further actions under the accept button. */
+  children?: ReactNode;
 }
 
 export function InvitationCard({
   invitation,
   isAccepting,
   onAccept,
+  children,
 }: InvitationCardProps): ReactNode {
   const { workspaceName, inviterEmail, role } = invitation;
   return (
@@ -40,6 +43,7 @@ export function InvitationCard({
         isLoading={isAccepting}
         onPress={onAccept}
       />
+      {children}
     </Card>
   );
 }

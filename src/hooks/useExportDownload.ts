@@ -11,12 +11,12 @@ import type { ErrorText } from '@platemark/core/errors/errorTexts';
 import { useEffect, useRef, useState } from 'react';
 
 import { exportStrings } from '@/i18n/export';
+import { EXPORT_DIRECTORY } from '@/store/exportFiles';
 import type { OpenWorkspace } from '@/sync/openWorkspace';
 
 import { useDependencies } from './useDependencies';
 import { useOpenWorkspace } from './useWorkspaceStore';
 
-const EXPORT_DIRECTORY = 'exports';
 const KEEP_AWAKE_TAG = 'export';
 
 export interface DownloadedExport extends ReadyExport {

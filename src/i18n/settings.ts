@@ -3,6 +3,7 @@ import { formatCount } from '@platemark/core/format/counts';
 export const settingsStrings = {
   title: 'Settings',
   workspace: 'Workspace',
+  switchWorkspace: 'Switch workspace',
   assetTypes: 'Asset types',
   recentlyDeleted: 'Recently deleted',
   device: 'This phone',
@@ -10,7 +11,7 @@ export const settingsStrings = {
   unsentCount: (count: number): string =>
     count === 0 ? 'All uploaded' : `${formatCount(count, 'change')} waiting`,
   version: 'Version',
-  account: 'Account',
+  user: 'You',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -8,6 +8,7 @@ import { Linking } from 'react-native';
 import { parseApiUrl } from './apiUrl';
 import { deviceAppState } from './appState';
 import { createConnectivityService } from './connectivity';
+import { startCrashReporter } from './crashReporter';
 import type { AppDependencies, PlatformComponents } from './dependencies';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles, deviceTemporaryFiles } from './files';
@@ -23,9 +24,12 @@ import { deviceRandom } from './random';
 export function createAppDependencies(
   apiUrl = parseApiUrl(Constants.expoConfig?.extra?.apiUrl),
 ): AppDependencies {
+  const appVersion = Constants.expoConfig?.version ?? '';
+  const sentryDsn: string | undefined = Constants.expoConfig?.extra?.sentryDsn;
   return {
     apiUrl,
-    appVersion: Constants.expoConfig?.version ?? '',
+    appVersion,
+    crashReporter: sentryDsn ? startCrashReporter(sentryDsn, appVersion) : undefined,
     openStorage: createAsyncStorage,
     secureStore: {
       getItem: SecureStore.getItemAsync,

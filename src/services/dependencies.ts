@@ -3,6 +3,8 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { Billing } from './billing';
+
 /** Everything that the app needs from its host. An entry point supplies the implementations. */
 export interface AppDependencies {
   /** The server's base URL, without a trailing slash. */
@@ -24,6 +26,9 @@ export interface AppDependencies {
   sharing: SharingService;
   printing: PrintingService;
   linking: LinkingService;
+  /** Without it, Plan and credits shows the operator's contact instead of prices. */
+  billing?: Billing;
+  crashReporter?: CrashReporter;
   getLocale(): DeviceLocale;
   components: PlatformComponents;
 }
@@ -154,6 +159,11 @@ export interface LinkingService {
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  /** Never throws. A report that cannot be sent is dropped. */
+  reportError(error: unknown): void;
 }
 
 export interface DeviceLocale {

@@ -9,12 +9,33 @@ const INDEX_STORAGE_NAME = 'partitions';
 
 type StorageDependencies = Pick<AppDependencies, 'openStorage'>;
 
+function getIndexKey({ userId, workspaceId }: Partition): string {
+  return `${userId}/${workspaceId}`;
+}
+
 export function registerPartition(
   { openStorage }: StorageDependencies,
   partition: Partition,
 ): Promise<void> {
-  const key = `${partition.userId}/${partition.workspaceId}`;
-  return openStorage(INDEX_STORAGE_NAME).setItem(key, getStorageName(partition));
+  return openStorage(INDEX_STORAGE_NAME).setItem(getIndexKey(partition), getStorageName(partition));
+}
+
+export async function removePartition(
+  { openStorage }: StorageDependencies,
+  partition: Partition,
+): Promise<void> {
+  await openStorage(getStorageName(partition)).clear();
+  await openStorage(INDEX_STORAGE_NAME).removeItem(getIndexKey(partition));
+}
+
+/** Returns the workspaces that `userId` has opened on this device. */
+export async function listWorkspaceIds(
+  { openStorage }: StorageDependencies,
+  userId: string,
+): Promise<string[]> {
+  const prefix = `${userId}/`;
+  const keys = await openStorage(INDEX_STORAGE_NAME).getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
 }
 
 /** Returns a workspace in which the user has unsent work, checking `workspaceId` first. */
@@ -22,12 +43,7 @@ export async function findWorkspaceWithUnsentWork(
   { openStorage }: StorageDependencies,
   { userId, workspaceId: preferredId }: Partition,
 ): Promise<string | undefined> {
-  const prefix = `${userId}/`;
-  const keys = await openStorage(INDEX_STORAGE_NAME).getAllKeys();
-  const knownIds = keys
-    .filter((key) => key.startsWith(prefix))
-    .map((key) => key.slice(prefix.length));
-
+  const knownIds = await listWorkspaceIds({ openStorage }, userId);
   for (const workspaceId of new Set([preferredId, ...knownIds])) {
     const storage = await openJsonStorage(openStorage(getStorageName({ userId, workspaceId })));
     const operations = await loadOperations(storage);

@@ -12,7 +12,7 @@ import { downloadThumbnail } from './thumbnails';
 const ORIGINAL_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Returns the photos of the unsent and the discarded changes. */
-function listRetainedPhotos(store: WorkspaceStore): RecordPhoto[] {
+export function listRetainedPhotos(store: WorkspaceStore): RecordPhoto[] {
   const discarded = [...store.discardedChanges.entries.values()].map(({ operation }) => operation);
   return [...store.outbox.listOperations(), ...discarded].flatMap(({ record }) =>
     listRecordPhotos(record),

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InvitationsAlert } from '@/components/InvitationsAlert';
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { UnfinishedCaptureAlert } from '@/components/UnfinishedCaptureAlert';
 import { inventoriesStrings as strings } from '@/i18n/inventories';
@@ -45,7 +46,10 @@ export function InventoryList({ summaries, onCreate }: InventoryListProps): Reac
       refreshControl={<SyncRefreshControl />}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        hasInventories ? <ListHeader summaries={summaries} onCreate={onCreate} /> : null
+        <>
+          <InvitationsAlert style={styles.invitations} />
+          {hasInventories && <ListHeader summaries={summaries} onCreate={onCreate} />}
+        </>
       }
       ListEmptyComponent={<InventoryListPlaceholder onCreate={onCreate} />}
       ListFooterComponent={
@@ -111,6 +115,7 @@ function NewInventoryRow({ onPress }: { onPress(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  invitations: { marginBottom: spacing.md },
   header: { gap: spacing.md },
   plusIcon: { width: sizes.touchTarget, alignItems: 'center' },
 });

@@ -7,11 +7,13 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 
 import { getPositionParams } from '@/components/tree/nodeRoutes';
 import { commonStrings } from '@/i18n/common';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import { labelStrings } from '@/i18n/labels';
+import { membersStrings } from '@/i18n/members';
 import { getNodeKind, type NodeRecord } from '@/store/commands/treeNodes';
 import type { Permissions } from '@/store/queries/permissions';
 import type { IconButtonProps } from '@/ui/IconButton';
@@ -87,6 +89,15 @@ function listInventoryMenuItems({
       icon: Pencil,
       label: strings.inventory.edit,
       onPress: () => router.navigate(`/inventory/${scope.inventory.id}/edit`),
+    },
+    permissions.isOwner && {
+      icon: Users,
+      label: membersStrings.title,
+      onPress: () =>
+        router.navigate({
+          pathname: '/settings/members',
+          params: { inventoryId: scope.inventory.id },
+        }),
     },
     permissions.canEdit && {
       icon: ArchiveRestore,

@@ -1,3 +1,7 @@
+import { PLAN_LABELS } from '@platemark/core/billing/plans';
+import { formatNumber } from '@platemark/core/format/counts';
+import { joinDetails } from '@platemark/core/format/details';
+import { listCurrentMembers } from '@platemark/core/members/memberAccess';
 import { ROLE_LABELS } from '@platemark/core/members/roles';
 import { router, type Href } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -5,14 +9,22 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
+import { InvitationsAlert } from '@/components/InvitationsAlert';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useRecords } from '@/hooks/useRecords';
 import { useSession } from '@/hooks/useSession';
 import { useSyncSummary } from '@/hooks/useSyncStatus';
 import { usePermissions, useWorkspace } from '@/hooks/useWorkspace';
+import { accountStrings } from '@/i18n/account';
 import { labelStrings } from '@/i18n/labels';
+import { membersStrings } from '@/i18n/members';
+import { planStrings } from '@/i18n/plan';
 import { settingsStrings as strings } from '@/i18n/settings';
 import { BackHeader, ScreenTitle } from '@/ui/Header';
 import { IconTile } from '@/ui/IconTile';
@@ -28,21 +40,43 @@ export function SettingsScreen(): ReactNode {
   const { appVersion } = useDependencies();
   const { session } = useSession();
   const workspace = useWorkspace();
-  const { role, canEdit } = usePermissions();
+  const { role, canEdit, isOwner } = usePermissions();
+  const memberCount = listCurrentMembers(useRecords('members')).length;
   const { unsentCount } = useSyncSummary();
 
   return (
     <ScrollScreen header={<BackHeader />}>
       <ScreenTitle title={strings.title} />
+      <InvitationsAlert />
 
       <SectionHeading title={strings.workspace} />
       <RowGroup>
-        <ListItem
+        <LinkRow
+          href="/settings/workspaces"
           leading={<IconTile icon={Briefcase} />}
           title={workspace?.name ?? strings.workspace}
           titleAccessory={role && <StatusBadge label={ROLE_LABELS[role]} />}
-          subtitle={session?.email}
+          subtitle={strings.switchWorkspace}
         />
+        {isOwner && (
+          <LinkRow
+            href="/settings/members"
+            icon={Users}
+            title={membersStrings.title}
+            value={formatNumber(memberCount)}
+          />
+        )}
+        {workspace && role && (
+          <LinkRow
+            href="/settings/plan"
+            icon={Sparkles}
+            title={planStrings.title}
+            subtitle={joinDetails(
+              PLAN_LABELS[workspace.plan],
+              planStrings.creditCount(workspace.credits),
+            )}
+          />
+        )}
         {canEdit && (
           <LinkRow href="/settings/asset-types" icon={Shapes} title={strings.assetTypes} />
         )}
@@ -63,8 +97,14 @@ export function SettingsScreen(): ReactNode {
         <ListItem icon={Smartphone} title={strings.version} value={appVersion} />
       </RowGroup>
 
-      <SectionHeading title={strings.account} />
+      <SectionHeading title={strings.user} />
       <RowGroup>
+        <LinkRow
+          href="/settings/account"
+          icon={UserRound}
+          title={accountStrings.title}
+          subtitle={session?.email}
+        />
         <SignOutRow />
       </RowGroup>
     </ScrollScreen>

@@ -2,6 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
+import { NoCreditsAlert } from '@/components/Credits';
 import { useAvailableCredits } from '@/hooks/useAnalyses';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
@@ -51,6 +52,7 @@ export function QueueActions({
         selectedAssets.length > creditCount ? strings.tooFewCredits(creditCount) : undefined
       }
     >
+      <NoCreditsAlert />
       <InlineAlert tone="danger" message={request.errorMessage} />
     </ActionBar>
   );

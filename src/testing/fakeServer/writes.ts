@@ -13,7 +13,7 @@ import { isUnfinishedAnalysis } from '@/store/collections';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
 import { getPhotoFieldName, listRecordPhotos } from '@/store/recordPhotos';
 
-import { buildAnalysis } from '../builders';
+import { buildAnalysis, buildMember } from '../builders';
 import { type FakeDatabase, ProblemResponse } from './FakeDatabase';
 
 function checkWriteAccess(database: FakeDatabase, collection: Collection, record?: LocalRecord) {
@@ -69,6 +69,7 @@ export function putRecord(
   validateRecord(database, collection, values);
 
   const record = database.setRecord(collection, {
+    ...(collection === 'members' && buildMember({ userId: null, status: 'invited' })),
     ...values,
     ...(currentRecord && 'qrToken' in currentRecord && { qrToken: currentRecord.qrToken }),
     version: values.version + 1,

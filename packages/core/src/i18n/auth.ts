@@ -36,7 +36,7 @@ export const sharedAuthStrings = {
     title: 'You are invited',
     introduction: 'Join your team, or start a workspace of your own.',
     description: (inviterEmail: string, role: Role): string =>
-      `${inviterEmail} invited you to ${role === 'viewer' ? 'view' : 'capture and edit'} assets.`,
+      `${inviterEmail || 'An owner'} invited you to ${role === 'viewer' ? 'view' : 'capture and edit'} assets.`,
     accept: 'Accept invitation',
     acceptNamed: (workspaceName: string): string => `Accept invitation to ${workspaceName}`,
     createInstead: 'Create my own workspace',

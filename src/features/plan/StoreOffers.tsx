@@ -1,0 +1,79 @@
+import type { BillingCatalogue } from '@platemark/core/api/billing';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useServerQuery } from '@/hooks/useServerQuery';
+import { commonStrings } from '@/i18n/common';
+import { planStrings as strings } from '@/i18n/plan';
+import type { Billing } from '@/services/billing';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { InlineAlert } from '@/ui/InlineAlert';
+import { StatusBadge } from '@/ui/StatusBadge';
+import { Text } from '@/ui/Text';
+
+import { OfferList, type BuyButtonProps } from './OfferList';
+import { usePurchases } from './usePurchases';
+
+interface StoreOffersProps {
+  catalogue: BillingCatalogue;
+  billing: Billing;
+}
+
+function listProductIds({ plans, creditPacks }: BillingCatalogue): string[] {
+  return [...plans, ...creditPacks].flatMap(({ productId }) => productId ?? []);
+}
+
+export function StoreOffers({ catalogue, billing }: StoreOffersProps): ReactNode {
+  const products = useServerQuery(
+    useCallback(() => billing.listProducts(listProductIds(catalogue)), [billing, catalogue]),
+  );
+  const purchases = usePurchases(billing);
+
+  function renderButton(productId: string, props: BuyButtonProps): ReactNode {
+    if (productId === purchases.pendingProductId) {
+      return (
+        <View>
+          <StatusBadge tone="info" icon={Clock} label={strings.pending} />
+        </View>
+      );
+    }
+    return (
+      <Button
+        {...props}
+        isCompact
+        isLoading={productId === purchases.activeProductId}
+        onPress={() => purchases.buyProduct(productId)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!products.isLoading && !products.data?.length && (
+        <InlineAlert
+          tone="warning"
+          message={strings.pricesUnavailable}
+          action={{ label: commonStrings.tryAgain, onPress: products.retry }}
+        />
+      )}
+      <OfferList catalogue={catalogue} products={products.data} renderButton={renderButton} />
+      <Text variant="caption" color="textSecondary">
+        {strings.renewalTerms}
+      </Text>
+      <Button
+        variant="outlined"
+        label={strings.restore}
+        isLoading={purchases.isRestoring}
+        onPress={purchases.restorePurchases}
+      />
+      {purchases.notice && (
+        <BottomSheet isOpen title={purchases.notice.title} onClose={purchases.dismissNotice}>
+          <Text color="textSecondary">{purchases.notice.message}</Text>
+          <Button label={commonStrings.done} onPress={purchases.dismissNotice} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
