@@ -1,14 +1,6 @@
-import { execFileSync } from 'node:child_process';
-
 import { signIn } from './support/app';
 import { expect, test } from './support/fixtures';
-
-/** Returns the text cells of each row of the workbook's first sheet. */
-function readSheetRows(workbookPath: string) {
-  const xml = execFileSync('unzip', ['-p', workbookPath, 'xl/worksheets/sheet1.xml']).toString();
-  const [, ...rows] = xml.split('<row ');
-  return rows.map((row) => [...row.matchAll(/<t>(.*?)<\/t>/g)].map(([, text]) => text));
-}
+import { readSheetRows } from './support/workbook';
 
 test('an Excel export of 10 assets has 10 rows with the custom columns of their type', async ({
   page,

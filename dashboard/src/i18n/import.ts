@@ -23,11 +23,11 @@ export const importStrings = {
         message: 'Use the file as it is. You check how it was read before anything is imported.',
       },
       tags: {
-        title: 'Tags keep assets apart',
+        title: 'Matched by tag',
         message: 'A row with the tag of an asset updates that asset. Any other row adds a new one.',
       },
       rejections: {
-        title: 'No row goes missing',
+        title: 'Every row is accounted for',
         message: 'Rows that can’t be imported come back as a file, each with its reason.',
       },
     },
@@ -56,6 +56,7 @@ export const importStrings = {
       title: 'No rows to import',
       message: 'There is nothing below the header row. Choose another header row, sheet or file.',
     },
+    noTagColumn: 'No column is the Tag, so every row adds a new asset.',
     noAssets: 'No row makes an asset yet. See “Rows with problems” for the reasons.',
     noProblems: 'Every value can be read.',
     firstProblems: (count: number): string =>
@@ -101,6 +102,7 @@ export const importStrings = {
     title: 'Questions about the file',
     open: 'Needs your answer',
     answered: 'Answered',
+    encodingHint: 'If several look right, choose the one for the file’s language.',
   },
   mapping: {
     column: 'Column in the file',

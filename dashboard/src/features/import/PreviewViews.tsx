@@ -7,6 +7,7 @@ import { importStrings } from '../../i18n/import';
 import { SegmentedControl } from '../../ui/Choices';
 import type { Option } from '../../ui/FormFields';
 import { InlineAlert } from '../../ui/InlineAlert';
+import layout from '../../ui/layout.module.css';
 import { EmptyView } from '../../ui/StateViews';
 import text from '../../ui/text.module.css';
 import { MappingTable } from './MappingTable';
@@ -23,6 +24,7 @@ export function PreviewViews({ draft }: { draft: ImportDraft }): ReactNode {
   const { rowCount, columns, invalidRowCount } = draft.preview;
   if (rowCount === 0) return <EmptyView icon={Rows3} {...strings.noRows} />;
 
+  const hasTagColumn = draft.mapping.some(({ target }) => target === 'tag');
   const options: Option<View>[] = [
     { value: 'columns', label: strings.views.columns, description: formatNumber(columns.length) },
     { value: 'assets', label: strings.views.assets },
@@ -34,12 +36,15 @@ export function PreviewViews({ draft }: { draft: ImportDraft }): ReactNode {
   ];
   return (
     <>
-      <SegmentedControl<View>
-        label={strings.view}
-        options={options}
-        value={view}
-        onChange={setView}
-      />
+      <div className={layout.spreadRow}>
+        <SegmentedControl<View>
+          label={strings.view}
+          options={options}
+          value={view}
+          onChange={setView}
+        />
+        {!hasTagColumn && <p className={text.secondary}>{strings.noTagColumn}</p>}
+      </div>
       {view === 'columns' && <MappingTable draft={draft} />}
       {view === 'assets' && <SampleAssets preview={draft.preview} />}
       {view === 'problems' && <InvalidRows preview={draft.preview} />}

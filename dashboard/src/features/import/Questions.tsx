@@ -9,13 +9,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { OptionGroup } from '../../ui/Choices';
 import layout from '../../ui/layout.module.css';
+import text from '../../ui/text.module.css';
 import styles from './Preview.module.css';
 import type { ImportDraft } from './useImportDraft';
 
 const strings = importStrings.questions;
 
 const INITIAL_OPTION_COUNT = 3;
-const SAMPLE_COUNT = 3;
 const NON_ASCII_PATTERN = /(\P{ASCII}+)/u;
 /** The first non-ASCII character with the text around it. */
 const EXCERPT_PATTERN = /\p{ASCII}{0,24}\P{ASCII}.{0,24}/u;
@@ -66,9 +66,7 @@ function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactN
     .map(({ value, label, samples }) => ({
       value,
       label,
-      description: samples
-        .slice(0, SAMPLE_COUNT)
-        .map((sample, index) => <Sample key={index} text={sample} />),
+      description: samples.map((sample, index) => <Sample key={index} sample={sample} />),
     }));
 
   return (
@@ -81,6 +79,7 @@ function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactN
         )}
       </div>
       <OptionGroup label={question.message} options={options} value={answer} onChange={onAnswer} />
+      {question.kind === 'encoding' && <p className={text.caption}>{strings.encodingHint}</p>}
       {options.length < question.options.length && (
         <Button
           variant="text"
@@ -95,15 +94,15 @@ function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactN
 }
 
 /** Marks the characters whose reading depends on the encoding. */
-function Sample({ text }: { text: string }): ReactNode {
-  const excerpt = EXCERPT_PATTERN.exec(text)?.[0] ?? text;
+function Sample({ sample }: { sample: string }): ReactNode {
+  const excerpt = EXCERPT_PATTERN.exec(sample)?.[0] ?? sample;
   return (
     <span className={styles.sample}>
-      {!text.startsWith(excerpt) && '…'}
+      {!sample.startsWith(excerpt) && '…'}
       {excerpt
         .split(NON_ASCII_PATTERN)
         .map((part, index) => (index % 2 === 1 ? <mark key={index}>{part}</mark> : part))}
-      {!text.endsWith(excerpt) && '…'}
+      {!sample.endsWith(excerpt) && '…'}
     </span>
   );
 }

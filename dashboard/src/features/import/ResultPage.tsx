@@ -52,7 +52,7 @@ export function ResultPage({ job, subtitle }: { job: Import; subtitle: string })
       {!isImportInProgress(job) && (
         <>
           {job.rejectedCount > 0 && <RejectionAlert job={job} />}
-          {job.rejectedCount + job.warningCount > 0 && <ResultProblems job={job} />}
+          <ResultProblems job={job} />
         </>
       )}
     </Page>

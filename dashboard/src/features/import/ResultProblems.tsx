@@ -25,9 +25,11 @@ const SEVERITIES: Severity[] = ['rejection', 'warning'];
 export function ResultProblems({ job }: { job: Import }): ReactNode {
   const [parameters, updateParameters] = useUrlParameters();
   const counts = { rejection: job.rejectedCount, warning: job.warningCount };
-  const severity =
-    parameters.severity === 'warning' || counts.rejection === 0 ? 'warning' : 'rejection';
-  const options = SEVERITIES.filter((value) => counts[value] > 0).map((value) => ({
+  const severities = SEVERITIES.filter((value) => counts[value] > 0);
+  const severity = severities.find((value) => value === parameters.severity) ?? severities[0];
+  if (!severity) return null;
+
+  const options = severities.map((value) => ({
     value,
     label: strings.severities[value],
     description: formatNumber(counts[value]),
