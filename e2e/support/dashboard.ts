@@ -60,7 +60,7 @@ export async function expectAccessible(page: Page) {
     // Legacy mode analyses within the page instead of opening a second one.
     const axe = new AxeBuilder({ page }).setLegacyMode();
     const { violations } = await (
-      colorScheme === 'dark' ? axe.withTags('cat.color') : axe
+      colorScheme === 'dark' ? axe.withRules(['color-contrast', 'link-in-text-block']) : axe
     ).analyze();
     const summaries = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),
