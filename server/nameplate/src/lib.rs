@@ -19,5 +19,6 @@ pub use geometry::RotatedBox;
 pub use reader::NameplateReader;
 pub use recognition::{
     BarcodeKind, RecognisedBarcode, RecognisedCharacter, RecognisedLine, RecognisedPhoto,
+    merge_readings,
 };
 pub use types::*;

@@ -73,6 +73,22 @@ impl<T: Copy> Lexicon<T> {
         matches
     }
 
+    /// Returns the longest term that `text` starts with, wherever in a word that term ends.
+    pub fn find_longest_prefix<'a>(&self, text: Span<'a>) -> Option<TermMatch<'a, T>> {
+        let prefixes = (text.start + 1..=text.end)
+            .rev()
+            .map(|end| Span { end, ..text });
+        prefixes.filter(|span| !span.has_digit()).find_map(|span| {
+            let entry = self.get_entry(&fold_glyphs(&span.text()))?;
+            (entry.last_word_length > 1).then(|| TermMatch {
+                span,
+                value: entry.value,
+                is_exact: true,
+                is_delimited: is_delimited(span),
+            })
+        })
+    }
+
     fn match_prefix<'a>(&self, text: Span<'a>) -> Option<TermMatch<'a, T>> {
         let mut key = String::new();
         let mut best_match: Option<TermMatch<T>> = None;

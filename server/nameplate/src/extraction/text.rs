@@ -15,6 +15,7 @@ const SPACE_PITCH_RATIO: f32 = 2.4;
 /// Half the width of a character, in line heights.
 const CHARACTER_HALF_WIDTH: f32 = 0.4;
 const MIN_WORD_PROBABILITY: f32 = 0.85;
+const MAX_NOISE_PROBABILITY: f32 = 0.5;
 
 #[derive(Clone, Copy, Debug)]
 pub struct Glyph {
@@ -145,6 +146,15 @@ impl<'a> Span<'a> {
         self.glyphs()
             .iter()
             .any(|glyph| glyph.value.is_ascii_digit())
+    }
+
+    /// Whether this is one improbable character, such as a rivet, a border or an illegible caption.
+    pub fn is_noise(self) -> bool {
+        matches!(self.glyphs(), [glyph] if glyph.probability < MAX_NOISE_PROBABILITY)
+    }
+
+    pub fn follows_slash(self) -> bool {
+        self.prefix().text().trim_end().ends_with('/')
     }
 
     pub fn is_in_line_of(self, other: Span) -> bool {

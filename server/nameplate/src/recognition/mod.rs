@@ -26,6 +26,7 @@ use self::pixels::{crop_region, load_photo};
 use self::recogniser::Recogniser;
 use self::regions::{DETECTION_LONG_SIDE, DetectionRegion, find_small_plate, find_text_region};
 pub use self::result::*;
+pub use self::verification::merge_readings;
 use self::verification::verify_line;
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;

@@ -8,7 +8,6 @@ use super::recogniser::Recogniser;
 use super::result::{RecognisedCharacter, RecognisedLine};
 use crate::error::AnalysisError;
 use crate::folding::count_edits;
-use crate::geometry::RotatedBox;
 
 /// A change to the crop of a line. The margins are in line heights.
 struct Variation {
@@ -35,8 +34,7 @@ const VARIATIONS: [Variation; 3] = [
     },
 ];
 
-/// Returns the reading of `line` that is most similar to the others. The probability of each of
-/// its characters is the mean over all readings, with 0 for a reading that disagrees.
+/// Reads `line` again from each of `VARIATIONS`, and merges all readings.
 pub fn verify_line(
     recogniser: &Recogniser,
     photo: &RgbImage,
@@ -50,13 +48,26 @@ pub fn verify_line(
         );
         recogniser.read_stretched_line(photo, bounds, variation.width_scale)
     };
-    let mut readings: Vec<_> = VARIATIONS
+    let readings = VARIATIONS
         .par_iter()
         .map(read_variation)
         .collect::<Result<_, _>>()?;
-    readings.push(line.clone());
+    let mut verified_line = merge_readings(line, readings);
+    verified_line.bounds.height = height;
+    Ok(verified_line)
+}
 
-    let consensus = select_consensus(&readings).unwrap_or(line);
+/// Returns the reading among `first_reading` and `other_readings` that is most similar to the rest.
+/// The probability of each of its characters is the mean over all readings, with 0 for a reading
+/// that disagrees.
+pub fn merge_readings(
+    first_reading: &RecognisedLine,
+    other_readings: Vec<RecognisedLine>,
+) -> RecognisedLine {
+    let mut readings = other_readings;
+    readings.push(first_reading.clone());
+
+    let consensus = select_consensus(&readings).unwrap_or(first_reading);
     let supports: Vec<_> = readings
         .iter()
         .map(|reading| measure_support(&consensus.characters, &reading.characters))
@@ -66,15 +77,11 @@ pub fn verify_line(
         character.probability =
             supports.iter().map(|support| support[index]).sum::<f32>() / supports.len() as f32;
     }
-    let bounds = RotatedBox {
-        height,
-        ..consensus.bounds
-    };
-    Ok(RecognisedLine {
+    RecognisedLine {
         characters,
-        bounds,
+        bounds: consensus.bounds,
         is_verified: true,
-    })
+    }
 }
 
 fn select_consensus(readings: &[RecognisedLine]) -> Option<&RecognisedLine> {

@@ -48,6 +48,16 @@ fn value_below_a_blank_field_is_flagged_when_it_has_an_unknown_caption() {
 }
 
 #[test]
+fn value_two_rows_below_its_caption_is_flagged() {
+    assert!(is_flagged(&["Serial Number", "", "48213377"]));
+}
+
+#[test]
+fn word_in_a_box_directly_before_the_caption_flags_the_value() {
+    assert!(is_flagged(&["Battery  S/N 48213377"]));
+}
+
+#[test]
 fn value_with_a_close_rival_is_flagged() {
     assert!(is_flagged(&["Serial No. 48213377", "Serial No. 77002154"]));
 }
@@ -69,6 +79,31 @@ fn value_that_may_include_or_omit_adjacent_text_is_flagged() {
     ] {
         assert!(is_flagged(&[text]), "{text}");
     }
+}
+
+#[test]
+fn value_that_may_continue_in_another_box_is_flagged() {
+    assert!(is_flagged(&["Serial No.  4821337  A"]));
+    assert!(is_flagged(&["Serial No. 4821337-", "           900012"]));
+}
+
+#[test]
+fn value_in_mixed_case_is_flagged() {
+    assert!(is_flagged(&["S/N 48213377-Rev.B"]));
+}
+
+#[test]
+fn value_after_a_series_letter_is_flagged() {
+    assert!(is_flagged(&["SER B   77002154"]));
+}
+
+#[test]
+fn number_below_an_instruction_is_flagged() {
+    assert!(is_flagged(&[
+        "ALWAYS STATE MODEL AND",
+        "SERIAL NUMBER",
+        "770021-54"
+    ]));
 }
 
 #[test]

@@ -68,6 +68,7 @@ fn ends_the_value_before_a_rating() {
             ("Model KX-200 230V 50Hz", "KX-200"),
             ("Model KX-200, 12 V", "KX-200"),
             ("Typ KX-200 IP55", "KX-200"),
+            ("Typ KX-200 IM B3", "KX-200"),
         ],
     );
 }

@@ -110,6 +110,24 @@ fn prefers_the_input_to_the_output() {
 }
 
 #[test]
+fn prefers_the_rating_at_the_first_frequency() {
+    assert_values(
+        ROTATIONAL_SPEED,
+        &[("Hertz  60\nRPM    1750\nAlso 50Hz 1450rpm", "1750 rpm")],
+    );
+}
+
+#[test]
+fn prefers_the_rated_current_to_the_service_factor_current() {
+    assert_values(RATED_CURRENT, &[("AMPS   24\nSF AMPS 28", "24 A")]);
+}
+
+#[test]
+fn prefers_a_number_before_a_unit_to_a_single_digit_after_it() {
+    assert_values(RATED_CURRENT, &[("142   A  3", "142 A")]);
+}
+
+#[test]
 fn ignores_a_unit_letter_inside_a_code() {
     assert_values(
         RATED_CURRENT,

@@ -3,7 +3,7 @@ use proptest::prelude::*;
 
 use crate::support::TestPlate;
 
-const ROW_PATTERN: &str = "(Serial|S/N|No|Model|Weight|IP|R410A|GmbH|V|Hz|min-1|[0-9]{1,5}|[A-Z]|[ .:/()~°éßµ℃#-]| ){0,14}";
+const ROW_PATTERN: &str = "(Serial|S/N|No|Model|Weight|Year|21|IP|R410A|GmbH|V|Hz|min-1|[0-9]{1,5}|[A-Z]|[ .:/()~°éßµ℃#-]| ){0,14}";
 
 proptest! {
     #[test]

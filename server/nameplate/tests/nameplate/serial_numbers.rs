@@ -71,6 +71,48 @@ fn ignores_a_service_factor() {
 }
 
 #[test]
+fn ignores_a_serial_interface() {
+    assert_values(
+        SERIAL_NUMBER,
+        &[("Serial ATA-300", ""), ("Serial RS-232/485", "")],
+    );
+}
+
+#[test]
+fn ignores_a_house_number() {
+    assert_values(SERIAL_NUMBER, &[("No. 1288 Harbour Road, Shanghai", "")]);
+}
+
+#[test]
+fn reads_the_serial_number_element_of_gs1_text() {
+    assert_values(
+        SERIAL_NUMBER,
+        &[
+            ("(01)04012345678901(21)K48213(11)190312", "K48213"),
+            ("(21) 5550-0142", ""),
+        ],
+    );
+}
+
+#[test]
+fn skips_a_printed_barcode_prefix() {
+    assert_value_after_captions("SN (21)|Serial No. (S)", "48213377");
+}
+
+#[test]
+fn skips_a_date_before_an_uncaptioned_value() {
+    assert_values(SERIAL_NUMBER, &[("12MAR19 1048213377", "1048213377")]);
+}
+
+#[test]
+fn prefers_an_uncaptioned_value_in_the_format_of_a_maker() {
+    assert_values(
+        SERIAL_NUMBER,
+        &[("7700215\n01.1234567801.0001.12", "01.1234567801.0001.12")],
+    );
+}
+
+#[test]
 fn splits_a_caption_from_its_value_without_a_space() {
     assert_values(
         SERIAL_NUMBER,
@@ -107,6 +149,8 @@ fn ends_the_value_at_the_next_caption_rating_or_date() {
             ("S/N 4821337 03/2019", "4821337"),
             ("S/N PF-1ABCD7 18/05", "PF-1ABCD7"),
             ("S/N 4821337 Made in Italy", "4821337"),
+            ("S/N:4821337 MO:K77002154", "4821337"),
+            ("S/N 4821337 i=30", "4821337"),
         ],
     );
 }

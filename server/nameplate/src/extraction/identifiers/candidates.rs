@@ -1,11 +1,17 @@
 //! Generates the candidates for a serial number or a model from the text.
 
 use super::IdentifierKind;
+use super::extent::{
+    cut_identifier, find_continuation, is_single_complete_word, may_have_detached_suffix,
+    skip_leading_date, touches_next_caption,
+};
 use super::glyphs::resolve_confusable_glyphs;
-use super::shape::{cut_identifier, score_captioned_shape, score_uncaptioned_shape};
+use super::shape::{is_street_address, score_captioned_shape, score_uncaptioned_shape};
+use super::trailing_captions::apply_trailing_captions;
 use crate::extraction::layout::{Direction, measure_link};
+use crate::extraction::patterns::define_pattern;
 use crate::extraction::plate::{MIN_CLAIM_STRENGTH, Pairing, Plate};
-use crate::extraction::text::{Glyph, Span, join_glyphs};
+use crate::extraction::text::{Glyph, Line, Span, join_glyphs};
 use crate::folding::fold_glyphs;
 use crate::geometry::RotatedBox;
 use crate::types::ProposalSource;
@@ -15,14 +21,20 @@ const PART_NUMBER_TOPIC: &str = "partNumber";
 const PART_NUMBER_WEIGHT: f32 = 0.34;
 const MIN_PRIMARY_WEIGHT: f32 = 0.85;
 const SECONDARY_CAPTION_FACTOR: f32 = 0.75;
-const UNCERTAIN_FIELD_FACTOR: f32 = 0.7;
+/// Keeps a value that may belong to another field from being confident, even if a barcode agrees.
+const UNCERTAIN_FIELD_FACTOR: f32 = 0.65;
 /// Text within this many line heights before a value can be its caption.
 const MAX_CAPTION_GAP: f32 = 3.0;
+/// A value that is more line heights below its caption can be in the row after a blank field.
+const MAX_OWN_ROW_GAP: f32 = 1.3;
+/// A word within this many line heights before a caption can qualify it.
+const MAX_QUALIFIER_GAP: f32 = 1.0;
 const UNCAPTIONED_WEIGHT: f32 = 0.4;
-/// A box that follows within this many line heights continues the value.
-const MAX_CONTINUATION_GAP: f32 = 0.8;
-/// A shorter serial number is often the visible part of a longer one.
-const MIN_COMPLETE_SERIAL_NUMBER_LENGTH: usize = 6;
+/// Not confident, because the text below a GS1 barcode can wrap in the middle of a value.
+const GS1_TEXT_SCORE: f32 = 0.6;
+
+define_pattern!(GS1_PRODUCT_NUMBER, r"\(01\) ?[0-9]");
+define_pattern!(GS1_SERIAL_NUMBER, r"\(21\)[^(]+");
 
 #[derive(Clone)]
 pub struct Candidate<'a> {
@@ -45,6 +57,7 @@ impl Candidate<'_> {
 
 pub fn find_text_candidates<'a>(plate: &Plate<'a>, kind: IdentifierKind) -> Vec<Candidate<'a>> {
     let mut pairings = plate.find_pairings(kind.to_key());
+    apply_trailing_captions(plate, kind.to_key(), &mut pairings);
     if kind == IdentifierKind::Model {
         weaken_secondary_captions(&mut pairings);
         let part_numbers = plate.find_pairings(PART_NUMBER_TOPIC).into_iter();
@@ -60,10 +73,29 @@ pub fn find_text_candidates<'a>(plate: &Plate<'a>, kind: IdentifierKind) -> Vec<
         .cells
         .iter()
         .filter_map(|cell| build_uncaptioned_candidate(plate, *cell, kind));
-    captioned
-        .chain(uncaptioned)
-        .filter(|candidate| candidate.score > 0.0)
-        .collect()
+    let mut candidates: Vec<_> = captioned.chain(uncaptioned).collect();
+    if kind == IdentifierKind::SerialNumber {
+        candidates.extend(find_gs1_candidate(plate));
+    }
+    candidates.retain(|candidate| candidate.score > 0.0);
+    candidates
+}
+
+/// Finds the serial number in text such as "(01)04012345678901(21)4821337". Without a product
+/// number, "(21)" can be a telephone area code.
+fn find_gs1_candidate<'a>(plate: &Plate<'a>) -> Option<Candidate<'a>> {
+    let kind = IdentifierKind::SerialNumber;
+    let find_element = |pattern| {
+        plate
+            .lines
+            .iter()
+            .find_map(|line| line.to_span().find_matches(pattern).pop())
+    };
+    let element = find_element(&GS1_PRODUCT_NUMBER).and(find_element(&GS1_SERIAL_NUMBER))?;
+    Some(Candidate {
+        score: GS1_TEXT_SCORE,
+        ..build_candidate(cut_identifier(element, kind)?, None, kind)
+    })
 }
 
 /// "Type" names the model, except on a plate that also has a "Model".
@@ -83,12 +115,20 @@ fn build_captioned_candidate<'a>(
     pairing: Pairing<'a>,
     kind: IdentifierKind,
 ) -> Option<Candidate<'a>> {
+    if kind == IdentifierKind::SerialNumber
+        && pairing.caption.weight < MIN_PRIMARY_WEIGHT
+        && is_street_address(&pairing.value.text())
+    {
+        return None;
+    }
     let span = cut_identifier(pairing.value, kind)?;
     let mut candidate = build_candidate(span, find_continuation(plate, span, kind), kind);
     let shape_score = score_captioned_shape(&join_glyphs(&candidate.glyphs), kind);
     candidate.score = pairing.caption.weight * pairing.strength * shape_score;
 
-    if kind == IdentifierKind::SerialNumber && !is_own_field(plate, pairing) {
+    if kind == IdentifierKind::SerialNumber
+        && (!is_own_field(plate, pairing) || has_detached_qualifier(plate, pairing.caption.span))
+    {
         candidate.score *= UNCERTAIN_FIELD_FACTOR;
     }
 
@@ -96,12 +136,15 @@ fn build_captioned_candidate<'a>(
         !pairing.caption.has_certain_end && span.is_in_line_of(pairing.caption.span);
     let is_cut_from_cell = span.glyphs().len() < pairing.value.glyphs().len();
     candidate.has_uncertain_extent |= kind == IdentifierKind::SerialNumber
-        && (touches_caption || is_cut_from_cell || touches_next_caption(span));
+        && (touches_caption
+            || is_cut_from_cell
+            || touches_next_caption(span)
+            || may_have_detached_suffix(plate, span));
     Some(candidate)
 }
 
 /// When a field is blank or illegible, the nearest value belongs to the next row. That value is out
-/// of line with the caption, or has an unknown caption before it.
+/// of line with the caption, is far below it, or has an unknown caption before it.
 fn is_own_field(plate: &Plate, Pairing { caption, value, .. }: Pairing) -> bool {
     let is_aligned = |direction| {
         measure_link(caption.span, value, direction).is_some_and(|link| link.is_aligned)
@@ -110,9 +153,28 @@ fn is_own_field(plate: &Plate, Pairing { caption, value, .. }: Pairing) -> bool 
         let link = measure_link(*cell, value, Direction::Right);
         !cell.has_digit() && link.is_some_and(|link| link.is_aligned && link.gap <= MAX_CAPTION_GAP)
     };
+    let is_directly_below = measure_link(caption.span, value, Direction::Below)
+        .is_some_and(|link| link.is_aligned && link.gap <= MAX_OWN_ROW_GAP);
     value.is_in_line_of(caption.span)
-        || is_aligned(Direction::Right)
-        || (is_aligned(Direction::Below) && !plate.cells.iter().any(is_unknown_caption))
+        || [Direction::Right, Direction::Left]
+            .into_iter()
+            .any(is_aligned)
+        || (is_directly_below && !plate.cells.iter().any(is_unknown_caption))
+}
+
+/// Whether a word in a box of its own precedes `caption`, as "Battery" can precede "S/N".
+fn has_detached_qualifier(plate: &Plate, caption: Span) -> bool {
+    let words = plate
+        .lines
+        .iter()
+        .filter(|line| line.is_legible_word())
+        .map(Line::to_span);
+    words
+        .filter(|word| {
+            !word.has_digit() && !plate.has_caption(*word) && plate.find_claim(*word).is_none()
+        })
+        .filter_map(|word| measure_link(word, caption, Direction::Right))
+        .any(|link| link.is_aligned && link.gap <= MAX_QUALIFIER_GAP)
 }
 
 fn build_uncaptioned_candidate<'a>(
@@ -123,7 +185,7 @@ fn build_uncaptioned_candidate<'a>(
     if plate.find_claim(cell).is_some() {
         return None;
     }
-    let span = cut_identifier(cell, kind)?;
+    let span = cut_identifier(skip_leading_date(cell), kind)?;
     let mut candidate = build_candidate(span, None, kind);
     let relative_height = plate.measure_relative_height(span);
     let prominence = match kind {
@@ -164,43 +226,4 @@ fn build_candidate<'a>(
         score: 0.0,
         has_uncertain_extent,
     }
-}
-
-/// Finds the rest of a value that the detector split into two boxes.
-fn find_continuation<'a>(plate: &Plate<'a>, span: Span, kind: IdentifierKind) -> Option<Span<'a>> {
-    let is_adjacent = |cell: &Span| {
-        measure_link(span, *cell, Direction::Right)
-            .is_some_and(|link| link.is_aligned && link.gap <= MAX_CONTINUATION_GAP)
-    };
-    let cell = plate
-        .cells
-        .iter()
-        .copied()
-        .filter(|cell| cell.prefix().trim().is_empty())
-        .find(is_adjacent)?;
-    let is_unclaimed = plate
-        .find_claim(cell)
-        .is_none_or(|claim| claim.caption.topic == kind.to_key());
-    cut_identifier(cell, kind).filter(|rest| {
-        is_unclaimed && score_captioned_shape(&rest.text(), IdentifierKind::Model) > 0.5
-    })
-}
-
-/// Whether the text after `span` was taken for a caption although no space precedes it.
-fn touches_next_caption(span: Span) -> bool {
-    let next_text = span.suffix().trim();
-    !next_text.is_empty()
-        && !Span {
-            start: span.end,
-            end: next_text.start,
-            ..span
-        }
-        .text()
-        .contains(' ')
-}
-
-fn is_single_complete_word(glyphs: &[Glyph]) -> bool {
-    let is_code_character =
-        |glyph: &Glyph| glyph.value.is_ascii_alphanumeric() || "-/.".contains(glyph.value);
-    glyphs.len() >= MIN_COMPLETE_SERIAL_NUMBER_LENGTH && glyphs.iter().all(is_code_character)
 }

@@ -2,11 +2,15 @@
 
 mod agreement;
 mod candidates;
+mod extent;
 mod glyphs;
+mod service_tags;
 mod shape;
+mod trailing_captions;
 
 use self::agreement::{apply_barcode_agreement, build_barcode_candidate};
 use self::candidates::{Candidate, find_text_candidates};
+use self::service_tags::find_proven_service_tags;
 use super::payloads::{FieldRole, PayloadField};
 use super::plate::Plate;
 use super::reading::{CERTAIN_PROBABILITY, CERTAIN_TEXT_PROBABILITY, DOUBTFUL_CONFIDENCE, Reading};
@@ -76,8 +80,10 @@ fn rank_candidates<'a>(
     kind: IdentifierKind,
 ) -> Vec<Candidate<'a>> {
     let is_serial_number = kind == IdentifierKind::SerialNumber;
+    let service_tags = find_proven_service_tags(plate);
     let fields: Vec<_> = fields
         .iter()
+        .chain(&service_tags)
         .filter(|field| is_serial_number || field.role != FieldRole::SerialNumber)
         .collect();
     let mut candidates = find_text_candidates(plate, kind);

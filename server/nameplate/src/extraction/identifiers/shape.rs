@@ -3,21 +3,19 @@
 use super::IdentifierKind;
 use crate::extraction::dates::is_date;
 use crate::extraction::patterns::define_pattern;
-use crate::extraction::text::Span;
 use crate::folding::{count_digits, count_letters};
 
 const MAX_IDENTIFIER_LENGTH: usize = 40;
-/// A less probable single character before a value is a rivet, a border or an illegible caption.
-const MAX_NOISE_PROBABILITY: f32 = 0.5;
-const MAX_WORD_COUNT: usize = 6;
+/// Outranks every other shape, but does not replace a caption.
+const MAKER_FORMAT_SCORE: f32 = 1.25;
 /// The longest group of letters that can stand as a word inside a serial number.
-const MAX_AFFIX_LENGTH: usize = 3;
+pub const MAX_AFFIX_LENGTH: usize = 3;
 
 define_pattern!(
     RATING,
     r"(?i)^(?:[AD]C ?)?(?:[0-9]{1,4}(?:[.,][0-9]{1,3})?(?:[-/x*][0-9.,]{1,5})* ?",
     r"(?:[km]?(?:v|w|va|ah?|hz)|v ?[ad]c|volts?|amps?|watts?|hp|rpm|/min|min-1|ph|kg|lbs?|bar|psi|[gt]b|mm|%|℃|°c)",
-    r"[-~/,.=]*)+(?: |$)|^IP ?[0-9]{2}(?: |$)|^[13] ?~",
+    r"[-~/,.=]*)+(?: |$)|^IP ?[0-9]{2}(?: |$)|^IM ?[BV][0-9]{1,2}(?:[ /]|$)|^[13] ?~",
     r"|^[^ ]*(?:[56]0 ?Hz|[0-9](?-i:mA)|/d?m3|m3/)",
 );
 define_pattern!(
@@ -30,58 +28,19 @@ define_pattern!(
     r"|www|http|@|\.com",
 );
 
+// The formats of makers that print no caption before their serial numbers.
+define_pattern!(
+    MAKER_SERIAL_NUMBER,
+    r"^[0-9]{2}\.[0-9]{10}\.[0-9]{4}\.[0-9]{2}$", // SEW-Eurodrive
+    r"|^[A-Z]{1,2} ?[0-9]{4}/[0-9]{6}",           // Siemens motors
+    r"|^S ?[A-Z]-[A-Z0-9]{8}$",                   // Siemens controllers
+);
+define_pattern!(
+    STREET_WORD,
+    r"(?i)road|street|avenue|district|(?-u:\b)(?:rd|ave|str)[.,]"
+);
 define_pattern!(DECIMAL, r"^[0-9]{1,3}[.,][0-9]{1,2}$");
-define_pattern!(DATE_CODE, r"^[0-9]{2}/[0-9]{2}$");
 define_pattern!(COUNTED_NOUN, r"^[0-9]{1,2}[- ]?[A-Za-z]+$");
-
-/// Returns the leading words of `cell` that can form an identifier.
-pub fn cut_identifier(cell: Span, kind: IdentifierKind) -> Option<Span> {
-    let is_noise =
-        |word: &Span| matches!(word.glyphs(), [glyph] if glyph.probability < MAX_NOISE_PROBABILITY);
-    let words: Vec<_> = cell
-        .split_words()
-        .into_iter()
-        .skip_while(is_noise)
-        .collect();
-    let first_word = *words.first()?;
-    let mut identifier = first_word;
-    for word in words.into_iter().take(MAX_WORD_COUNT).skip(1) {
-        let rest = Span {
-            start: word.start,
-            ..cell
-        }
-        .text();
-        let is_terminated = identifier.text().ends_with([',', ';']) || rest.starts_with('(');
-        // The only number of a designation can resemble a rating, as in "TDS 540A".
-        let is_rating = RATING.is_match(&rest) && (identifier.has_digit() || word.end < cell.end);
-        if is_terminated || is_rating || !can_continue(identifier, word, kind) {
-            break;
-        }
-        identifier.end = word.end;
-    }
-    Some(identifier.trim()).filter(|span| !span.is_empty())
-}
-
-fn can_continue(identifier: Span, word: Span, kind: IdentifierKind) -> bool {
-    let text = word.text();
-    if word.has_digit() {
-        let is_date_code = kind == IdentifierKind::SerialNumber
-            && DATE_CODE.is_match(&text)
-            && identifier.glyphs().len() > 6;
-        let is_other_number =
-            is_date_code || OTHER_NUMBER.is_match(&text) || (is_date(&text) && text.len() > 4);
-        return !(identifier.has_digit() && is_other_number);
-    }
-    let is_affix = count_letters(&text) <= MAX_AFFIX_LENGTH;
-    match kind {
-        IdentifierKind::SerialNumber => is_affix && !text.contains(char::is_lowercase),
-        IdentifierKind::Model => {
-            is_affix
-                || !identifier.has_digit()
-                || text.contains('-') && !text.contains(char::is_lowercase)
-        }
-    }
-}
 
 /// Rates `text` as the value of a caption for `kind`, from 0 to 1.
 pub fn score_captioned_shape(text: &str, kind: IdentifierKind) -> f32 {
@@ -107,7 +66,7 @@ pub fn score_captioned_shape(text: &str, kind: IdentifierKind) -> f32 {
     composition_score * if is_other_value(text) { 0.5 } else { 1.0 }
 }
 
-/// Rates `text` as an identifier of `kind` on its shape alone, from 0 to 1.
+/// Rates `text` as an identifier of `kind` on its shape alone, from 0 to `MAKER_FORMAT_SCORE`.
 pub fn score_uncaptioned_shape(text: &str, kind: IdentifierKind) -> f32 {
     let (digit_count, letter_count) = (count_digits(text), count_letters(text));
     let length = digit_count + letter_count;
@@ -119,6 +78,7 @@ pub fn score_uncaptioned_shape(text: &str, kind: IdentifierKind) -> f32 {
     }
     let digit_share = digit_count as f32 / length as f32;
     match kind {
+        IdentifierKind::SerialNumber if MAKER_SERIAL_NUMBER.is_match(text) => MAKER_FORMAT_SCORE,
         IdentifierKind::SerialNumber
             if (7..=22).contains(&length) && digit_share >= 0.4 && !has_prose_word(text) =>
         {
@@ -143,6 +103,19 @@ pub fn score_uncaptioned_shape(text: &str, kind: IdentifierKind) -> f32 {
         }
         _ => 0.0,
     }
+}
+
+pub fn starts_with_rating(text: &str) -> bool {
+    RATING.is_match(text)
+}
+
+/// Whether `text` is a telephone number, a network address, a standard or a similar number.
+pub fn is_other_number(text: &str) -> bool {
+    OTHER_NUMBER.is_match(text)
+}
+
+pub fn is_street_address(text: &str) -> bool {
+    STREET_WORD.is_match(text)
 }
 
 fn is_other_value(text: &str) -> bool {

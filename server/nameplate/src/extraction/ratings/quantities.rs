@@ -5,7 +5,6 @@ use super::tokens::{Token, TokenKind, Unit, normalise_number, split_tokens};
 use crate::extraction::layout::{Direction, measure_link};
 use crate::extraction::patterns::define_pattern;
 use crate::extraction::plate::Plate;
-
 use crate::extraction::text::Span;
 use crate::keys;
 
@@ -30,6 +29,9 @@ const DIRECTION_WEIGHTS: [(Direction, f32); 4] = [
     (Direction::Below, 0.8),
     (Direction::Above, 0.7),
 ];
+/// Applies to one digit and one letter in separate boxes. The digit is often an index or a phase
+/// count, as in "335 A 3~".
+const SINGLE_CHARACTER_FACTOR: f32 = 0.7;
 const MAX_UNIT_GAP: f32 = 8.0;
 /// The unit that a caption implies when its value has none. A power can be in several units.
 const IMPLIED_UNITS: [Unit; 4] = [
@@ -180,7 +182,19 @@ fn pair_across_lines<'a>(tokens: &[Token<'a>], lines: &[Vec<Token<'a>>]) -> Vec<
                 .filter(|(_, link)| !is_blocked && link.is_aligned && link.gap <= MAX_UNIT_GAP)
                 .min_by(|a, b| a.1.gap.total_cmp(&b.1.gap));
             quantities.extend(nearest.and_then(|(token, link)| {
-                build_quantity(*token, *unit, weight * link.proximity.powi(2))
+                let are_single_characters = [token, unit]
+                    .iter()
+                    .all(|token| token.span.glyphs().len() == 1);
+                let length_factor = if are_single_characters {
+                    SINGLE_CHARACTER_FACTOR
+                } else {
+                    1.0
+                };
+                build_quantity(
+                    *token,
+                    *unit,
+                    weight * length_factor * link.proximity.powi(2),
+                )
             }));
         }
     }

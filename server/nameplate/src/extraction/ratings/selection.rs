@@ -14,9 +14,10 @@ const MIN_PROPOSAL_SCORE: f32 = 0.36;
 const MAX_CONFIDENT_VALUE_COUNT: usize = 3;
 /// The total power is larger than the power of each part.
 const PARTIAL_POWER_FACTOR: f32 = 0.85;
+const OTHER_FREQUENCY_FACTOR: f32 = 0.8;
 
-pub fn read_quantity(plate: &Plate, quantities: &[Quantity], key: &str) -> Option<Reading> {
-    let quantities: Vec<_> = quantities
+pub fn read_quantity(plate: &Plate, all_quantities: &[Quantity], key: &str) -> Option<Reading> {
+    let quantities: Vec<_> = all_quantities
         .iter()
         .filter(|quantity| quantity.unit.key == key && quantity.score >= MIN_PROPOSAL_SCORE)
         .collect();
@@ -31,6 +32,7 @@ pub fn read_quantity(plate: &Plate, quantities: &[Quantity], key: &str) -> Optio
             quantity.score
                 * size_factor
                 * score_caption(plate, quantity)
+                * score_frequency(quantity, all_quantities)
                 * score_position(quantity),
         )
     });
@@ -75,6 +77,29 @@ fn score_caption(plate: &Plate, quantity: &Quantity) -> f32 {
         Some("output") if quantity.unit.key != keys::POWER => 0.7,
         Some(OTHER_TOPIC) => 0.7,
         _ => 1.0,
+    }
+}
+
+/// A line that states another frequency than the plate's first one holds alternative ratings.
+fn score_frequency(quantity: &Quantity, all_quantities: &[Quantity]) -> f32 {
+    let frequencies = || {
+        all_quantities.iter().filter(|other| {
+            other.unit.key == keys::FREQUENCY
+                && other.number.line.photo_index == quantity.number.line.photo_index
+                && ["50", "60"].contains(&normalise_number(other.number).as_str())
+        })
+    };
+    let first = frequencies()
+        .min_by_key(|frequency| (frequency.number.line.line_index, frequency.number.start));
+    let own = frequencies().find(|frequency| frequency.number.is_in_line_of(quantity.number));
+    let is_alternative = first.zip(own).is_some_and(|(first, own)| {
+        !first.number.is_in_line_of(own.number)
+            && normalise_number(first.number) != normalise_number(own.number)
+    });
+    if is_alternative {
+        OTHER_FREQUENCY_FACTOR
+    } else {
+        1.0
     }
 }
 

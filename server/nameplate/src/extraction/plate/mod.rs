@@ -1,24 +1,15 @@
 //! The structure of the recognised text: captions, value cells and which belongs to which.
 
+mod pairing;
+mod shared_cells;
+
 use super::captions::{Caption, Meaning, find_captions};
-use super::layout::{Direction, Link, measure_link};
 use super::lexicon::Lexicon;
 use super::text::{Line, Span};
 
-/// How commonly a value stands in each direction from its caption.
-const DIRECTION_WEIGHTS: [(Direction, f32); 3] = [
-    (Direction::Right, 0.97),
-    (Direction::Below, 0.9),
-    (Direction::Above, 0.5),
-];
-/// Applies for each piece of text without digits between a caption and a value, which is often a
-/// translation of the caption.
-const INTERVENING_TEXT_FACTOR: f32 = 0.68;
 /// Applies when the caption has a better value, or the value a better caption.
 const SECOND_CHOICE_FACTOR: f32 = 0.85;
 const OUTRANKED_FACTOR: f32 = 0.3;
-/// Text is between a caption and a value when its gap is smaller by this many line heights.
-const MIN_GAP_DIFFERENCE: f32 = 0.5;
 /// A weaker pairing does not keep other captions from its value.
 pub const MIN_CLAIM_STRENGTH: f32 = 0.6;
 
@@ -107,6 +98,12 @@ impl<'a> Plate<'a> {
             .max_by(|a, b| a.strength.total_cmp(&b.strength))
     }
 
+    pub fn has_caption(&self, span: Span) -> bool {
+        self.captions
+            .iter()
+            .any(|caption| caption.span.overlaps(span))
+    }
+
     /// The height of `span` relative to the tallest word in its photo, from 0 to 1.
     pub fn measure_relative_height(&self, span: Span) -> f32 {
         let words = self
@@ -115,83 +112,6 @@ impl<'a> Plate<'a> {
             .filter(|line| line.photo_index == span.line.photo_index && line.is_legible_word());
         let height = span.line.bounds.height;
         height / words.map(|line| line.bounds.height).fold(height, f32::max)
-    }
-
-    fn pair_caption(&self, caption: Caption<'a>) -> Vec<Pairing<'a>> {
-        let suffix = caption.span.suffix();
-        let next_caption = self
-            .captions
-            .iter()
-            .find(|other| other.span.overlaps(suffix));
-        let value = Span {
-            end: next_caption.map_or(suffix.end, |next| next.span.start),
-            ..suffix
-        }
-        .trim();
-        let mut pairings = Vec::from_iter((!value.is_empty()).then_some(Pairing {
-            caption,
-            value,
-            strength: 1.0,
-        }));
-        if value.has_digit() {
-            let strength = INTERVENING_TEXT_FACTOR;
-            pairings.extend(skip_translation(value).map(|value| Pairing {
-                caption,
-                value,
-                strength,
-            }));
-            return pairings;
-        }
-        let inline_factor = if value.glyphs().len() > 1 {
-            INTERVENING_TEXT_FACTOR
-        } else {
-            1.0
-        };
-        for (direction, weight) in DIRECTION_WEIGHTS {
-            if direction != Direction::Right || next_caption.is_none() {
-                let cells = self.find_reachable_cells(caption, direction).into_iter();
-                pairings.extend(cells.map(|(value, proximity)| Pairing {
-                    caption,
-                    value,
-                    strength: weight * proximity * inline_factor,
-                }));
-            }
-        }
-        pairings
-    }
-
-    /// Returns the cells in `direction`, up to the first value or the first caption of another
-    /// topic, each with its proximity.
-    fn find_reachable_cells(&self, caption: Caption, direction: Direction) -> Vec<(Span<'a>, f32)> {
-        let link_span = |span: Span<'a>| Some((span, measure_link(caption.span, span, direction)?));
-        let cells: Vec<_> = self.cells.iter().copied().filter_map(link_span).collect();
-        let other_captions = self
-            .captions
-            .iter()
-            .filter(|other| other.topic != caption.topic);
-        let values = cells.iter().copied().filter(|(cell, _)| cell.has_digit());
-        let obstacles: Vec<_> = other_captions
-            .filter_map(|other| link_span(other.span))
-            .chain(values)
-            .collect();
-
-        let count_nearer = |spans: &[(Span, Link)], link: &Link| {
-            spans
-                .iter()
-                .filter(|(_, other)| other.is_aligned && other.gap + MIN_GAP_DIFFERENCE < link.gap)
-                .count()
-        };
-        cells
-            .iter()
-            .filter(|(_, link)| count_nearer(&obstacles, link) == 0)
-            .map(|(cell, link)| {
-                (
-                    *cell,
-                    link.proximity
-                        * INTERVENING_TEXT_FACTOR.powi(count_nearer(&cells, link) as i32),
-                )
-            })
-            .collect()
     }
 }
 
@@ -208,16 +128,4 @@ fn split_cells<'a>(line: Span<'a>, captions: &[Caption]) -> Vec<Span<'a>> {
         .map(|(start, end)| Span { start, end, ..line }.trim())
         .filter(|cell| !cell.is_empty())
         .collect()
-}
-
-/// Returns the part of `cell` after a further caption in an unknown language, as in
-/// "Serial No./Sarjanumero: 4821".
-fn skip_translation(cell: Span) -> Option<Span> {
-    let colon_index = cell.glyphs().iter().position(|glyph| glyph.value == ':')?;
-    let value = Span {
-        start: cell.start + colon_index,
-        ..cell
-    }
-    .trim();
-    (cell.prefix().text().trim_end().ends_with('/') && !value.is_empty()).then_some(value)
 }

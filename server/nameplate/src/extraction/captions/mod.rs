@@ -1,9 +1,11 @@
 //! Finds the captions of a plate, such as "Serial No." or "Baujahr".
 
+mod rows;
+
 use std::sync::LazyLock;
 
+use self::rows::{continues_sentence, find_stacked_caption};
 use super::data_file::parse_terms;
-use super::layout::{Direction, measure_link};
 use super::lexicon::{Lexicon, TermMatch};
 use super::text::{Line, Span};
 use crate::keys;
@@ -20,8 +22,6 @@ pub const OTHER_TOPIC: &str = "other";
 const APPROXIMATE_MATCH_FACTOR: f32 = 0.68;
 /// An unknown word before a caption can change its meaning, as in "Adapter model".
 const QUALIFIED_CAPTION_FACTOR: f32 = 0.65;
-/// The largest gap between the two rows of one caption, in line heights.
-const MAX_STACKED_GAP: f32 = 0.4;
 
 #[derive(Clone, Copy)]
 pub struct Meaning<'a> {
@@ -40,8 +40,14 @@ pub struct Caption<'a> {
     pub has_certain_end: bool,
 }
 
+impl Caption<'_> {
+    pub fn announces_identifier(&self) -> bool {
+        [keys::SERIAL_NUMBER, keys::MODEL].contains(&self.topic)
+    }
+}
+
 pub static CAPTIONS: LazyLock<Lexicon<Meaning>> = LazyLock::new(|| {
-    let terms = parse_terms(include_str!("../../data/captions.txt"));
+    let terms = parse_terms(include_str!("../../../data/captions.txt"));
     Lexicon::new(terms.into_iter().flat_map(|(header, term)| {
         let (topic, weight) = header.split_once(' ').unwrap_or((header, ""));
         let meaning = Meaning {
@@ -78,12 +84,38 @@ pub fn find_captions<'a>(
                 }
             }
             previous => {
-                let is_qualified = previous.is_none() && follows_word(found.span);
+                let is_qualified = previous.is_none()
+                    && (follows_word(found.span) || continues_sentence(found.span, lines));
                 captions.push(build_caption(found, is_qualified));
             }
         }
     }
+    let mut next_start = line.glyphs.len();
+    for caption in captions.iter_mut().rev() {
+        include_attached_translation(caption, next_start);
+        next_start = caption.span.start;
+    }
     captions
+}
+
+/// Extends `caption` by a translation that has no space before the value, as in
+/// "MODEL/MODELETE100". The boundary is a guess, so the caption loses weight.
+fn include_attached_translation(caption: &mut Caption, next_caption_start: usize) {
+    let value = Span {
+        end: next_caption_start,
+        ..caption.span.suffix()
+    }
+    .trim();
+    if !caption.announces_identifier() || !value.follows_slash() {
+        return;
+    }
+    let translation = CAPTIONS
+        .find_longest_prefix(value)
+        .filter(|found| found.value.topic == caption.topic);
+    if let Some(translation) = translation {
+        caption.span.end = translation.span.end;
+        caption.weight *= APPROXIMATE_MATCH_FACTOR;
+    }
 }
 
 fn build_caption<'a>(found: TermMatch<'a, Meaning<'a>>, is_qualified: bool) -> Caption<'a> {
@@ -111,57 +143,6 @@ fn build_caption<'a>(found: TermMatch<'a, Meaning<'a>>, is_qualified: bool) -> C
         weight: found.value.weight * match_factor * context_factor,
         has_certain_end,
     }
-}
-
-/// Finds a caption that starts in the line above and ends in the first word of `line`.
-fn find_stacked_caption<'a>(
-    line: &'a Line,
-    lines: &'a [Line],
-) -> Option<TermMatch<'a, Meaning<'a>>> {
-    let word = line.to_span().split_words().first()?.trim();
-    if word.is_empty() || word.has_digit() {
-        return None;
-    }
-    let value = lines
-        .iter()
-        .map(Line::to_span)
-        .filter(|upper| {
-            measure_link(word, *upper, Direction::Above)
-                .is_some_and(|link| link.is_aligned && link.gap <= MAX_STACKED_GAP)
-        })
-        .filter(|upper| !upper.trim().is_empty() && !has_own_value(*upper, word, lines))
-        .find_map(|upper| CAPTIONS.get_value(&(upper.text() + &word.text())))?;
-    Some(TermMatch {
-        span: word,
-        value,
-        is_exact: true,
-        is_delimited: true,
-    })
-}
-
-/// Whether `upper` and `lower` head separate rows, as "Type" above "No." does, each with a value.
-fn has_own_value(upper: Span, lower: Span, lines: &[Line]) -> bool {
-    let find_value = |caption: Span| {
-        let values = lines.iter().filter(|line| line.to_span().has_digit());
-        values
-            .filter_map(|line| {
-                Some((
-                    line.line_index,
-                    measure_link(caption, line.to_span(), Direction::Right)?,
-                ))
-            })
-            .filter(|(_, link)| link.is_aligned)
-            .min_by(|a, b| a.1.gap.total_cmp(&b.1.gap))
-            .map(|(line_index, _)| line_index)
-    };
-    let lower_value = if lower.suffix().has_digit() {
-        Some(lower.line.line_index)
-    } else {
-        find_value(lower)
-    };
-    find_value(upper)
-        .zip(lower_value)
-        .is_some_and(|(upper_index, lower_index)| upper_index != lower_index)
 }
 
 /// Whether `found` is a segment of a code, as "SN" is in "AB12-SN-4".
@@ -210,10 +191,8 @@ fn is_continuation(previous: &Caption, found: TermMatch<Meaning>) -> bool {
 
 /// Whether `found` only resembles a caption, as "SN" does in "Model SN236" or "Model: SN 236".
 fn is_start_of_value(previous: &Caption, found: TermMatch<Meaning>) -> bool {
-    let announces_identifier = [keys::SERIAL_NUMBER, keys::MODEL].contains(&previous.topic);
-
     let has_colon = found.span.suffix().text().trim_start().starts_with(':');
-    announces_identifier
+    previous.announces_identifier()
         && !has_colon
         && (is_abbreviation(found.span) || !found.is_delimited || is_followed_by_hyphen(found.span))
 }
@@ -221,8 +200,7 @@ fn is_start_of_value(previous: &Caption, found: TermMatch<Meaning>) -> bool {
 /// Whether `caption` modifies a caption directly after it, as in "Power supply model". Adjacent
 /// captions of identifiers are the headings of a table.
 fn is_qualifier(caption: &Caption) -> bool {
-    ![keys::SERIAL_NUMBER, keys::MODEL].contains(&caption.topic)
-        && caption.span.suffix().text().starts_with(' ')
+    !caption.announces_identifier() && caption.span.suffix().text().starts_with(' ')
 }
 
 fn is_followed_by_hyphen(span: Span) -> bool {

@@ -1,0 +1,78 @@
+use platemark_nameplate::{RecognisedLine, merge_readings};
+
+use crate::support::TestPlate;
+
+fn build_reading(text: &str) -> RecognisedLine {
+    TestPlate::new(&[text]).photo.lines.remove(0)
+}
+
+fn merge_texts(first_text: &str, other_texts: [&str; 3]) -> RecognisedLine {
+    merge_readings(
+        &build_reading(first_text),
+        other_texts.map(build_reading).to_vec(),
+    )
+}
+
+fn get_text(line: &RecognisedLine) -> String {
+    line.characters
+        .iter()
+        .map(|character| character.value)
+        .collect()
+}
+
+fn get_probabilities(line: &RecognisedLine) -> Vec<f32> {
+    line.characters
+        .iter()
+        .map(|character| character.probability)
+        .collect()
+}
+
+#[test]
+fn equal_readings_average_their_probabilities() {
+    let mut first_reading = build_reading("482");
+    first_reading.characters[1].probability = 0.5;
+
+    let line = merge_readings(&first_reading, vec![build_reading("482"); 3]);
+
+    assert_eq!(get_probabilities(&line), [1.0, 0.875, 1.0]);
+}
+
+#[test]
+fn majority_replaces_the_first_reading() {
+    assert_eq!(get_text(&merge_texts("4B21", ["4821"; 3])), "4821");
+}
+
+#[test]
+fn reading_with_another_character_counts_as_zero_for_that_character() {
+    let line = merge_texts("4821", ["4821", "4B21", "4821"]);
+
+    assert_eq!(get_probabilities(&line), [1.0, 0.75, 1.0, 1.0]);
+}
+
+#[test]
+fn character_in_only_one_reading_lowers_the_probability_of_its_neighbours() {
+    let line = merge_texts("4821", ["4821", "48721", "4821"]);
+
+    assert_eq!(get_probabilities(&line), [1.0, 0.75, 0.75, 1.0]);
+}
+
+#[test]
+fn separate_word_in_one_reading_does_not_lower_a_probability() {
+    let line = merge_texts("4821", ["4821 V", "4821", "4821"]);
+
+    assert_eq!(get_probabilities(&line), [1.0; 4]);
+}
+
+#[test]
+fn empty_readings_lower_the_probabilities_without_removing_the_text() {
+    let first_reading = build_reading("4821");
+    let empty_reading = RecognisedLine {
+        characters: Vec::new(),
+        ..first_reading
+    };
+
+    let line = merge_readings(&first_reading, vec![empty_reading; 3]);
+
+    assert_eq!(get_text(&line), "4821");
+    assert_eq!(get_probabilities(&line), [0.25; 4]);
+}
