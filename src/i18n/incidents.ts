@@ -1,25 +1,9 @@
-import { formatNumber } from '@platemark/core/format/counts';
+import { sharedIncidentStrings } from '@platemark/core/i18n/incidents';
 
 export const incidentStrings = {
+  ...sharedIncidentStrings,
   title: 'Incidents',
   incident: 'Incident',
-  status: 'Status',
-  summary: (openCount: number, inProgressCount: number): string =>
-    `${formatNumber(openCount)} open, ${formatNumber(inProgressCount)} in progress`,
-  empty: {
-    open: {
-      title: 'No open incidents',
-      message: 'Reports arrive here when someone scans a QR label, or reports from an asset.',
-    },
-    in_progress: {
-      title: 'Nothing in progress',
-      message: 'An incident moves here when someone starts work on it.',
-    },
-    resolved: {
-      title: 'Nothing resolved yet',
-      message: 'Resolved incidents stay here, with their notes.',
-    },
-  },
   none: 'Nothing has been reported.',
   showMore: 'Show more incidents',
   missing: {
@@ -30,11 +14,9 @@ export const incidentStrings = {
   deletedAsset: 'This asset is deleted',
   photo: 'Incident photo',
   viewPhoto: 'View incident photo',
-  contact: 'Contact',
   contactActions: { email: 'E-mail the reporter', phone: 'Call the reporter' },
   noContactApp: 'No app on this device can do that.',
   reference: 'Reference',
-  note: 'Note',
   statusChange: {
     open: {
       title: 'Reopen this incident',

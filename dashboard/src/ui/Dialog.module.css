@@ -10,6 +10,11 @@
   animation: appear var(--duration-short);
 }
 
+/* A dialog of the same width on top would look like part of the one below. */
+.backdrop:has(~ .backdrop > .medium) {
+  opacity: 0;
+}
+
 .small {
   position: relative;
   display: flex;

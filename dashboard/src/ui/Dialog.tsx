@@ -1,10 +1,11 @@
 import { X } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
-import { useState, type ReactNode, type SubmitEvent } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './Button';
 import styles from './Dialog.module.css';
+import { Form } from './Form';
 import text from './text.module.css';
 
 export interface DialogProps {
@@ -33,13 +34,6 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const [opener] = useState(document.activeElement);
 
-  function handleSubmit(event: SubmitEvent): void {
-    event.preventDefault();
-    // React events bubble through portals, into the form of a dialog that opened this one.
-    event.stopPropagation();
-    onSubmit?.();
-  }
-
   return (
     <RadixDialog.Root open onOpenChange={onClose}>
       <RadixDialog.Portal>
@@ -49,7 +43,7 @@ export function Dialog({
             onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
             {...(!description && { 'aria-describedby': undefined })}
           >
-            <form noValidate className={styles.form} onSubmit={handleSubmit}>
+            <Form className={styles.form} onSubmit={onSubmit}>
               <div className={styles.header}>
                 <RadixDialog.Title>{title}</RadixDialog.Title>
                 {description && (
@@ -65,7 +59,7 @@ export function Dialog({
                   <div className={styles.actions}>{actions}</div>
                 </div>
               )}
-            </form>
+            </Form>
             <div className={styles.close}>
               <IconButton icon={X} label={commonStrings.close} onClick={onClose} />
             </div>

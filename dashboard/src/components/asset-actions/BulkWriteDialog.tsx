@@ -19,7 +19,7 @@ const MAX_LISTED_ASSET_COUNT = 10;
 
 export interface AssetActionProps {
   assets: readonly Asset[];
-  /** Called instead of `onClose` when every asset has been written. */
+  /** Called instead of `onClose` after a run, unless it failed and may be repeated. */
   onComplete(): void;
   onClose(): void;
 }
@@ -52,12 +52,13 @@ export function BulkWriteDialog({
   );
 
   if (result && result.writes.length + result.staleItems.length > 0) {
+    const closeResult = result.error ? onClose : onComplete;
     return (
       <Dialog
         title={props.title}
         description={strings.summary(result.writes.length, baseAssets.length)}
-        actions={<Button onClick={onClose}>{commonStrings.done}</Button>}
-        onClose={onClose}
+        actions={<Button onClick={closeResult}>{commonStrings.done}</Button>}
+        onClose={closeResult}
       >
         <PartialResult result={result} />
       </Dialog>

@@ -34,7 +34,7 @@
   }
 }
 
-/* The first photo takes two thirds, and the others share the rest. */
+/* Of three photos, the first takes two thirds. Two are equally wide. */
 .photos {
   display: grid;
   flex: none;
@@ -44,9 +44,13 @@
   gap: var(--space-sm);
   height: 188px;
 
-  > :first-child,
-  > :nth-child(2):last-child {
-    grid-row: span 2;
+  > :first-child {
+    grid-row: 1 / -1;
+  }
+
+  &:has(> :nth-child(2):last-child) {
+    grid-template: minmax(0, 1fr) / 1fr 1fr;
+    height: 140px;
   }
 }
 

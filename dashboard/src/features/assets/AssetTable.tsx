@@ -43,6 +43,7 @@ export function AssetTable({
   const searchTerms = useMemo(() => parseSearchTerms(parameters.query ?? ''), [parameters.query]);
   const frameRef = useRef<HTMLDivElement>(null);
   const handleKeyUp = useRowNavigation(frameRef);
+  // eslint-disable-next-line react-hooks/incompatible-library -- React Compiler is not in use.
   const virtualizer = useVirtualizer({
     count: assets.length,
     getScrollElement: () => frameRef.current,

@@ -60,7 +60,7 @@ export function useSelection(query: AssetListQuery, rows: readonly Asset[]): Sel
         }
         return { ...current, assetsById, anchorId: rows[rowIndex]?.id };
       }),
-    [rows],
+    [rows, setState],
   );
 
   return {

@@ -1,5 +1,6 @@
-import type { ReactNode, SubmitEvent } from 'react';
+import type { ReactNode } from 'react';
 
+import { Form } from '../../ui/Form';
 import text from '../../ui/text.module.css';
 import { Wordmark } from '../../ui/Wordmark';
 import styles from './AuthFrame.module.css';
@@ -13,21 +14,16 @@ interface AuthFrameProps {
 
 /** A page with one centred card, for the states in which no workspace is open. */
 export function AuthFrame({ title, introduction, children, onSubmit }: AuthFrameProps): ReactNode {
-  function handleSubmit(event: SubmitEvent): void {
-    event.preventDefault();
-    onSubmit?.();
-  }
-
   return (
     <main className={styles.page}>
-      <form noValidate className={styles.card} onSubmit={handleSubmit}>
+      <Form className={styles.card} onSubmit={onSubmit}>
         <Wordmark />
         <div>
           <h1 className={styles.title}>{title}</h1>
           <p className={text.secondary}>{introduction}</p>
         </div>
         {children}
-      </form>
+      </Form>
     </main>
   );
 }

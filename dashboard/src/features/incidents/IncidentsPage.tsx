@@ -72,9 +72,11 @@ export function IncidentsPage(): ReactNode {
       {groups && countIncidents(status) === 0 ? (
         <EmptyView
           icon={CircleCheck}
-          title={strings.emptyTitles[status]}
+          title={strings.empty[status].title}
           message={
-            inventoryId || parameters.priority ? strings.filteredMessage : strings.emptyMessage
+            inventoryId || parameters.priority
+              ? strings.filteredMessage
+              : strings.empty[status].message
           }
         />
       ) : (

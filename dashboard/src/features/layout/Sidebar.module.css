@@ -30,12 +30,12 @@
   font: var(--font-label);
 
   &:hover {
-    background: var(--color-surface-selected);
+    background: var(--color-surface);
   }
 
   &[aria-current='page'] {
     border: var(--border);
-    background: var(--color-surface);
+    background: light-dark(var(--color-surface), var(--color-surface-selected));
   }
 }
 

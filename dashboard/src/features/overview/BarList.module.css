@@ -16,7 +16,7 @@
 
 .row {
   display: grid;
-  grid-template-columns: minmax(0, 7.5rem) minmax(2rem, 1fr) minmax(3rem, auto);
+  grid-template-columns: 44% minmax(2rem, 1fr) minmax(3rem, auto);
   align-items: center;
   gap: var(--space-sm);
   margin-inline: -8px;

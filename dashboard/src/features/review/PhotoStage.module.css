@@ -34,10 +34,9 @@
 
 .line {
   composes: box;
-  border: 2px solid var(--color-on-overlay);
+  border-width: 2px;
 
   &:is(:hover, :focus-visible) {
-    border-color: var(--color-accent);
     outline: 2px solid var(--color-accent);
     outline-offset: 0;
     background: color-mix(in srgb, var(--color-accent) 25%, transparent);

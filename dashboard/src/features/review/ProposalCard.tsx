@@ -102,8 +102,7 @@ function MarkedInput({
   function handleKeyDown(event: KeyboardEvent): void {
     if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
     event.preventDefault();
-    // A key that is still held from saving the previous asset must not confirm this one.
-    if (!event.repeat) onConfirm();
+    onConfirm();
   }
 
   return (

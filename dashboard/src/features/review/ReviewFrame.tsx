@@ -1,7 +1,8 @@
-import type { ReactNode, Ref, SubmitEvent } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 
 import { reviewStrings as strings } from '../../i18n/review';
 import { ButtonLink } from '../../ui/Button';
+import { Form } from '../../ui/Form';
 import styles from './Review.module.css';
 
 interface ReviewFrameProps {
@@ -15,6 +16,13 @@ interface ReviewFrameProps {
   onSubmit?(): unknown;
 }
 
+/** Otherwise a held Enter key would confirm and save one capture after another, unseen. */
+function ignoreRepeatedEnter(event: KeyboardEvent): void {
+  if (event.key !== 'Enter' || !event.repeat) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
 /** The photo, large, beside a form whose actions stay in view. */
 export function ReviewFrame({
   photo,
@@ -25,20 +33,15 @@ export function ReviewFrame({
   formRef,
   onSubmit,
 }: ReviewFrameProps): ReactNode {
-  function handleSubmit(event: SubmitEvent): void {
-    event.preventDefault();
-    onSubmit?.();
-  }
-
   return (
     <div className={styles.frame}>
       {photo}
-      <form
+      <Form
         ref={formRef}
-        noValidate
         aria-label={strings.fields}
         className={styles.form}
-        onSubmit={handleSubmit}
+        onKeyDownCapture={ignoreRepeatedEnter}
+        onSubmit={onSubmit}
       >
         <div className={styles.fields}>{children}</div>
         {(submitButton || nextAssetId) && (
@@ -52,7 +55,7 @@ export function ReviewFrame({
             </div>
           </div>
         )}
-      </form>
+      </Form>
     </div>
   );
 }
