@@ -1,6 +1,7 @@
 import { drawEquipment } from '../dev/demo/drawEquipment';
 import { signIn } from './support/app';
 import { addLibraryPhoto } from './support/capture';
+import { DASHBOARD_VIEWPORT, fillAssetForm, pressDialogButton } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import { blockApi, editAssetFields, unblockApi } from './support/sync';
 
@@ -35,7 +36,8 @@ test('an asset saved with 3 photos in airplane mode is local, and synced within 
   expect(assets[0].photos).toHaveLength(3);
 });
 
-test('an asset edited on the server and offline is marked as a conflict and opens the picker', async ({
+test('an asset edited in the dashboard and offline is marked as a conflict and opens the picker', async ({
+  browser,
   page,
   owner,
 }) => {
@@ -45,7 +47,11 @@ test('an asset edited on the server and offline is marked as a conflict and open
   await expect(inventoryRow).toContainText('1 asset');
   await blockApi(page, owner.apiUrl);
   await editAssetFields(page, asset.id, { Brand: 'Hyundai', Model: 'HLS447' });
-  await owner.updateAsset(asset, { brand: 'Siemens', serialNumber: '1635201' });
+  const dashboard = await browser.newPage({ viewport: DASHBOARD_VIEWPORT });
+  await fillAssetForm(dashboard, owner, asset.id, { Brand: 'Siemens', 'Serial number': '1635201' });
+  await pressDialogButton(dashboard, 'Save');
+  await dashboard.getByText('Asset saved.').waitFor();
+  await dashboard.close();
 
   await unblockApi(page);
 

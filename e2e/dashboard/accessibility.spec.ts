@@ -1,0 +1,13 @@
+import { expectAccessible, test } from '../support/dashboard';
+import { SCENARIOS } from './scenarios';
+
+test.use({ analyzer: 'real' });
+
+for (const [name, runScenario] of Object.entries(SCENARIOS)) {
+  test(`axe finds no violation in ${name}`, async ({ page, owner }) => {
+    test.slow();
+    await runScenario(page, owner, (stateName) =>
+      test.step(stateName, () => expectAccessible(page)),
+    );
+  });
+}
