@@ -62,6 +62,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseURL: options.baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: options.adapter,
+    // React Native defaults to true, and would keep the session cookie outside the keychain, also
+    // after sign-out. A browser still sends its same-origin cookies.
+    withCredentials: false,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
   });
 
