@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import type { ConnectivityService } from './dependencies';
+import type { AppStateService, ConnectivityService } from './dependencies';
 
 /** A captive portal answers every request with its own HTML page. */
 async function isServerResponse(response: Response): Promise<boolean> {
@@ -8,12 +8,17 @@ async function isServerResponse(response: Response): Promise<boolean> {
 }
 
 /** Online means that our server answers. NetInfo's default probe would contact a third party. */
-export function createConnectivityService(apiUrl: string): ConnectivityService {
+export function createConnectivityService(
+  apiUrl: string,
+  appState: AppStateService,
+): ConnectivityService {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: isServerResponse,
     useNativeReachability: false,
   });
+  // iOS does not report a network change that happens while the app is in the background.
+  appState.subscribe((isForeground) => isForeground && NetInfo.refresh());
 
   return {
     subscribe(listener) {

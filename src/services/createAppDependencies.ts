@@ -43,7 +43,7 @@ export function createAppDependencies(
     files: deviceFiles,
     photos: createPhotoService(deviceFiles, deviceTemporaryFiles, deviceRandom),
     imagePicker: deviceImagePicker,
-    connectivity: createConnectivityService(apiUrl),
+    connectivity: createConnectivityService(apiUrl, deviceAppState),
     appState: deviceAppState,
     keepAwake: deviceKeepAwake,
     random: deviceRandom,

@@ -1,16 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { createFakeDependencies } from '@/testing/createFakeDependencies';
+
 import { createConnectivityService } from '../connectivity';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 function subscribeToConnectivity() {
   const listener = jest.fn();
-  createConnectivityService('https://api.example.test').subscribe(listener);
+  const { appState, device } = createFakeDependencies();
+  createConnectivityService('https://api.example.test', appState).subscribe(listener);
   return {
+    device,
     listener,
     configuration: NetInfo.configure.mock.lastCall[0],
     emitState: NetInfo.addEventListener.mock.lastCall[0],
@@ -45,4 +50,13 @@ it('does not report a network change that keeps the connection', () => {
   emitState({ type: 'cellular', isConnected: true, isInternetReachable: true });
 
   expect(listener.mock.calls).toEqual([[true]]);
+});
+
+it('reads the network state again on return to the foreground', () => {
+  const { device } = subscribeToConnectivity();
+  device.setIsForeground(false);
+
+  device.setIsForeground(true);
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
