@@ -13,7 +13,7 @@ import {
 
 import type { FileService, PhotoPurpose, PhotoService, RandomService } from './dependencies';
 
-/** Access to the encoder's output, which lies outside the document directory. */
+/** Access to source images and the encoder's output, which lie outside the document directory. */
 export interface TemporaryFiles {
   getByteCount(uri: string): Promise<number>;
   deleteFile(uri: string): void;
@@ -84,6 +84,8 @@ export function createPhotoService(
         );
         const path = `photos/${random.generateUuid()}.jpg`;
         await files.importFile(uri, path);
+        // A day's full-resolution shots would otherwise fill gigabytes of the cache directory.
+        temporaryFiles.deleteFile(sourceUri);
         return { path, width, height };
       } finally {
         original.release();

@@ -71,8 +71,8 @@ it.each([
   expect(metadata.size).toBeLessThanOrEqual(maxByteCount);
 });
 
-it('leaves no oversized attempt behind', async () => {
+it('leaves neither the source nor an oversized attempt behind', async () => {
   await storePhoto(createNoisyImage().jpeg(), 'detail');
 
-  expect([...filesByUri.keys()]).toEqual([SOURCE_URI, 'photos/photo-id.jpg']);
+  expect([...filesByUri.keys()]).toEqual(['photos/photo-id.jpg']);
 });
