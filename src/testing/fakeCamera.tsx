@@ -3,7 +3,8 @@ import type { BarcodeScanningResult, CameraViewProps } from 'expo-camera';
 import { Component } from 'react';
 import { create } from 'zustand';
 
-export type CameraPermissionStatus = 'granted' | 'denied' | 'undetermined';
+/** `expired` is the state after Android's "Only this time". */
+export type CameraPermissionStatus = 'granted' | 'denied' | 'undetermined' | 'expired';
 
 const usePermissionStatus = create<CameraPermissionStatus>(() => 'granted');
 const mountedCameras = new Set<CameraView>();
@@ -19,9 +20,9 @@ export function showCodeToCamera(data: string) {
   return act(async () => mountedCameras.forEach(({ props }) => props.onBarcodeScanned?.(result)));
 }
 
-/** The user accepts the prompt, which the system shows only once. */
+/** The user accepts the prompt, which the system does not show after a denial. */
 async function requestPermission() {
-  if (usePermissionStatus.getState() === 'undetermined') setCameraPermission('granted');
+  if (usePermissionStatus.getState() !== 'denied') setCameraPermission('granted');
   return { granted: usePermissionStatus.getState() === 'granted' };
 }
 
@@ -30,7 +31,11 @@ async function requestPermission() {
 export function useCameraPermissions() {
   const status = usePermissionStatus();
   return [
-    { status, granted: status === 'granted' },
+    {
+      status: status === 'expired' ? 'denied' : status,
+      granted: status === 'granted',
+      canAskAgain: status !== 'denied',
+    },
     requestPermission,
     usePermissionStatus.getState,
   ];
