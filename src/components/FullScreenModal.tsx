@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,8 +15,11 @@ interface FullScreenModalProps {
 
 /** Covers a form without unmounting it. It cannot hold a bottom sheet, which would open behind it. */
 export function FullScreenModal({ label, onClose, children }: FullScreenModalProps): ReactNode {
+  // A native modal would also cover a screen that a link opens above its own.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       aria-label={label}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       statusBarTranslucent

@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layoutStyles } from './layout';
 import { Snackbar } from './Snackbar';
-import { createThemedStyles } from './theme';
+import { FontScaleLimit } from './Text';
+import { createThemedStyles, useIsLargeText } from './theme';
 
 export interface ScreenProps {
   /** A TabHeader, BackHeader or ModalHeader. */
   header?: ReactNode;
-  /** An ActionBar. It stays above the keyboard. */
+  /** An ActionBar. It stays above the keyboard, unless large text makes it too tall for that. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   // The keyboard covers the home indicator, so its inset is not needed above the keyboard.
   const keyboardOffset = { opened: insets.bottom };
 
@@ -31,7 +33,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={layoutStyles.column}>{header}</View>
+      <View style={layoutStyles.column}>
+        <FontScaleLimit>{header}</FontScaleLimit>
+      </View>
       <View style={[layoutStyles.column, layoutStyles.fill]}>
         {children}
         {isFocused && (
@@ -39,11 +43,15 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
             offset={keyboardOffset}
             style={[styles.snackbarArea, { bottom: footer ? 0 : insets.bottom }]}
           >
-            <Snackbar />
+            <FontScaleLimit>
+              <Snackbar />
+            </FontScaleLimit>
           </KeyboardStickyView>
         )}
       </View>
-      <KeyboardStickyView offset={keyboardOffset}>{footer}</KeyboardStickyView>
+      <KeyboardStickyView enabled={!isLargeText} offset={keyboardOffset}>
+        {footer}
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { layoutStyles, useListContentStyle } from './layout';
 import { Screen, type ScreenProps } from './Screen';
 import { ScrollIntoViewContext } from './scrollIntoView';
-import { spacing } from './theme';
+import { spacing, useIsLargeText } from './theme';
 
 interface ScrollScreenProps extends ScreenProps {
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -20,6 +20,7 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactNode {
   const contentStyle = useListContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
+  const heightAboveKeyboard = useIsLargeText() ? 0 : footerHeight;
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const viewportRef = useRef<View>(null);
   const contentRef = useRef<View>(null);
@@ -47,7 +48,7 @@ export function ScrollScreen({
       <View ref={viewportRef} style={layoutStyles.fill}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={footerHeight + spacing.xxl}
+          bottomOffset={heightAboveKeyboard + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={contentStyle}

@@ -15,6 +15,7 @@ import { layoutStyles } from './layout';
 import { IsInSheetContext, type SheetContent } from './sheetContexts';
 import { Text } from './Text';
 import { createThemedStyles, durationsMs, radii, sizes, spacing } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { useHardwareBack } from './useHardwareBack';
 
 const ANIMATION = { duration: durationsMs.long };
@@ -40,6 +41,8 @@ export function SheetPanel({
   const sideMargin = Math.max(0, (useWindowDimensions().width - sizes.maxContentWidth) / 2);
   const sheetRef = useRef<GorhomBottomSheet>(null);
   useHardwareBack(isTopmost, content.onClose);
+  // A sheet is not a native window, so the screen reader does not report that it opened.
+  useAnnouncement(isTopmost ? content.title : undefined);
 
   useEffect(() => {
     if (isOpen) return;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors, type ColorName } from './theme';
@@ -10,6 +10,15 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   screenTitle: 1.4,
   tabLabel: 1.15,
 };
+
+const FIXED_AREA_MAX_FONT_SCALE = 1.4;
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+/** Limits the font scale in an area that cannot scroll, such as a header or the camera. */
+export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -25,9 +34,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
+  const areaMaxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? areaMaxFontScale}
       style={[getTextStyle(variant, weight), { color: colors[color] }, style]}
       {...textProps}
     />

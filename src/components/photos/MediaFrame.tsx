@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/i18n/common';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
+import { FontScaleLimit, Text } from '@/ui/Text';
 import { createThemedStyles, radii, sizes, spacing } from '@/ui/theme';
 import type { TextVariant } from '@/ui/typography';
 
@@ -43,12 +43,12 @@ export function MediaFrame({
             <IconButton icon={X} label={commonStrings.close} variant="overlay" onPress={onClose} />
           )}
         </View>
-        <View role="heading" style={styles.title}>
+        <View accessible role="heading" style={styles.title}>
           <OverlayPill label={title} variant="label" />
         </View>
         <View style={styles.corner}>{action}</View>
       </View>
-      {children}
+      <FontScaleLimit>{children}</FontScaleLimit>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { StorageError } from '@platemark/core/errors/storageError';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { renderComponent } from '@/testing/renderComponent';
 import { chooseOption, fillField, pressButton } from '@/testing/userActions';
@@ -10,9 +11,12 @@ import { ActionBar } from '../ActionBar';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { DateField } from '../DateField';
+import { ModalHeader } from '../Header';
 import { LoadingPlaceholder } from '../LoadingPlaceholder';
+import { ScrollScreen } from '../ScrollScreen';
 import { SelectField } from '../SelectField';
 import { TagBadge } from '../TagBadge';
+import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { useSnackbar } from '../useSnackbar';
 
@@ -38,6 +42,12 @@ describe('ConfirmationSheet', () => {
     renderComponent(<DeleteButton onConfirm={onConfirm} />);
     await pressButton('Delete asset');
   }
+
+  it('announces its title to screen readers', async () => {
+    await openSheet();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Delete?');
+  });
 
   it('hides the screen behind it from screen readers', async () => {
     await openSheet();
@@ -179,4 +189,37 @@ it('shows no loading placeholder during a short wait', () => {
   act(() => jest.advanceTimersByTime(100));
 
   expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+// The Jest presets report this scale.
+describe('a screen at font scale 2', () => {
+  function renderScreen() {
+    renderComponent(
+      <ScrollScreen header={<ModalHeader title="Header" />} footer={<Text>Footer</Text>}>
+        <Text>Content</Text>
+      </ScrollScreen>,
+    );
+  }
+
+  it('limits the text size of its header', () => {
+    renderScreen();
+
+    expect(screen.getByText('Header')).toHaveProp('maxFontSizeMultiplier', 1.4);
+  });
+
+  it('scales its scrolling content in full', () => {
+    renderScreen();
+
+    expect(screen.getByText('Content').props.maxFontSizeMultiplier).toBeUndefined();
+  });
+
+  it('leaves its footer behind the keyboard', () => {
+    renderScreen();
+
+    const footer = screen
+      .UNSAFE_getAllByType(KeyboardStickyView)
+      .find((view) => view.props.offset && within(view).queryByText('Footer'));
+
+    expect(footer.props.enabled).toBe(false);
+  });
 });
