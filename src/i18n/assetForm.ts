@@ -5,4 +5,9 @@ export const assetFormStrings = {
   scanInto: (fieldLabel: string): string => `Scan ${fieldLabel.toLowerCase()}`,
   scanHint: 'Hold one barcode inside the frame, and cover the others.',
   typeInstead: 'Type it instead',
+  outdatedAnalysis: {
+    title: 'The analysis is of the old photos',
+    replaced: 'Saving discards it and analyses these photos instead, for 1\u00a0credit.',
+    discarded: 'Saving discards it.',
+  },
 } as const;

@@ -22,6 +22,8 @@ import { goBack } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
+import { OutdatedAnalysisAlert } from './OutdatedAnalysisAlert';
+
 const HEADER = <ModalHeader title={assetFormStrings.editTitle} />;
 
 export function EditAssetScreen({ assetId }: { assetId: string }): ReactNode {
@@ -76,6 +78,7 @@ function EditAssetForm({ asset }: { asset: LocalAsset }): ReactNode {
       }
     >
       <PhotoSlots editor={photoEditor} isCompact />
+      <OutdatedAnalysisAlert asset={base} photos={photoEditor.photos} />
       <AssetFields form={form}>
         <TypeAndConditionFields value={typeAndCondition} onChange={setTypeAndCondition} />
       </AssetFields>

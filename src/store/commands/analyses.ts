@@ -50,6 +50,17 @@ export function enqueueAnalysis(
   });
 }
 
+/** Removes the request for `analysisId` if it is still in the outbox, so that it costs no credit. */
+export function removeAnalysisRequest(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  analysisId: string,
+): void {
+  for (const operation of store.outbox.listRecordOperations(analysisId)) {
+    store.outbox.removeOperation(transaction, operation.id);
+  }
+}
+
 /** Searches the loaded analyses. */
 export function hasUnfinishedAnalysis(store: WorkspaceStore, assetId: string): boolean {
   const analysis = getOpenAnalysis(store, assetId);

@@ -1,9 +1,17 @@
+import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+
 import type { LocalAsset, RecordValues } from '../localRecords';
 import type { SideEffect } from '../outbox/operation';
+import { findOutdatedAnalysis } from '../queries/analyses';
 import { getRecord } from '../queries/records';
 import type { Transaction } from '../storage/transaction';
 import type { WorkspaceStore } from '../workspaceStore';
-import { enqueueAnalysis, hasUnfinishedAnalysis, setNoCreditAnalysis } from './analyses';
+import {
+  enqueueAnalysis,
+  hasUnfinishedAnalysis,
+  removeAnalysisRequest,
+  setNoCreditAnalysis,
+} from './analyses';
 import { enqueueBinding } from './labels';
 import { enqueueSave } from './saveRecords';
 
@@ -30,7 +38,10 @@ function reviewAnalysis(
   return isUnknownToServer ? [] : [{ collection: 'analyses', recordIds: [analysisId], patch }];
 }
 
-/** Like `saveRecord`, with the steps that can accompany saving an asset. */
+/**
+ * Like `saveRecord`, with the steps that can accompany saving an asset. Replacing or removing a
+ * photo closes the unreviewed analysis, whose results describe the old photo, and queues a new one.
+ */
 export async function saveAsset(
   store: WorkspaceStore,
   values: RecordValues<'assets'>,
@@ -40,13 +51,24 @@ export async function saveAsset(
   if (labelToken) {
     await store.cache.loadRecords('labels');
   }
+  if (base) {
+    await store.cache.loadRecords('analyses', base.inventoryId);
+  }
   return store.runTransaction((transaction) => {
     const isNew = !getRecord(store, 'assets', values.id);
-    const sideEffects = reviewedAnalysisId
-      ? reviewAnalysis(store, transaction, values.id, reviewedAnalysisId)
+    const outdatedAnalysis = base && findOutdatedAnalysis(store, base, values.photos);
+    if (outdatedAnalysis) {
+      removeAnalysisRequest(store, transaction, outdatedAnalysis.id);
+    }
+    const closedAnalysisId = outdatedAnalysis?.id ?? reviewedAnalysisId;
+    const sideEffects = closedAnalysisId
+      ? reviewAnalysis(store, transaction, values.id, closedAnalysisId)
       : [];
     const asset = enqueueSave(store, transaction, 'assets', { values, base }, sideEffects);
-    if (requestAnalysis && (isNew || !hasUnfinishedAnalysis(store, asset.id))) {
+    const needsAnalysis = outdatedAnalysis
+      ? hasAnalysablePhoto(asset.photos)
+      : requestAnalysis && (isNew || !hasUnfinishedAnalysis(store, asset.id));
+    if (needsAnalysis) {
       enqueueAnalysis(store, transaction, asset);
     }
     if (labelToken) {

@@ -1,6 +1,9 @@
 import type { Analysis } from '@platemark/core/api/records';
+import { findPhoto } from '@platemark/core/assets/photos';
+import { isSamePhoto } from '@platemark/core/conflicts/mergeFields';
 
-import type { LocalAsset } from '../localRecords';
+import { isUnfinishedAnalysis } from '../collections';
+import type { LocalAsset, LocalPhoto, PhotoReference } from '../localRecords';
 import { isOperationOn } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';
 import { getRecord, listRecords } from './records';
@@ -63,6 +66,20 @@ export function getOpenAnalysis(store: WorkspaceStore, assetId: string): Analysi
     return noCredit.analysis;
   }
   return newest?.reviewedAt === null ? newest : undefined;
+}
+
+/** Returns the loaded waiting or ready analysis of `asset` if `photos` lacks one that it reads. */
+export function findOutdatedAnalysis(
+  store: WorkspaceStore,
+  asset: LocalAsset,
+  photos: readonly (PhotoReference & Pick<LocalPhoto, 'slot'>)[],
+): Analysis | undefined {
+  if (asset.photos.every((photo) => isSamePhoto(photo, findPhoto(photos, photo.slot)))) {
+    return undefined;
+  }
+  const analysis = getOpenAnalysis(store, asset.id);
+  const isUsable = analysis && (analysis.status === 'done' || isUnfinishedAnalysis(analysis));
+  return isUsable ? analysis : undefined;
 }
 
 /** Returns the inventories whose assets and analyses `listOpenAnalyses` needs loaded. */

@@ -1,6 +1,6 @@
 import { requestAnalyses } from '@/store/commands/analyses';
 import { countAvailableCredits, getOpenAnalysis, listOpenAnalyses } from '@/store/queries/analyses';
-import { buildAnalysis, buildAsset, TIMESTAMP } from '@/testing/builders';
+import { buildAnalysis, buildAsset, buildPhoto, TIMESTAMP } from '@/testing/builders';
 import { startSyncDevice, waitUntilIdle } from '@/testing/startSyncDevice';
 
 import { openWorkspace } from '../openWorkspace';
@@ -117,5 +117,60 @@ describe('without a credit', () => {
 
     expect(listOpenAnalyses(device.store)).toEqual([]);
     expect(device.server.listRequests(/^PUT/).at(-1).body).not.toHaveProperty('reviewedAnalysisId');
+  });
+});
+
+describe('changing photos before the review', () => {
+  async function startWithAnalysis(status = 'done') {
+    const asset = buildAsset({ photos: [buildPhoto()] });
+    const analysis = buildAnalysis({ assetId: asset.id, status });
+    const device = await startSyncDevice({ assets: [asset], analyses: [analysis] });
+    return { device, asset, analysis };
+  }
+
+  it.each(['running', 'done'])('closes an analysis that is %s on the server', async (status) => {
+    const { device, asset, analysis } = await startWithAnalysis(status);
+
+    await device.editAsset(asset.id, { photos: [await device.takePhoto()] });
+
+    expect(device.server.getRecord('analyses', analysis.id).reviewedAt).not.toBeNull();
+  });
+
+  it('replaces the old proposals by a queued analysis at once, also offline', async () => {
+    const { device, asset } = await startWithAnalysis();
+    await device.setIsOnline(false);
+
+    await device.editAsset(asset.id, { photos: [await device.takePhoto()] });
+
+    expect(getOpenAnalysis(device.store, asset.id)).toMatchObject({ status: 'queued', version: 0 });
+  });
+
+  it('requests only one analysis if the first was not sent yet', async () => {
+    const device = await startSyncDevice({ isOnline: false });
+    const photos = [await device.takePhoto()];
+    const asset = await device.createAsset({ photos }, { requestAnalysis: true });
+    await device.editAsset(asset.id, { photos: [await device.takePhoto()] });
+
+    await device.setIsOnline(true);
+
+    expect(device.server.listRecords('analyses')).toMatchObject([{ reviewedAt: null }]);
+  });
+
+  it('queues no analysis when no photo is left', async () => {
+    const { device, asset } = await startWithAnalysis();
+
+    await device.editAsset(asset.id, { photos: [] });
+
+    expect(getOpenAnalysis(device.store, asset.id)).toBeUndefined();
+  });
+
+  it('keeps the analysis when a photo is only added', async () => {
+    const { device, asset, analysis } = await startWithAnalysis();
+
+    await device.editAsset(asset.id, {
+      photos: [...asset.photos, await device.takePhoto('detail')],
+    });
+
+    expect(getOpenAnalysis(device.store, asset.id).id).toBe(analysis.id);
   });
 });

@@ -74,7 +74,7 @@ export function putRecord(
     ...(currentRecord && 'qrToken' in currentRecord && { qrToken: currentRecord.qrToken }),
     version: values.version + 1,
   });
-  if (reviewedAnalysisId) {
+  if (reviewedAnalysisId && database.getRecord('analyses', reviewedAnalysisId)) {
     database.updateRecord('analyses', reviewedAnalysisId, { reviewedAt: record.updatedAt });
   }
   return 'token' in record ? { ...record, asset: bindLabel(database, record) } : record;

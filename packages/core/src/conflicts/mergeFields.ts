@@ -89,7 +89,7 @@ function createCustomField(key: string): MergeField<WithCustomFields> {
 }
 
 /** A photo is identified by its `localPath` until it is uploaded, and then by its `storageKey`. */
-function isSamePhoto(first?: ComparablePhoto, second?: ComparablePhoto): boolean {
+export function isSamePhoto(first?: ComparablePhoto, second?: ComparablePhoto): boolean {
   if (!first || !second) {
     return first === second;
   }

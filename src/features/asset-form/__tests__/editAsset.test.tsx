@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildAsset, buildAssetType, buildFieldDefinition, buildPhoto } from '@/testing/builders';
+import {
+  buildAnalysis,
+  buildAsset,
+  buildAssetType,
+  buildFieldDefinition,
+  buildPhoto,
+} from '@/testing/builders';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { chooseOption, fillField, pressButton } from '@/testing/userActions';
 
@@ -64,6 +70,16 @@ it('replaces one photo and keeps the others', async () => {
 
   const storageKey = expect.not.stringContaining(photos[1].storageKey);
   expect((await saveForm()).photos).toMatchObject([photos[0], { slot: 'nameplate', storageKey }]);
+});
+
+it('warns that replacing a photo discards the unreviewed analysis', async () => {
+  const asset = buildAsset({ photos: [buildPhoto()] });
+  await renderEditAsset({ asset, analyses: [buildAnalysis({ assetId: asset.id })] });
+
+  await pressButton('Replace nameplate photo');
+  await pressButton('Choose from library');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/analyses these photos instead/);
 });
 
 it('asks before it discards an edit', async () => {

@@ -60,10 +60,11 @@ function describeNetChange(
 export function summarizeOperations(operations: OperationGroup, context: HistoryContext): string {
   const change = getNetChange(operations);
   const hasBinding = operations.some(({ record }) => 'token' in record && record.assetId !== null);
+  const hasAnalysisRequest = operations.some(({ collection }) => collection === 'analyses');
   const summary = joinDetails(
     change && describeNetChange(change, context),
-    operations.some(({ collection }) => collection === 'analyses') && strings.analysisQueued,
-    operations.some(getReviewedAnalysisId) && strings.reviewed,
+    hasAnalysisRequest && strings.analysisQueued,
+    !hasAnalysisRequest && operations.some(getReviewedAnalysisId) && strings.reviewed,
     hasBinding && strings.newLabel,
   );
   return summary ? summary.charAt(0).toUpperCase() + summary.slice(1) : strings.edited;
