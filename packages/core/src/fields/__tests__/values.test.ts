@@ -60,6 +60,9 @@ describe('number text', () => {
 });
 
 describe('calendar dates', () => {
+  const BRISBANE = 'Australia/Brisbane';
+  const HONOLULU = 'Pacific/Honolulu';
+
   // Jest cannot change the time zone of its own process.
   function evaluateInTimeZone(timeZone, expression) {
     const script = `const dates = require('${require.resolve('../calendarDate')}'); ${expression}`;
@@ -67,16 +70,23 @@ describe('calendar dates', () => {
     return execFileSync(process.execPath, ['-r', 'tsx/cjs', '-p', script], options).trim();
   }
 
-  it('keep their day through the date picker in Brisbane', () => {
-    const expression = `dates.serializeCalendarDate(dates.parseCalendarDate('2024-07-13'))`;
+  function saveThroughPicker(storedDate, timeZone) {
+    const expression = `dates.serializeCalendarDate(dates.parseCalendarDate('${storedDate}'))`;
+    return evaluateInTimeZone(timeZone, expression);
+  }
 
-    expect(evaluateInTimeZone('Australia/Brisbane', expression)).toBe('2024-07-13');
+  it('show the same day in Honolulu after three saves in Brisbane', () => {
+    const storedDate = [BRISBANE, BRISBANE, BRISBANE].reduce(saveThroughPicker, '2024-07-13');
+
+    const text = evaluateInTimeZone(HONOLULU, `dates.formatCalendarDate('${storedDate}')`);
+
+    expect(text).toBe('13 Jul 2024');
   });
 
-  it('show the same day in Honolulu', () => {
-    const expression = `dates.formatCalendarDate('2024-07-13')`;
+  it('keep their day through three saves on both sides of the date line', () => {
+    const storedDate = [HONOLULU, BRISBANE, HONOLULU].reduce(saveThroughPicker, '2024-07-13');
 
-    expect(evaluateInTimeZone('Pacific/Honolulu', expression)).toBe('13 Jul 2024');
+    expect(storedDate).toBe('2024-07-13');
   });
 });
 
