@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PhotoRecovery } from '@/components/photos/PhotoRecovery';
 import { RootLayout } from '@/features/navigation/RootLayout';
 import { PurchaseRecovery } from '@/features/plan/PurchaseRecovery';
 import { SyncNotices } from '@/features/sync/SyncNotices';
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootRoute(): ReactNode {
   return (
     <RootLayout>
+      <PhotoRecovery />
       <SyncNotices />
       <PurchaseRecovery />
     </RootLayout>

@@ -32,7 +32,7 @@ export const captureStrings = {
   unfinished: {
     title: 'Unfinished capture',
     message: (photoCount: number, capturedAt: string): string =>
-      `${formatCount(photoCount, 'photo')} from ${capturedAt}, not saved as an asset yet.`,
+      `${photoCount > 0 ? formatCount(photoCount, 'photo') : 'Details'} from ${capturedAt}, not saved as an asset yet.`,
     continue: 'Continue capture',
     startOver: 'Start over',
   },

@@ -97,15 +97,20 @@ export interface StoredPhoto {
 }
 
 export interface PhotoService {
-  /** Stores a camera or library image as an upright JPEG without metadata, within its budget. */
+  /**
+   * Stores a camera or library image as an upright JPEG without metadata, within its budget, and
+   * deletes the temporary file `sourceUri`.
+   */
   storePhoto(sourceUri: string, purpose: PhotoPurpose): Promise<StoredPhoto>;
 }
 
-/** Both methods resolve to a temporary URI, or to null when the user cancels. */
+/** Each method resolves to a temporary URI, or to null when the user cancels. */
 export interface ImagePickerService {
   pickFromLibrary(): Promise<string | null>;
   /** Opens the system camera. Rejects without the camera permission. */
   takePhoto(): Promise<string | null>;
+  /** The result of the picker that was open when Android killed the app. It is delivered once. */
+  recoverPhoto(): Promise<string | null>;
 }
 
 export interface ConnectivityService {

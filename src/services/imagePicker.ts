@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -20,5 +21,9 @@ export const deviceImagePicker: ImagePickerService = {
   async takePhoto() {
     await requestCameraPermissionsAsync();
     return getPickedUri(await launchCameraAsync(PICKER_OPTIONS));
+  },
+  async recoverPhoto() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? getPickedUri(result) : null;
   },
 };

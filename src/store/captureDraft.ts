@@ -1,4 +1,5 @@
 import type { Asset } from '@platemark/core/api/records';
+import type { FieldTexts } from '@platemark/core/fields/fieldTexts';
 
 import type { LocalPhoto } from './localRecords';
 import { getLocalValue } from './localValues';
@@ -15,11 +16,13 @@ export type CaptureSettings = Pick<
   labelToken?: string;
 };
 
-/** The capture in progress. Without photos, it only remembers the settings of the last one. */
+/** The capture in progress. Without content, it only remembers the settings of the last one. */
 export interface CaptureDraft {
   settings: CaptureSettings;
   photos: LocalPhoto[];
-  /** When the first of `photos` was added. */
+  /** What the user has typed, which may not be valid yet. */
+  texts: FieldTexts;
+  /** When the first photo or text was added. */
   capturedAt: string | null;
 }
 
@@ -27,20 +30,25 @@ export function getCaptureDraft(store: WorkspaceStore): CaptureDraft | undefined
   return getLocalValue<CaptureDraft>(store, CAPTURE_DRAFT_KEY);
 }
 
-/** Stores `settings`, and `photos` unless they are omitted. */
+export function hasDraftContent({ photos, texts }: CaptureDraft): boolean {
+  return photos.length > 0 || Object.keys(texts).length > 0;
+}
+
+/** Stores `settings`, and `photos` and `texts` unless they are omitted. */
 export function updateCaptureDraft(
   store: WorkspaceStore,
   settings: CaptureSettings,
-  photos?: LocalPhoto[],
+  { photos, texts }: Partial<Pick<CaptureDraft, 'photos' | 'texts'>> = {},
 ): Promise<void> {
   return store.runTransaction((transaction) => {
     const previousDraft = getCaptureDraft(store);
     const draft: CaptureDraft = {
       settings,
       photos: photos ?? previousDraft?.photos ?? [],
+      texts: texts ?? previousDraft?.texts ?? {},
       capturedAt: null,
     };
-    if (draft.photos.length > 0) {
+    if (hasDraftContent(draft)) {
       draft.capturedAt = previousDraft?.capturedAt ?? store.getTimestamp();
     }
     store.localValues.setValue(transaction, CAPTURE_DRAFT_KEY, draft);

@@ -84,6 +84,7 @@ export function createFakeDependencies(overrides: Partial<AppDependencies> = {})
     imagePicker: {
       pickFromLibrary: async () => 'file:///cache/library.heic',
       takePhoto: async () => 'file:///cache/camera.jpg',
+      recoverPhoto: async () => null,
     },
     connectivity: {
       subscribe(listener) {

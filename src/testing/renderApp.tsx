@@ -12,6 +12,7 @@ import type { OpenWorkspace } from '@/sync/openWorkspace';
 import { createTestDevice, type TestDeviceOptions } from './createTestDevice';
 import { setCameraPermission, type CameraPermissionStatus } from './fakeCamera';
 import { platformComponents } from './platformComponents';
+import { RawTextGuard } from './RawTextGuard';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../../app');
 
@@ -52,6 +53,14 @@ export async function renderApp({
     ...options,
     dependencies: { components: platformComponents, ...options.dependencies },
   });
+  return launchApp(device, routes, url);
+}
+
+async function launchApp(
+  device: Awaited<ReturnType<typeof createTestDevice>>,
+  routes: string[],
+  url: string,
+) {
   const workspaceRef = createRef<OpenWorkspace>();
 
   function WorkspaceProbe() {
@@ -65,7 +74,7 @@ export async function renderApp({
       <DependenciesContext value={device.dependencies}>
         <SessionProvider>
           <WorkspaceProbe />
-          {children}
+          <RawTextGuard>{children}</RawTextGuard>
         </SessionProvider>
       </DependenciesContext>
     );
@@ -80,5 +89,10 @@ export async function renderApp({
     getWorkspace: () => workspaceRef.current!,
     getPathname: view.getPathname,
     getSearchParams: view.getSearchParams,
+    /** Keeps only what is in storage, and resolves to the new launch. */
+    restartApp() {
+      view.unmount();
+      return launchApp(device, routes, '/');
+    },
   };
 }

@@ -7,7 +7,8 @@ import {
 } from '@platemark/core/assets/photos';
 import type { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDependencies } from '@/hooks/useDependencies';
 import { cameraStrings } from '@/i18n/camera';
@@ -22,11 +23,16 @@ import { spacing } from '@/ui/theme';
 import { FullScreenModal } from '../FullScreenModal';
 import { OverlayPill } from '../photos/MediaFrame';
 import { SlotStrip } from '../photos/SlotStrip';
-import type { PendingUri, PhotoQueue } from '../photos/usePhotoQueue';
+import type { PhotoEditor } from '../photos/usePhotoEditor';
+import type { PickerSource } from '../photos/usePhotoPicker';
+import type { PendingUri } from '../photos/usePhotoQueue';
 import { CameraFrame } from './CameraFrame';
 import { CornerGuides } from './CornerGuides';
 import { NameplateCheck } from './NameplateCheck';
 import { ShutterRow } from './ShutterRow';
+
+/** A taller preview hides the sensor's sides, so a plate that fills the guides gets fewer pixels. */
+const SENSOR_ASPECT_RATIO = 3 / 4;
 
 /** Saves the asset without leaving the camera. */
 export interface CameraSaveAction {
@@ -37,7 +43,7 @@ export interface CameraSaveAction {
 }
 
 interface PhotoCameraProps {
-  queue: PhotoQueue;
+  editor: PhotoEditor;
   initialSlot: PhotoSlot;
   saveAction?: CameraSaveAction;
   onClose(): void;
@@ -45,18 +51,20 @@ interface PhotoCameraProps {
 
 /** The full-screen camera. After each shot it advances to the first empty slot. */
 export function PhotoCamera({
-  queue,
+  editor,
   initialSlot,
   saveAction,
   onClose,
 }: PhotoCameraProps): ReactNode {
-  const { haptics, imagePicker } = useDependencies();
+  const { haptics } = useDependencies();
+  const insets = useSafeAreaInsets();
+  const maxPreviewHeight = useWindowDimensions().width / SENSOR_ASPECT_RATIO;
   const cameraRef = useRef<CameraView>(null);
   const [isCameraIdle, setIsCameraIdle] = useState(false);
   const [selectedSlot, setSelectedSlot] = useState<PhotoSlot | null>(initialSlot);
   const [lastShotSlot, setLastShotSlot] = useState<PhotoSlot | null>(null);
-  const slot = selectedSlot ?? findEmptySlot(queue.photos);
-  const nameplateShot = lastShotSlot === 'nameplate' && findPhoto(queue.photos, 'nameplate');
+  const slot = selectedSlot ?? findEmptySlot(editor.photos);
+  const nameplateShot = lastShotSlot === 'nameplate' && findPhoto(editor.photos, 'nameplate');
   const shownSlot = nameplateShot ? 'nameplate' : slot;
 
   function selectSlot(nextSlot: PhotoSlot | null): void {
@@ -84,11 +92,11 @@ export function PhotoCamera({
   }
 
   function addShot(): void {
-    if (slot) queue.addShot(slot, advanceAfterPhoto(slot, takePicture()));
+    if (slot) editor.addShot(slot, advanceAfterPhoto(slot, takePicture()));
   }
 
-  function addPickedPhoto(pendingUri: PendingUri): void {
-    if (slot) queue.addPickedPhoto(slot, advanceAfterPhoto(slot, pendingUri));
+  function addPickedPhoto(source: PickerSource): void {
+    if (slot) editor.addPickedPhoto(slot, advanceAfterPhoto(slot, editor.openPicker(source, slot)));
   }
 
   return (
@@ -97,6 +105,7 @@ export function PhotoCamera({
         title={shownSlot ? PHOTO_SLOT_LABELS[shownSlot] : cameraStrings.allPhotosTaken}
         cameraProps={{
           ref: cameraRef,
+          style: [layoutStyles.fill, { marginTop: insets.top, maxHeight: maxPreviewHeight }],
           responsiveOrientationWhenOrientationLocked: true,
           onCameraReady: () => setIsCameraIdle(true),
         }}
@@ -122,10 +131,10 @@ export function PhotoCamera({
         }
         onClose={onClose}
       >
-        <InlineAlert tone="danger" message={queue.errorMessage ?? saveAction?.errorMessage} />
+        <InlineAlert tone="danger" message={editor.errorMessage ?? saveAction?.errorMessage} />
         <SlotStrip
           slots={PHOTO_SLOTS}
-          photos={queue.photos}
+          photos={editor.photos}
           selectedSlot={shownSlot}
           onSelect={selectSlot}
         />
@@ -134,8 +143,8 @@ export function PhotoCamera({
             isDisabled={!slot}
             isCameraIdle={isCameraIdle}
             onShutter={addShot}
-            onLibrary={() => addPickedPhoto(imagePicker.pickFromLibrary())}
-            onSystemCamera={() => addPickedPhoto(imagePicker.takePhoto())}
+            onLibrary={() => addPickedPhoto('library')}
+            onSystemCamera={() => addPickedPhoto('systemCamera')}
           />
         )}
         <CameraActions

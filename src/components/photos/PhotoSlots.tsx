@@ -60,7 +60,7 @@ export function PhotoSlots({
       )}
       {editor.cameraSlot && (
         <PhotoCamera
-          queue={editor}
+          editor={editor}
           initialSlot={editor.cameraSlot}
           saveAction={cameraSaveAction}
           onClose={editor.closeCamera}

@@ -1,10 +1,19 @@
 import type { PhotoSlot } from '@platemark/core/api/records';
 import { useState } from 'react';
 
-import { useDependencies } from '@/hooks/useDependencies';
-
 import { useCameraPermission } from '../camera/useCameraPermission';
-import { usePhotoQueue, type PhotoQueue, type PhotoQueueOptions } from './usePhotoQueue';
+import { usePhotoPicker, type PickerSource } from './usePhotoPicker';
+import {
+  usePhotoQueue,
+  type PendingUri,
+  type PhotoQueue,
+  type PhotoQueueOptions,
+} from './usePhotoQueue';
+
+interface PhotoEditorOptions extends PhotoQueueOptions {
+  /** Called before a system picker opens, to store what must survive a restart. */
+  onPickerOpen?(): void;
+}
 
 export interface PhotoEditor extends PhotoQueue {
   /** The slot that the camera was opened for; null while it is closed. */
@@ -14,17 +23,26 @@ export interface PhotoEditor extends PhotoQueue {
   openCamera(slot: PhotoSlot): Promise<void>;
   closeCamera(): void;
   openLibrary(slot: PhotoSlot): void;
+  /** Opens a system picker. The caller passes the result to `addPickedPhoto`. */
+  openPicker(source: PickerSource, slot: PhotoSlot): PendingUri;
 }
 
 /** The state behind PhotoSlots. */
-export function usePhotoEditor(options: PhotoQueueOptions): PhotoEditor {
-  const { imagePicker } = useDependencies();
+export function usePhotoEditor(options: PhotoEditorOptions): PhotoEditor {
   const permission = useCameraPermission();
   const queue = usePhotoQueue(options);
+  const pickPhoto = usePhotoPicker<PhotoSlot>((slot, uri) =>
+    queue.addShot(slot, Promise.resolve(uri)),
+  );
   const [cameraSlot, setCameraSlot] = useState<PhotoSlot | null>(null);
 
+  function openPicker(source: PickerSource, slot: PhotoSlot): PendingUri {
+    options.onPickerOpen?.();
+    return pickPhoto(source, slot);
+  }
+
   function openLibrary(slot: PhotoSlot): void {
-    queue.addPickedPhoto(slot, imagePicker.pickFromLibrary());
+    queue.addPickedPhoto(slot, openPicker('library', slot));
   }
 
   async function openCamera(slot: PhotoSlot): Promise<void> {
@@ -42,5 +60,6 @@ export function usePhotoEditor(options: PhotoQueueOptions): PhotoEditor {
     openCamera,
     closeCamera: () => setCameraSlot(null),
     openLibrary,
+    openPicker,
   };
 }

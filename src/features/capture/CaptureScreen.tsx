@@ -50,7 +50,7 @@ export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode 
 
 function CaptureSteps({ target }: { target: CaptureTarget }): ReactNode {
   const draft = useCaptureDraft(target);
-  const [isManual, setIsManual] = useState(false);
+  const [isManual, setIsManual] = useState(() => Object.keys(draft.getStoredTexts()).length > 0);
   return isManual ? (
     <ManualEntryStep
       key={draft.asset.id}

@@ -1,12 +1,10 @@
 import type { Asset } from '@platemark/core/api/records';
-import { useAssetForm } from '@platemark/core/fields/useAssetForm';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { AssetFields } from '@/components/asset-form/AssetFields';
 import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
-import { useFieldFormContext } from '@/components/asset-form/useFieldFormContext';
 import { PhotoSlots } from '@/components/photos/PhotoSlots';
 import { useAvailableCredits } from '@/hooks/useAnalyses';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -20,8 +18,10 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { useSnackbar } from '@/ui/useSnackbar';
 
+import { RestoredDraftAlert } from './RestoredDraftAlert';
 import { SettingsFields } from './SettingsFields';
 import type { CaptureDraftEditor } from './useCaptureDraft';
+import { useDraftForm } from './useDraftForm';
 
 interface ManualEntryStepProps {
   draft: CaptureDraftEditor;
@@ -33,8 +33,7 @@ export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProp
   const showSnackbar = useSnackbar();
   const hasCredit = useAvailableCredits() > 0;
   const hasPhoto = photoEditor.photos.length > 0;
-  const context = useFieldFormContext(draft.asset, draft.settings.typeId);
-  const form = useAssetForm({ ...context, hasPhoto });
+  const form = useDraftForm(draft);
   const { discardSheet, allowExit } = useDiscardGuard(hasPhoto || form.isDirty, {
     ...strings.discard,
     onDiscard: draft.discardDraft,
@@ -86,6 +85,7 @@ export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProp
         </ActionBar>
       }
     >
+      {draft.isRestored && <RestoredDraftAlert onDiscard={draft.discardDraft} />}
       <PhotoSlots editor={photoEditor} isCompact />
       <AssetFields form={form}>
         <SettingsFields draft={draft} />

@@ -1,7 +1,7 @@
 import type { AssetType, Inventory } from '@platemark/core/api/records';
 import { DEFAULT_CONDITION } from '@platemark/core/assets/conditions';
 
-import type { CaptureDraft, CaptureSettings } from '@/store/captureDraft';
+import { hasDraftContent, type CaptureDraft, type CaptureSettings } from '@/store/captureDraft';
 
 /** Where the user asked to add an asset. It is empty when Capture opens from the tab bar. */
 export type CaptureTarget = Partial<
@@ -11,6 +11,8 @@ export type CaptureTarget = Partial<
 interface SettingsSources {
   target: CaptureTarget;
   draft: CaptureDraft | undefined;
+  /** The draft's first photo is still to come, from a picker that a restart interrupted. */
+  isAwaitingPhoto: boolean;
   inventories: readonly Inventory[];
   assetTypes: readonly AssetType[];
 }
@@ -24,8 +26,8 @@ function resolveTarget({ target, draft, inventories }: SettingsSources): Capture
 
 /** An unfinished capture keeps its own settings, wherever Capture was opened from. */
 export function getInitialSettings(sources: SettingsSources): CaptureSettings {
-  const { draft, assetTypes } = sources;
-  if (draft && draft.photos.length > 0) return draft.settings;
+  const { draft, isAwaitingPhoto, assetTypes } = sources;
+  if (draft && (hasDraftContent(draft) || isAwaitingPhoto)) return draft.settings;
 
   const { inventoryId = '', folderId = null, locationId = null } = resolveTarget(sources);
   const assetType =

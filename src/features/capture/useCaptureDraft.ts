@@ -1,6 +1,7 @@
 import type { Asset } from '@platemark/core/api/records';
 import { createAsset } from '@platemark/core/assets/newAsset';
 import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import type { FieldTexts } from '@platemark/core/fields/fieldTexts';
 import { useRef, useState } from 'react';
 
 import { usePhotoEditor, type PhotoEditor } from '@/components/photos/usePhotoEditor';
@@ -17,6 +18,7 @@ import {
 } from '@/store/captureDraft';
 import { saveAsset } from '@/store/commands/saveAsset';
 import type { LocalAsset } from '@/store/localRecords';
+import { getPickerRequest } from '@/store/pickerRequest';
 
 import { getInitialSettings, type CaptureTarget } from './initialSettings';
 
@@ -32,11 +34,13 @@ export interface CaptureDraftEditor {
   /** False until one is chosen, and after the chosen one is deleted. */
   hasInventory: boolean;
   canChooseInventory: boolean;
-  /** The photos are those of a capture that was unfinished when the app closed. */
+  /** The capture was unfinished when the app closed. */
   isRestored: boolean;
   savedCount: number;
   updateSettings(changes: Partial<CaptureSettings>): void;
-  /** Deletes the photos, and returns to the position that Capture was opened for. */
+  getStoredTexts(): FieldTexts;
+  storeTexts(texts: FieldTexts): void;
+  /** Deletes the photos and texts, and returns to the position that Capture was opened for. */
   discardDraft(): Promise<void>;
   /** Saves `values` with the photos, and empties the stored draft in the same transaction. */
   saveDraft(values: Asset, options: SaveOptions): Promise<LocalAsset>;
@@ -51,10 +55,16 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
   const inventories = useRecords('inventories');
   const assetTypes = useRecords('assetTypes');
   const readSettings = (): CaptureSettings =>
-    getInitialSettings({ target, draft: getCaptureDraft(store), inventories, assetTypes });
+    getInitialSettings({
+      target,
+      draft: getCaptureDraft(store),
+      isAwaitingPhoto: getPickerRequest(store) !== undefined,
+      inventories,
+      assetTypes,
+    });
 
   const [draftPhotos] = useState(() => getCaptureDraft(store)?.photos ?? []);
-  const [isRestored, setIsRestored] = useState(draftPhotos.length > 0);
+  const [isRestored, setIsRestored] = useState(() => !!getCaptureDraft(store)?.capturedAt);
   const [identity, setIdentity] = useState(() => generateAssetIdentity(store, random));
   const [savedCount, setSavedCount] = useState(0);
   const [settings, setSettings] = useState(readSettings);
@@ -63,7 +73,8 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
   const settingsRef = useRef(settings);
   const photoEditor = usePhotoEditor({
     draftPhotos,
-    onChange: (photos) => updateCaptureDraft(store, settingsRef.current, photos),
+    onChange: (photos) => updateCaptureDraft(store, settingsRef.current, { photos }),
+    onPickerOpen: () => updateSettings({}),
   });
 
   function updateSettings(changes: Partial<CaptureSettings>): void {
@@ -73,14 +84,26 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     updateCaptureDraft(store, settingsRef.current).catch(() => {});
   }
 
+  function storeTexts(texts: FieldTexts): void {
+    // The form still holds `texts` after a failure, and saving it reports one.
+    updateCaptureDraft(store, settingsRef.current, { texts }).catch(() => {});
+  }
+
   async function discardDraft(): Promise<void> {
+    storeTexts({});
     await photoEditor.clearPhotos();
+    setIdentity(generateAssetIdentity(store, random));
     setIsRestored(false);
     updateSettings(readSettings());
   }
 
   async function saveDraft(values: Asset, { shouldAnalyse }: SaveOptions): Promise<LocalAsset> {
-    const nextDraft: CaptureDraft = { settings: assetSettings, photos: [], capturedAt: null };
+    const nextDraft: CaptureDraft = {
+      settings: assetSettings,
+      photos: [],
+      texts: {},
+      capturedAt: null,
+    };
     const asset = await photoEditor.commitPhotos((photos) => {
       const capturedAt = getCaptureDraft(store)?.capturedAt ?? store.getTimestamp();
       return saveAsset(store, { ...values, photos, capturedAt }, null, {
@@ -112,6 +135,8 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     isRestored,
     savedCount,
     updateSettings,
+    getStoredTexts: () => getCaptureDraft(store)?.texts ?? {},
+    storeTexts,
     discardDraft,
     saveDraft,
     startNextDraft,

@@ -5,22 +5,25 @@ import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { getCaptureDraft } from '@/store/captureDraft';
 
 /**
- * Returns a number that increases when a second Capture screen changed the draft's photos while
+ * Returns a number that increases when a second Capture screen changed the draft's content while
  * this one was covered. Discarding stale photos would delete the files of a saved asset.
  */
 export function useDraftRevision(): number {
   const store = useWorkspaceStore();
   const [revision, setRevision] = useState(0);
-  const photosAtBlurRef = useRef<string>(null);
+  const contentAtBlurRef = useRef<string>(null);
 
   useFocusEffect(
     useCallback(() => {
-      const serializePhotos = (): string => JSON.stringify(getCaptureDraft(store)?.photos ?? []);
-      if (photosAtBlurRef.current !== null && photosAtBlurRef.current !== serializePhotos()) {
+      const serializeContent = (): string => {
+        const { photos = [], texts = {} } = getCaptureDraft(store) ?? {};
+        return JSON.stringify({ photos, texts });
+      };
+      if (contentAtBlurRef.current !== null && contentAtBlurRef.current !== serializeContent()) {
         setRevision((current) => current + 1);
       }
       return () => {
-        photosAtBlurRef.current = serializePhotos();
+        contentAtBlurRef.current = serializeContent();
       };
     }, [store]),
   );

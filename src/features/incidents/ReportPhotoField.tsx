@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { CameraDeniedAlert } from '@/components/camera/CameraDeniedAlert';
 import { useCameraPermission } from '@/components/camera/useCameraPermission';
-import { useDependencies } from '@/hooks/useDependencies';
 import { commonStrings } from '@/i18n/common';
 import { incidentStrings } from '@/i18n/incidents';
 import { photoStrings } from '@/i18n/photos';
@@ -22,12 +21,11 @@ import type { ReportPhoto } from './useReportPhoto';
 const strings = incidentStrings.report;
 
 export function ReportPhotoField({ photo }: { photo: ReportPhoto }): ReactNode {
-  const { imagePicker } = useDependencies();
   const permission = useCameraPermission();
-  const { localPath, adding, removePhoto } = photo;
+  const { localPath, adding, openPicker, removePhoto } = photo;
 
   async function takePhoto(): Promise<string | null> {
-    return (await permission.requestAccess()) ? imagePicker.takePhoto() : null;
+    return (await permission.requestAccess()) ? openPicker('systemCamera') : null;
   }
 
   return (
@@ -62,7 +60,7 @@ export function ReportPhotoField({ photo }: { photo: ReportPhoto }): ReactNode {
             variant="outlined"
             icon={Images}
             label={photoStrings.library}
-            onPress={() => adding.run(imagePicker.pickFromLibrary)}
+            onPress={() => adding.run(() => openPicker('library'))}
             style={styles.sourceButton}
           />
         </View>

@@ -85,6 +85,23 @@ describe('the camera', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
+  it('asks again after a one-time permission has expired', async () => {
+    await renderCapture({ cameraPermission: 'expired' });
+
+    await pressButton('Add equipment photo');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('does not cover a screen that a link opens', async () => {
+    await renderCapture();
+    await pressButton('Add equipment photo');
+
+    await act(async () => router.push('/q/token'));
+
+    expect(screen.queryByLabelText('Take photo', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('gives way to the library and a link to Settings when it is denied', async () => {
     await renderCapture({ cameraPermission: 'denied' });
 
@@ -176,7 +193,9 @@ describe('the draft', () => {
   it('is offered on Inventories', async () => {
     const { getWorkspace } = await renderCapture({ url: '/', routes: ['(tabs)/index', 'capture'] });
     const settings = { inventoryId: INVENTORY_ID, typeId: ASSET_TYPE_ID, condition: 'good' };
-    await act(() => updateCaptureDraft(getWorkspace().store, settings, [buildLocalPhoto()]));
+    await act(() =>
+      updateCaptureDraft(getWorkspace().store, settings, { photos: [buildLocalPhoto()] }),
+    );
 
     await pressButton('Continue capture');
 
@@ -202,6 +221,71 @@ describe('the draft', () => {
     await pressButton('Discard');
 
     expect([getCaptureDraft(getWorkspace().store).photos, listPhotoFiles()]).toEqual([[], []]);
+  });
+});
+
+describe('typed text', () => {
+  async function typeAndRestart() {
+    const { restartApp } = await renderCapture({ routes: ['(tabs)/index', 'capture'] });
+    await pressButton('Enter manually');
+    await fillField('Name', 'Forklift');
+    const app = await restartApp();
+    await pressButton('Continue capture');
+    return app;
+  }
+
+  it('survives a restart', async () => {
+    await typeAndRestart();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Forklift');
+  });
+
+  it('is cleared by Start over', async () => {
+    await typeAndRestart();
+
+    await pressButton('Start over');
+    await pressButton('Discard');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  it('leaves the draft when the asset is saved', async () => {
+    const { getWorkspace } = await typeAndRestart();
+
+    await pressButton('Save and next');
+
+    expect(getCaptureDraft(getWorkspace().store).texts).toEqual({});
+  });
+});
+
+describe('a restart behind the system camera', () => {
+  const location = buildLocation();
+
+  async function restartBehindSystemCamera(recoveredUri) {
+    const url = `/capture?inventoryId=${INVENTORY_ID}&locationId=${location.id}`;
+    const { dependencies, restartApp } = await renderCapture({ url, locations: [location] });
+    jest.spyOn(dependencies.imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(dependencies.imagePicker, 'recoverPhoto').mockResolvedValue(recoveredUri);
+    await pressButton('Add nameplate photo');
+    await pressButton('System camera');
+    return restartApp();
+  }
+
+  it('reopens the capture with the shot and its location', async () => {
+    const { getWorkspace } = await restartBehindSystemCamera('file:///cache/recovered.jpg');
+    await screen.findByRole('button', { name: 'Replace nameplate photo' });
+
+    await pressButton(/^Analyse/);
+
+    expect(listRecords(getWorkspace().store, 'assets')).toMatchObject([
+      { locationId: location.id, photos: [{ slot: 'nameplate' }] },
+    ]);
+  });
+
+  it('stays on Inventories if the user took no shot', async () => {
+    const { getPathname } = await restartBehindSystemCamera(null);
+
+    expect(getPathname()).toBe('/');
   });
 });
 

@@ -13,7 +13,7 @@ const LAST_SETTINGS = {
 function getSettings(overrides) {
   return getInitialSettings({
     target: {},
-    draft: { settings: LAST_SETTINGS, photos: [], capturedAt: null },
+    draft: { settings: LAST_SETTINGS, photos: [], texts: {}, capturedAt: null },
     inventories: [buildInventory({ id: 'a' }), buildInventory({ id: 'b' })],
     assetTypes: [
       buildAssetType({ id: 'pump' }),

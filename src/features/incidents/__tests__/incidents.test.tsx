@@ -135,6 +135,17 @@ describe('Report incident', () => {
     ]);
   });
 
+  it('reopens with its photo after a restart behind the system camera', async () => {
+    const { dependencies, restartApp } = await openReportForm();
+    jest.spyOn(dependencies.imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(dependencies.imagePicker, 'recoverPhoto').mockResolvedValue('file:///cache/1.jpg');
+    await pressButton('Take photo');
+
+    await restartApp();
+
+    expect(await screen.findByRole('button', { name: /^Remove/ })).toBeOnTheScreen();
+  });
+
   it('needs a description', async () => {
     await openReportForm();
 
