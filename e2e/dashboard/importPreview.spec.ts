@@ -52,6 +52,18 @@ test('an unknown condition word takes the meaning that the user gives it', async
   expect((await owner.pullPage()).assets).toMatchObject([{ condition: 'fair' }]);
 });
 
+test('folder columns nest in the order that the user gives them', async ({ page, owner }) => {
+  await openUploadPage(page, owner);
+  await uploadCsv(page, ['Name,Building,Floor,Room', 'Feed pump,Hall,Basement,Store']);
+
+  await page.getByRole('button', { name: 'Options for “Floor”' }).click();
+  await page.getByRole('combobox', { name: 'Folder level' }).selectOption('Level 1');
+  await pressDialogButton(page, 'Apply');
+
+  await page.getByRole('button', { name: 'First assets' }).click();
+  await expect(page.getByRole('cell', { name: 'Basement › Hall' })).toBeVisible();
+});
+
 test('without a header row the first row is data', async ({ page, owner }) => {
   await openUploadPage(page, owner);
   await uploadCsv(page, LINES);

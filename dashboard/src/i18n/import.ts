@@ -38,9 +38,9 @@ export const importStrings = {
     outcome: 'Rows',
   },
   errors: {
-    fileTitle: 'This file can’t be imported',
-    tooLarge: `It is larger than ${MAX_IMPORT_FILE_MEGABYTES} MB. Split it into several files.`,
-    empty: 'It is empty. Choose another file.',
+    fileTitle: 'Nothing was imported',
+    tooLarge: `The file is larger than ${MAX_IMPORT_FILE_MEGABYTES} MB. Split it into several files.`,
+    empty: 'The file is empty. Choose another one.',
     severalFiles: { title: 'One file at a time', message: 'Drop the first one on its own.' },
     missing: {
       title: 'This import is not available',
@@ -145,7 +145,7 @@ export const importStrings = {
     decimalSeparator: 'Decimal mark',
     decimalSeparators: { point: 'Decimal point', comma: 'Decimal comma' },
     folderLevel: 'Folder level',
-    folderLevelHint: 'With several folder columns, level 1 is the outermost.',
+    folderLevelHint: 'Level 1 is the outermost folder.',
     level: (level: number): string => `Level ${level}`,
     pathSeparator: 'Split into folders at',
     pathSeparatorHint: 'With “/”, the value “Garage / Shelf 1” puts Shelf 1 inside Garage.',

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { CheckboxField } from '../../ui/Choices';
 import { Dialog } from '../../ui/Dialog';
 import { SelectField, TextField } from '../../ui/FormFields';
-import type { CustomField } from './columnTargets';
+import type { CustomField } from './columnMapping';
 import { buildOptions } from './selectOptions';
 
 const strings = importStrings.options;
@@ -28,7 +28,8 @@ const VALUE_FORMATS = {
 interface ColumnOptionsDialogProps {
   column: ImportColumn;
   initialEntry: ColumnMapping;
-  maxFolderLevel: number;
+  /** The levels that the column can take. Empty unless it is a folder column. */
+  folderLevels: number[];
   onApply(entry: ColumnMapping): void;
   onClose(): void;
 }
@@ -41,7 +42,7 @@ interface OptionsProps {
 export function ColumnOptionsDialog({
   column,
   initialEntry,
-  maxFolderLevel,
+  folderLevels,
   onApply,
   onClose,
 }: ColumnOptionsDialogProps): ReactNode {
@@ -73,7 +74,7 @@ export function ColumnOptionsDialog({
         <ConditionOptions entry={entry} values={column.sampleValues} onChange={changeEntry} />
       )}
       {(entry.target === 'folder' || entry.target === 'location') && (
-        <PathOptions entry={entry} maxFolderLevel={maxFolderLevel} onChange={changeEntry} />
+        <PathOptions entry={entry} folderLevels={folderLevels} onChange={changeEntry} />
       )}
       <CheckboxField
         label={strings.fillDown}
@@ -148,17 +149,19 @@ function ConditionOptions({
 
 function PathOptions({
   entry,
-  maxFolderLevel,
+  folderLevels,
   onChange,
-}: OptionsProps & { maxFolderLevel: number }): ReactNode {
-  const levels = Array.from({ length: maxFolderLevel + 1 }, (_, index) => index + 1);
+}: OptionsProps & { folderLevels: number[] }): ReactNode {
   return (
     <>
-      {entry.target === 'folder' && (
+      {folderLevels.length > 1 && (
         <SelectField
           label={strings.folderLevel}
           hint={strings.folderLevelHint}
-          options={levels.map((level) => ({ value: String(level), label: strings.level(level) }))}
+          options={folderLevels.map((level, index) => ({
+            value: String(level),
+            label: strings.level(index + 1),
+          }))}
           value={entry.folderLevel ?? 1}
           onChange={({ target }) => onChange({ folderLevel: Number(target.value) })}
         />

@@ -64,9 +64,10 @@ function EncodingField({ draft, previewEncoding }: EncodingFieldProps): ReactNod
   const { settings, preview, isUpdating, error } = draft;
   const isUncertain =
     !settings.encoding && preview.questions.some(({ kind }) => kind === 'encoding');
-  const encoding = settings.encoding ?? previewEncoding;
+  const chosenEncoding = settings.encoding ?? previewEncoding;
   // A byte order mark overrides the user's choice.
-  const isOverridden = encoding !== previewEncoding && !isUpdating && !error;
+  const isOverridden = chosenEncoding !== previewEncoding && !isUpdating && !error;
+  const encoding = isOverridden ? previewEncoding : chosenEncoding;
   return (
     <SelectField
       label={strings.encoding}
@@ -76,7 +77,7 @@ function EncodingField({ draft, previewEncoding }: EncodingFieldProps): ReactNod
         ...(!(previewEncoding in strings.encodings) && { [previewEncoding]: previewEncoding }),
         ...strings.encodings,
       })}
-      value={isUncertain ? '' : isOverridden ? previewEncoding : encoding}
+      value={isUncertain ? '' : encoding}
       onChange={({ target }) => draft.changeEncoding(target.value)}
     />
   );

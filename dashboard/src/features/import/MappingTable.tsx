@@ -13,11 +13,11 @@ import { ColumnOptionsDialog } from './ColumnOptionsDialog';
 import {
   buildTargetChanges,
   formatTarget,
-  getMaxFolderLevel,
+  listFolderLevels,
   listKnownFields,
   listTargetOptions,
   type CustomField,
-} from './columnTargets';
+} from './columnMapping';
 import { findMappingError } from './importErrors';
 import { StaticTable } from './StaticTable';
 import styles from './Tables.module.css';
@@ -26,7 +26,7 @@ import type { ImportDraft } from './useImportDraft';
 const { mapping: strings, options: optionStrings } = importStrings;
 
 /** `Date · Day first` */
-function formatColumnOptions(entry: ColumnMapping): string {
+function formatColumnOptions(entry: ColumnMapping, folderLevels: number[]): string {
   const { field, dateOrder, decimalSeparator, folderLevel, pathSeparator, isFilledDown } = entry;
   return joinDetails(
     field && FIELD_KIND_LABELS[field.kind],
@@ -34,7 +34,7 @@ function formatColumnOptions(entry: ColumnMapping): string {
     field?.kind === 'number' &&
       decimalSeparator &&
       optionStrings.decimalSeparators[decimalSeparator],
-    folderLevel ? optionStrings.level(folderLevel) : undefined,
+    folderLevels.length > 1 && optionStrings.level(folderLevels.indexOf(folderLevel ?? 0) + 1),
     pathSeparator && optionStrings.splitAt(pathSeparator),
     isFilledDown && optionStrings.fillDown,
   );
@@ -80,6 +80,7 @@ interface MappingRowProps {
 function MappingRow({ draft, entry, column, knownFields, error }: MappingRowProps): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const options = listTargetOptions(entry, column, knownFields);
+  const folderLevels = entry.target === 'folder' ? listFolderLevels(draft.mapping) : [];
   const isIgnored = entry.target === 'ignore';
 
   function changeTarget(optionIndex: number): void {
@@ -120,14 +121,14 @@ function MappingRow({ draft, entry, column, knownFields, error }: MappingRowProp
               label={optionStrings.title(column.name)}
               onClick={() => setIsDialogOpen(true)}
             />
-            <span className={text.caption}>{formatColumnOptions(entry)}</span>
+            <span className={text.caption}>{formatColumnOptions(entry, folderLevels)}</span>
           </div>
         )}
         {isDialogOpen && (
           <ColumnOptionsDialog
             column={column}
             initialEntry={entry}
-            maxFolderLevel={getMaxFolderLevel(draft.mapping)}
+            folderLevels={folderLevels}
             onApply={(changes) => draft.changeColumn(entry.columnIndex, changes)}
             onClose={() => setIsDialogOpen(false)}
           />

@@ -61,16 +61,21 @@ interface QuestionCardProps {
 
 function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactNode {
   const [maxOptionCount, setMaxOptionCount] = useState(INITIAL_OPTION_COUNT);
+  const isEncoding = question.kind === 'encoding';
   const options = question.options
     .filter(({ value }, index) => index < maxOptionCount || value === answer)
-    .map(({ value, label, samples }) => ({
-      value,
-      label,
-      description: samples.map((sample, index) => <Sample key={index} sample={sample} />),
-    }));
+    .map(({ value, label, samples }) =>
+      isEncoding
+        ? {
+            value,
+            label,
+            description: samples.map((sample, index) => <Sample key={index} sample={sample} />),
+          }
+        : { value, label: samples[0], description: label },
+    );
 
   return (
-    <Card className={question.kind === 'encoding' ? styles.wideQuestion : styles.question}>
+    <Card className={isEncoding ? styles.wideQuestion : styles.question}>
       <div className={layout.row}>
         {answer ? (
           <StatusBadge tone="success" icon={Check} label={strings.answered} />
@@ -79,7 +84,7 @@ function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactN
         )}
       </div>
       <OptionGroup label={question.message} options={options} value={answer} onChange={onAnswer} />
-      {question.kind === 'encoding' && <p className={text.caption}>{strings.encodingHint}</p>}
+      {isEncoding && <p className={text.caption}>{strings.encodingHint}</p>}
       {options.length < question.options.length && (
         <Button
           variant="text"

@@ -11,7 +11,7 @@ import { importStrings as strings } from '../../i18n/import';
 import { StatusBadge, TagBadge } from '../../ui/Badges';
 import { InlineAlert } from '../../ui/InlineAlert';
 import text from '../../ui/text.module.css';
-import type { CustomField } from './columnTargets';
+import type { CustomField } from './columnMapping';
 import { StaticTable } from './StaticTable';
 import styles from './Tables.module.css';
 

@@ -9,6 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { apiClient } from '../../data/apiClient';
+import { updateMapping } from './columnMapping';
 
 /** The settings that decide which columns the file has. */
 type LayoutSettings = Pick<ImportSettings, 'sheet' | 'headerRow' | 'separator'>;
@@ -62,11 +63,7 @@ export function useImportDraft(initialPreview: ImportPreview): ImportDraft {
   }
 
   function changeColumn(columnIndex: number, changes: Partial<ColumnMapping>): void {
-    changeSettings({
-      mapping: mapping.map((entry) =>
-        entry.columnIndex === columnIndex ? { ...entry, ...changes } : entry,
-      ),
-    });
+    changeSettings({ mapping: updateMapping(mapping, columnIndex, changes) });
   }
 
   function getAnswer({ kind, columnIndex }: ImportQuestion): string | undefined {

@@ -44,8 +44,27 @@ export function listTargetOptions(
   return [...targetsByLabel].map(([label, target]) => ({ ...target, label, value: label }));
 }
 
-export function getMaxFolderLevel(mapping: ColumnMapping[]): number {
-  return Math.max(0, ...mapping.map(({ folderLevel }) => folderLevel ?? 0));
+/** The `folderLevel` of each folder column, outermost first. The values can have gaps. */
+export function listFolderLevels(mapping: ColumnMapping[]): number[] {
+  return mapping
+    .filter(({ target }) => target === 'folder')
+    .map(({ folderLevel }) => folderLevel ?? 0)
+    .toSorted((first, second) => first - second);
+}
+
+/** A folder column that takes the level of another gives that column its own. */
+export function updateMapping(
+  mapping: ColumnMapping[],
+  columnIndex: number,
+  changes: Partial<ColumnMapping>,
+): ColumnMapping[] {
+  const previousLevel = mapping.find((entry) => entry.columnIndex === columnIndex)?.folderLevel;
+  return mapping.map((entry) => {
+    if (entry.columnIndex === columnIndex) return { ...entry, ...changes };
+    const hasSameLevel =
+      entry.target === 'folder' && (entry.folderLevel ?? 0) === changes.folderLevel;
+    return hasSameLevel ? { ...entry, folderLevel: previousLevel } : entry;
+  });
 }
 
 /** Clears the options of the previous target. A new folder column becomes the innermost. */
@@ -56,7 +75,7 @@ export function buildTargetChanges(
   return {
     target,
     field,
-    folderLevel: target === 'folder' ? getMaxFolderLevel(mapping) + 1 : null,
+    folderLevel: target === 'folder' ? Math.max(0, ...listFolderLevels(mapping)) + 1 : null,
     pathSeparator: null,
     dateOrder: null,
     decimalSeparator: null,
