@@ -177,6 +177,7 @@ test.describe('result', () => {
     await uploadCsv(page, [...PLAIN_LINES, 'A-1,Boiler,Viessmann']);
     await finishImport(page);
 
+    await expect(page.getByRole('heading', { name: 'Warnings 1' })).toBeVisible();
     await expect(page.getByRole('table', { name: 'Warnings' })).toContainText('A-1');
   });
 

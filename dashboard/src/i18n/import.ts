@@ -8,6 +8,7 @@ export const importStrings = {
   rowCount: formatRowCount,
   row: 'Row',
   column: 'Column',
+  wholeRow: 'Whole row',
   reason: 'Reason',
   upload: {
     title: 'Import a register',

@@ -17,7 +17,7 @@ export function ProblemTable({ label, problems }: ProblemTableProps): ReactNode 
       {problems.map(({ rowNumber, columnName, reason }, index) => (
         <tr key={index}>
           <td>{rowNumber}</td>
-          <td>{columnName}</td>
+          <td>{columnName ?? strings.wholeRow}</td>
           <td>{reason}</td>
         </tr>
       ))}

@@ -46,7 +46,10 @@ export function ResultProblems({ job }: { job: Import }): ReactNode {
             onChange={(value) => updateParameters({ severity: value })}
           />
         ) : (
-          <h2>{strings.severities[severity]}</h2>
+          <h2>
+            {strings.severities[severity]}{' '}
+            <span className={text.secondary}>{formatNumber(counts[severity])}</span>
+          </h2>
         )}
         {severity === 'warning' && <p className={text.secondary}>{strings.warningNote}</p>}
       </div>
