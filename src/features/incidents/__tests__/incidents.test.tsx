@@ -119,9 +119,8 @@ describe('Report incident', () => {
   it('lists an offline report on Asset detail at once', async () => {
     await reportOffline();
 
-    expect(
-      await screen.findByRole('button', { name: /It leaks.*High.*On phone/ }),
-    ).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: 'It leaks' });
+    expect(row).toHaveTextContent(/High.*On phone/);
   });
 
   it('uploads an offline report with its photo after reconnecting', async () => {
