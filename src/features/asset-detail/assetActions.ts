@@ -28,7 +28,11 @@ import { useSnackbar } from '@/ui/useSnackbar';
 
 // Only owners and editors see these actions.
 
-export function getFooterActions(asset: LocalAsset): {
+/** A narrow screen has no room for the icons. */
+export function getFooterActions(
+  asset: LocalAsset,
+  isNarrow: boolean,
+): {
   primary: ButtonProps;
   secondary: ButtonProps;
 } {
@@ -44,10 +48,10 @@ export function getFooterActions(asset: LocalAsset): {
         onPress: () => router.navigate(`/asset/${asset.id}/edit`),
       };
   return {
-    secondary: analysisAction,
+    secondary: { ...analysisAction, icon: isNarrow ? undefined : analysisAction.icon },
     primary: {
       variant: 'outlined',
-      icon: TriangleAlert,
+      icon: isNarrow ? undefined : TriangleAlert,
       label: incidentStrings.report.title,
       onPress: () => router.navigate(`/asset/${asset.id}/report`),
     },

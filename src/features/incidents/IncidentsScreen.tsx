@@ -19,7 +19,7 @@ import { TabHeader } from '@/ui/Header';
 import { LoadingPlaceholder } from '@/ui/LoadingPlaceholder';
 import { Screen } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { sizes, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 
 import { IncidentCard } from './IncidentCard';
 import { useStatusActions } from './useStatusActions';
@@ -59,20 +59,21 @@ export function IncidentsScreen(): ReactNode {
       }
     >
       <ConnectionBanner />
-      <View style={styles.statusControl}>
-        <SegmentedControl
-          label={strings.status}
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
       <IncrementalList
-        key={status}
         data={visibleIncidents}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <IncidentCard incident={item} actions={listActions(item)} />}
         refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={
+          <View style={styles.statusControl}>
+            <SegmentedControl<IncidentStatus>
+              label={strings.status}
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={setStatus}
+            />
+          </View>
+        }
         ListEmptyComponent={
           isFirstPullComplete ? (
             <EmptyView icon={EMPTY_ICONS[status]} {...strings.empty[status]} />
@@ -87,5 +88,5 @@ export function IncidentsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  statusControl: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+  statusControl: { paddingBottom: spacing.md },
 });

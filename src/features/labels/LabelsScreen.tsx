@@ -14,6 +14,8 @@ import { usePrintSettings } from './usePrintSettings';
 
 const strings = labelStrings.sheet;
 
+type LabelKind = 'assets' | 'blank';
+
 const KIND_OPTIONS = [
   { value: 'assets', label: strings.assetLabels },
   { value: 'blank', label: strings.blankLabels },
@@ -23,7 +25,7 @@ const KIND_OPTIONS = [
 export function LabelsScreen({ scope }: { scope: LabelScope | null }): ReactNode {
   const publicBaseUrl = usePublicBaseUrl();
   const settings = usePrintSettings();
-  const [kind, setKind] = useState<'assets' | 'blank'>('assets');
+  const [kind, setKind] = useState<LabelKind>('assets');
 
   if (!publicBaseUrl) {
     return (
@@ -33,7 +35,12 @@ export function LabelsScreen({ scope }: { scope: LabelScope | null }): ReactNode
     );
   }
   const kindControl = scope && (
-    <SegmentedControl label={strings.kind} options={KIND_OPTIONS} value={kind} onChange={setKind} />
+    <SegmentedControl<LabelKind>
+      label={strings.kind}
+      options={KIND_OPTIONS}
+      value={kind}
+      onChange={setKind}
+    />
   );
   const formProps = { publicBaseUrl, settings, kindControl };
   return scope && kind === 'assets' ? (
