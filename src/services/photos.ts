@@ -11,7 +11,7 @@ import {
   type ImageResult,
 } from 'expo-image-manipulator';
 
-import type { FileService, PhotoPurpose, PhotoService, RandomService } from './dependencies';
+import type { FileService, PhotoService, RandomService } from './dependencies';
 
 /** Access to source images and the encoder's output, which lie outside the document directory. */
 export interface TemporaryFiles {
