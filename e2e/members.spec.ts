@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { drawEquipment } from '../dev/demo/drawEquipment';
 import { generateEmail, readMail } from '../dev/server/signIn';
 import { WorkspaceClient } from '../dev/server/WorkspaceClient';
@@ -5,36 +7,62 @@ import { pressButton, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const WRITE_CONTROL_NAME =
-  /^(add|analyse|capture|change|create|delete|duplicate|edit|invite|members|move|new|reanalyse|report|resolve|restore|review|start|to review)\b/i;
+  /^(add|analyse|asset types|capture|change|create|delete|duplicate|edit|invite|members|move|new|print|reanalyse|recently deleted|reopen|replace|report|resolve|restore|review|start|to review)\b/i;
 
-test('a viewer has no edit, delete or capture control, and a direct write is refused', async ({
-  page,
-  owner,
-}) => {
+async function arrangeViewer(owner: WorkspaceClient) {
   await owner.setPlan('pro', 10);
   const { id: inventoryId } = await owner.createInventory();
   await owner.createFolder({ inventoryId, name: 'Production hall' });
   const equipment = await drawEquipment('motor', '#2f6f9f');
   const asset = await owner.setPhotos(await owner.createAsset({ inventoryId }), { equipment });
-  const viewer = await owner.addMember({ role: 'viewer' });
+  return { asset, viewer: await owner.addMember({ role: 'viewer' }) };
+}
+
+async function expectReadOnlyScreen(page: Page, loadedText: string) {
+  await page.getByText(loadedText).filter({ visible: true }).first().waitFor();
   const writeControls = page
     .getByRole('button', { name: WRITE_CONTROL_NAME })
     .or(page.getByRole('tab', { name: WRITE_CONTROL_NAME }))
     .or(page.getByRole('switch'));
+  await expect(writeControls).toHaveText([]);
+}
+
+test('a viewer has no edit, delete or capture control, and a direct write is refused', async ({
+  page,
+  owner,
+}) => {
+  const { asset, viewer } = await arrangeViewer(owner);
+
   await signIn(page, viewer);
+  await expectReadOnlyScreen(page, 'Plant A');
+  await pressButton(page, /^Plant A/);
+  await expectReadOnlyScreen(page, asset.name);
+  await pressButton(page, /^Conveyor drive motor/);
+  await expectReadOnlyScreen(page, 'History');
 
-  for (const name of ['Plant A', asset.name]) {
-    const row = page.getByRole('button', { name: new RegExp(`^${name}`) });
-    await row.waitFor();
-    await expect(writeControls).toHaveCount(0);
-    await row.click();
-  }
-  await page.getByRole('heading', { name: asset.name }).waitFor();
-
-  await expect(writeControls).toHaveCount(0);
   await expect(viewer.updateAsset(asset, { name: 'Changed' })).rejects.toMatchObject({
     status: 403,
   });
+});
+
+test('no link gives a viewer a control that changes anything', async ({ page, owner }) => {
+  const { asset, viewer } = await arrangeViewer(owner);
+  const description = 'Oil leak';
+  const incident = await owner.createIncident({ assetId: asset.id, priority: 'high', description });
+  await signIn(page, viewer);
+  await page.getByText('Plant A').waitFor();
+
+  for (const [path, loadedText] of Object.entries({
+    '/incidents': description,
+    [`/incident/${incident.id}`]: description,
+    [`/asset/${asset.id}/label`]: asset.tag,
+    [`/asset/${asset.id}/edit`]: 'You have read access',
+    '/settings': 'Viewer',
+  })) {
+    await page.goto(path);
+
+    await expectReadOnlyScreen(page, loadedText);
+  }
 });
 
 test('an owner upgrades, invites a customer to one inventory and revokes them', async ({

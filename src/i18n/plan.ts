@@ -31,8 +31,8 @@ export const planStrings = {
     title: 'Need credits or a larger plan?',
     message: (contact: string | null): string =>
       contact
-        ? `Ask your provider at ${contact}. They add both to your workspace.`
-        : 'Ask the person who runs your Platemark server. They add both to your workspace.',
+        ? `Your provider can add them to your workspace: ${contact}`
+        : 'The person who runs your Platemark server can add them to your workspace.',
     action: 'Contact provider',
     failed: 'This phone has no app that opens the address.',
   },

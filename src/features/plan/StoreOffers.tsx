@@ -1,7 +1,7 @@
 import type { BillingCatalogue } from '@platemark/core/api/billing';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { commonStrings } from '@/i18n/common';
@@ -43,6 +43,7 @@ export function StoreOffers({ catalogue, billing }: StoreOffersProps): ReactNode
       <Button
         {...props}
         isCompact
+        style={styles.buyButton}
         isLoading={productId === purchases.activeProductId}
         onPress={() => purchases.buyProduct(productId)}
       />
@@ -77,3 +78,7 @@ export function StoreOffers({ catalogue, billing }: StoreOffersProps): ReactNode
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buyButton: { minWidth: 92 },
+});

@@ -12,6 +12,7 @@ mod billing;
 mod exports;
 mod imports;
 mod inventories;
+mod labels;
 mod members;
 mod sync;
 
@@ -33,6 +34,7 @@ const FEATURES: &[fn() -> Vec<Operation>] = &[
     exports::list_operations,
     imports::list_operations,
     inventories::list_operations,
+    labels::list_operations,
     members::list_operations,
     sync::list_operations,
 ];

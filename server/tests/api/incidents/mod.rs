@@ -8,7 +8,7 @@ fn build_incident(asset: &Value, overrides: Value) -> Value {
     build_record(merge_json(&fields, overrides))
 }
 
-async fn put_incident(client: &TestClient, asset: &Value, overrides: Value) -> TestResponse {
+pub async fn put_incident(client: &TestClient, asset: &Value, overrides: Value) -> TestResponse {
     client
         .put_record("incidents", &build_incident(asset, overrides))
         .await

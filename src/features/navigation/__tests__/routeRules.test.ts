@@ -18,8 +18,13 @@ it('applies the rule of a directory to the routes inside it', () => {
   expect(canOpenRoute('settings/asset-types/[id]', 'viewer')).toBe(false);
 });
 
-it('closes Members to an editor', () => {
-  expect(canOpenRoute('settings/members', 'editor')).toBe(false);
+it.each([
+  'settings/members/index',
+  'settings/members/new',
+  'settings/members/[id]',
+  'settings/credit-history',
+])('closes %s to an editor', (routeName) => {
+  expect(canOpenRoute(routeName, 'editor')).toBe(false);
 });
 
 it('closes an editing route while the role is unknown', () => {

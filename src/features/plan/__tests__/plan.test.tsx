@@ -69,6 +69,18 @@ it('offers an editor nothing to buy', async () => {
   expect(screen.queryByText('Credit packs')).toBeNull();
 });
 
+it('opens from Capture when no credit is left', async () => {
+  const { getPathname } = await renderApp({
+    url: '/capture',
+    routes: ['capture'],
+    workspace: { credits: 0 },
+  });
+
+  await pressButton('Get credits');
+
+  expect(getPathname()).toBe('/settings/plan');
+});
+
 it('appends earlier entries to the credit history', async () => {
   const { server } = await renderPlan();
   const entry = { balanceAfter: 10, assetName: null, createdAt: TIMESTAMP };
