@@ -6,6 +6,7 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
 
+import iconUrl from '../../assets/icon.png';
 import { queryClient } from './data/queryClient';
 import { router } from './router';
 import { SnackbarProvider } from './ui/Snackbar';
@@ -16,6 +17,7 @@ if (!container) throw new Error('index.html has no element with id root');
 
 createRoot(container).render(
   <StrictMode>
+    <link rel="icon" href={iconUrl} />
     <TokenStyles />
     <QueryClientProvider client={queryClient}>
       <SnackbarProvider>

@@ -77,6 +77,19 @@ test('an invalid value is named at its field', async ({ page, owner }) => {
   await expect(page.getByLabel('Purchase cost')).toHaveAccessibleDescription(/^Enter a number/);
 });
 
+test('a half-typed date is pointed out instead of being cleared', async ({ page, owner }) => {
+  const { id: inventoryId } = await owner.createInventory();
+  const customFields = { purchaseDate: '2024-07-13' };
+  const asset = await owner.createAsset({ inventoryId, customFields });
+  await fillAssetForm(page, owner, asset.id, {});
+  await page.getByLabel('Purchase date').press('Backspace');
+
+  await pressDialogButton(page, 'Save');
+
+  await expect(page.getByLabel('Purchase date')).toBeFocused();
+  expect(await reloadAsset(owner, asset)).toMatchObject({ customFields });
+});
+
 test('a serial number that another asset has gives a warning', async ({ page, owner }) => {
   const { inventoryId } = await createPlant(owner);
   await owner.createAsset({ inventoryId, name: 'Feed pump', serialNumber: 'AB-123' });

@@ -88,6 +88,10 @@ async function visitListDialogs(page: Page, owner: WorkspaceClient, inspectState
   await openDashboard(page, owner, `${listPath}&folderId=${folderId}`);
   await pressButton(page, 'New inventory');
   await inspectAndClose(page, inspectState, 'inventory-limit');
+  await pressButton(page, 'Northgate Facilities');
+  await inspectAndClose(page, inspectState, 'account-menu');
+  await pressButton(page, 'Location');
+  await inspectAndClose(page, inspectState, 'location-picker');
   await chooseMenuItem(page, 'Organise', 'Add location');
   await inspectAndClose(page, inspectState, 'new-location');
   await chooseMenuItem(page, 'Organise', 'Delete folder');
@@ -111,13 +115,19 @@ async function visitFailures(page: Page, owner: WorkspaceClient, inspectState: I
   const { inventoryId, listPath } = await createPlant(owner);
   const asset = await owner.createAsset({ inventoryId });
   await fillAssetForm(page, owner, asset.id, { Brand: 'Veltrona', Model: 'CP 40' });
-  await owner.updateAsset(asset, { brand: 'Siemens', condition: 'poor' });
+  const editedAsset = await owner.updateAsset(asset, { brand: 'Siemens', condition: 'poor' });
   await pressDialogButton(page, 'Save');
   await page.getByText('Choose what to keep').waitFor();
   await inspectAndClose(page, inspectState, 'conflict');
   await pressDialogButton(page, 'Cancel');
   await inspectState('discard');
   await pressDialogButton(page, 'Discard');
+  await chooseMenuItem(page, 'More actions', 'Delete asset');
+  await page.getByRole('dialog').waitFor();
+  await owner.updateAsset(editedAsset, { model: 'CP 50' });
+  await pressDialogButton(page, 'Delete asset');
+  await page.getByText('Changed by someone else').waitFor();
+  await inspectAndClose(page, inspectState, 'skipped-assets');
   await owner.setPlan('pro', 10);
   const viewer = await owner.addMember({ role: 'viewer' });
   await page.route(
@@ -127,6 +137,8 @@ async function visitFailures(page: Page, owner: WorkspaceClient, inspectState: I
   await openDashboard(page, viewer, `${listPath}&assetId=${asset.id}`);
   await page.getByText('No connection').waitFor();
   await inspectState('viewer-load-error');
+  await openDashboard(page, viewer, '/review');
+  await inspectState('no-permission');
   await openDashboard(page, viewer, '/missing');
   await inspectState('not-found');
   await owner.setPlan('free', 10);

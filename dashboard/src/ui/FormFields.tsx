@@ -114,13 +114,20 @@ export function SelectField({
 }
 
 /** A field whose value is chosen in a dialog. */
-export function PickerField(props: FieldProps & ComponentProps<'button'>): ReactNode {
+export function PickerField(
+  props: FieldProps & ComponentProps<'button'> & { children: string },
+): ReactNode {
   return (
     <FormField
       {...props}
       trailing={<ChevronRight size={18} className={styles.chevron} />}
       renderControl={(controlProps) => (
-        <button type="button" aria-haspopup="dialog" {...controlProps} />
+        <button
+          type="button"
+          aria-haspopup="dialog"
+          aria-description={props.children}
+          {...controlProps}
+        />
       )}
     />
   );
