@@ -90,7 +90,7 @@ async function visitListDialogs(page: Page, owner: WorkspaceClient, inspectState
   await inspectAndClose(page, inspectState, 'inventory-limit');
   await pressButton(page, 'Northgate Facilities');
   await inspectAndClose(page, inspectState, 'account-menu');
-  await pressButton(page, 'Location');
+  await page.getByRole('button', { name: 'Location' }).first().click();
   await inspectAndClose(page, inspectState, 'location-picker');
   await chooseMenuItem(page, 'Organise', 'Add location');
   await inspectAndClose(page, inspectState, 'new-location');
@@ -165,6 +165,10 @@ async function visitReview(page: Page, owner: WorkspaceClient, inspectState: Ins
   await page.getByRole('link', { name: 'Later' }).click();
   await page.getByText('Nothing could be read').waitFor();
   await inspectState('review-unreadable');
+  await pressButton(page, 'Remove nameplate photo');
+  await pressButton(page, 'Enter manually');
+  await page.getByRole('button', { name: 'Save' }).waitFor();
+  await inspectState('review-manual-entry');
 }
 
 /** Together they reach every page and dialog. They need the real analyzer. */

@@ -20,13 +20,14 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { PhotoStage } from './PhotoStage';
 import { ReviewFrame } from './ReviewFrame';
 
-type NextStep = 'analysis' | 'manualEntry';
+/** Manual entry keeps the failed analysis, which saving a replaced photo may close. */
+type NextStep = { name: 'analysis' } | { name: 'manualEntry'; failedAnalysis: Analysis };
 
 interface AnalysisRequestProps {
   asset: Asset;
   failedAnalysis: Analysis | null;
   nextAssetId: string | undefined;
-  onEnterManually(): void;
+  onEnterManually(failedAnalysis: Analysis): void;
 }
 
 /** Offers to replace photos and spend a credit: to reanalyse, or after a failed analysis. */
@@ -39,12 +40,12 @@ export function AnalysisRequest({
   const { credits } = useWorkspace().workspace;
   const isUploading = useIsUploadingPhoto();
   const [photoEdit, setPhotoEdit] = useState<RecordEdit<Asset>>();
-  const [stepAfterSave, setStepAfterSave] = useState<NextStep>('analysis');
+  const [stepAfterSave, setStepAfterSave] = useState<NextStep>({ name: 'analysis' });
   const request = useWrite(() =>
     createAnalysis(apiClient, { id: generateUuid(), assetId: asset.id }),
   );
   const startStep = (step: NextStep): void =>
-    step === 'analysis' ? request.mutate() : onEnterManually();
+    step.name === 'analysis' ? request.mutate() : onEnterManually(step.failedAnalysis);
   const save = useAssetSave(() => {
     setPhotoEdit(undefined);
     startStep(stepAfterSave);
@@ -84,7 +85,7 @@ export function AnalysisRequest({
           disabledReason={getDisabledReason()}
         />
       }
-      onSubmit={() => savePhotosAndStart('analysis')}
+      onSubmit={() => savePhotosAndStart({ name: 'analysis' })}
     >
       {failedAnalysis ? (
         <InlineAlert
@@ -99,7 +100,7 @@ export function AnalysisRequest({
         <Button
           icon={Pencil}
           disabled={isUploading || save.isPending}
-          onClick={() => savePhotosAndStart('manualEntry')}
+          onClick={() => savePhotosAndStart({ name: 'manualEntry', failedAnalysis })}
         >
           {strings.enterManually}
         </Button>

@@ -39,7 +39,7 @@ export function AssetReview({ asset, nextAssetId }: AssetReviewProps): ReactNode
             asset={asset}
             failedAnalysis={analysis}
             nextAssetId={nextAssetId}
-            onEnterManually={() => setFormAnalysis(analysis)}
+            onEnterManually={setFormAnalysis}
           />
         )
       }
