@@ -29,6 +29,7 @@ pub mod account;
 pub mod analyses;
 pub mod asset_types;
 pub mod assets;
+pub mod audits;
 pub mod auth;
 pub mod billing;
 pub mod exports;
@@ -73,6 +74,7 @@ fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(analyses::build_router())
         .merge(asset_types::build_router())
         .merge(assets::build_router())
+        .merge(audits::build_router())
         .merge(auth::build_router())
         .merge(billing::build_router())
         .merge(exports::build_router())

@@ -13,6 +13,7 @@ pub struct Model {
     pub workspace_id: Uuid,
     pub inventory_id: Uuid,
     pub folder_id: Option<Uuid>,
+    pub audit_id: Option<Uuid>,
     pub requested_by: Uuid,
     pub format: ExportFormat,
     pub include_photos: bool,
@@ -30,11 +31,15 @@ pub struct Model {
 impl Model {
     /// Returns the calendar date of `instant` for the requester.
     pub fn get_local_date(&self, instant: DateTimeUtc) -> Date {
+        self.get_local_time(instant).date()
+    }
+
+    pub fn get_local_time(&self, instant: DateTimeUtc) -> DateTime {
         let offset = TimeDelta::minutes(self.utc_offset_minutes.into());
         instant
             .checked_add_signed(offset)
             .unwrap_or(instant)
-            .date_naive()
+            .naive_utc()
     }
 }
 

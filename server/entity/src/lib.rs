@@ -3,6 +3,9 @@
 pub mod analysis;
 pub mod asset;
 pub mod asset_type;
+pub mod audit;
+pub mod audit_chunk;
+pub mod audit_observation;
 pub mod credit_transaction;
 pub mod custom_fields;
 pub mod export_job;

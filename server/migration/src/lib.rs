@@ -20,6 +20,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0005_exports"),
     include_migration!("0006_imports"),
     include_migration!("0008_purchases"),
+    include_migration!("0009_audits"),
 ];
 
 #[derive(Clone, Copy, Hash)]

@@ -1,6 +1,6 @@
 //! Numbers, dates and paths as reports print them.
 
-use chrono::NaiveDate;
+use chrono::{NaiveDate, NaiveDateTime};
 
 /// Separates the names in a folder path. Unlike `/`, it is unlikely to occur within a name.
 pub const PATH_SEPARATOR: &str = " › ";
@@ -8,6 +8,18 @@ pub const PATH_SEPARATOR: &str = " › ";
 /// `9 January 2027`
 pub fn format_date(date: NaiveDate) -> String {
     date.format("%-d %B %Y").to_string()
+}
+
+/// `9 Jan 2027, 14:05`
+pub fn format_date_time(time: NaiveDateTime) -> String {
+    time.format("%-d %b %Y, %H:%M").to_string()
+}
+
+/// `UTC+05:30`
+pub fn format_utc_offset(offset_minutes: i32) -> String {
+    let sign = if offset_minutes < 0 { '-' } else { '+' };
+    let minute_count = offset_minutes.unsigned_abs();
+    format!("UTC{sign}{:02}:{:02}", minute_count / 60, minute_count % 60)
 }
 
 /// `12,345`

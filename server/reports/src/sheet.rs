@@ -1,6 +1,8 @@
 //! A worksheet with one header row, written row by row in constant memory.
 
-use chrono::{Datelike, NaiveDate};
+use std::ops::RangeInclusive;
+
+use chrono::{Datelike, NaiveDate, NaiveDateTime};
 use rust_xlsxwriter::{
     DocProperties, Format, FormatAlign, IgnoreError, Image, ObjectMovement, Worksheet,
 };
@@ -15,8 +17,8 @@ pub const SHEET_PHOTO_SIZE: u32 = 160;
 /// Leaves a margin, because a photo follows its row through a sort only if it lies inside its cell.
 const PHOTO_CELL_SIZE: u32 = SHEET_PHOTO_SIZE + 8;
 const A4_PAPER_SIZE: u8 = 9;
-/// Excel has no date serial number for an earlier year.
-const FIRST_EXCEL_YEAR: i32 = 1900;
+/// Excel has no date serial number for other years.
+const EXCEL_YEARS: RangeInclusive<i32> = 1900..=9999;
 /// Room for the filter button beside a header, in characters.
 const FILTER_BUTTON_WIDTH: usize = 4;
 const MAX_COLUMN_WIDTH: usize = 60;
@@ -57,6 +59,7 @@ pub enum Cell<'a> {
     Number(f64),
     Amount(f64),
     Date(NaiveDate),
+    DateTime(NaiveDateTime),
     /// At most [`SHEET_PHOTO_SIZE`] pixels on each side.
     Photo {
         jpeg: &'a [u8],
@@ -144,10 +147,16 @@ impl<'a> SheetWriter<'a> {
             Cell::Text(text) => sheet.write_string_with_format(row, column, text, &formats.text),
             Cell::Number(value) => sheet.write_with_format(row, column, value, &formats.number),
             Cell::Amount(value) => sheet.write_with_format(row, column, value, &formats.amount),
-            Cell::Date(date) if date.year() < FIRST_EXCEL_YEAR => {
+            Cell::Date(date) if !EXCEL_YEARS.contains(&date.year()) => {
                 sheet.write_string_with_format(row, column, date.to_string(), &formats.text)
             }
             Cell::Date(date) => sheet.write_datetime_with_format(row, column, date, &formats.date),
+            Cell::DateTime(time) if !EXCEL_YEARS.contains(&time.year()) => {
+                sheet.write_string_with_format(row, column, time.to_string(), &formats.text)
+            }
+            Cell::DateTime(time) => {
+                sheet.write_datetime_with_format(row, column, time, &formats.date_time)
+            }
             Cell::Photo { jpeg, alt_text } => {
                 return self.insert_photo(row, column, jpeg, alt_text);
             }
@@ -182,6 +191,7 @@ struct CellFormats {
     number: Format,
     amount: Format,
     date: Format,
+    date_time: Format,
 }
 
 impl CellFormats {
@@ -198,6 +208,10 @@ impl CellFormats {
             date: base
                 .clone()
                 .set_num_format("yyyy-mm-dd")
+                .set_align(FormatAlign::Center),
+            date_time: base
+                .clone()
+                .set_num_format("yyyy-mm-dd hh:mm")
                 .set_align(FormatAlign::Center),
             number: base,
         }

@@ -12,6 +12,8 @@ pub struct ExportInput {
     pub inventory_id: Uuid,
     /// Limits the report to this folder and everything in it.
     pub folder_id: Option<Uuid>,
+    /// Asks for this audit's report instead of the asset register.
+    pub audit_id: Option<Uuid>,
     pub format: ExportFormat,
     #[serde(default)]
     pub include_photos: bool,

@@ -11,14 +11,16 @@ use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::{
+    audit::write_audit_report,
     file_name::build_file_name,
     output::{ReportOutput, WrittenReport},
     register::write_register,
     storage::get_export_path,
 };
 use crate::{
-    error::ApiError,
+    error::{ApiError, ApiResult},
     jobs::{Job, JobContext},
+    state::AppState,
 };
 
 const PROGRESS_INTERVAL: Duration = Duration::from_millis(400);
@@ -49,7 +51,7 @@ impl Job for WriteExportJob {
             progress,
         };
         let result = tokio::select! {
-            result = write_register(&context.state, &export, output) => result,
+            result = write_report(&context.state, &export, output) => result,
             never = self.store_progress_periodically(context, progress_receiver) => match never {},
         };
         match result {
@@ -69,6 +71,17 @@ impl Job for WriteExportJob {
             ..Default::default()
         };
         self.finish_export(context, changes).await
+    }
+}
+
+async fn write_report(
+    state: &AppState,
+    export: &export_job::Model,
+    output: ReportOutput,
+) -> ApiResult<WrittenReport> {
+    match export.audit_id {
+        Some(audit_id) => write_audit_report(state, export, audit_id, output).await,
+        None => write_register(state, export, output).await,
     }
 }
 

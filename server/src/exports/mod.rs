@@ -1,5 +1,7 @@
 //! PDF and Excel reports: their requests, jobs and files.
 
+mod audit;
+mod cover_names;
 mod download;
 pub mod dto;
 mod file_name;

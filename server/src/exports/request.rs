@@ -25,6 +25,7 @@ pub fn build_export(access: &Access, input: ExportInput) -> export_job::Model {
         workspace_id: access.workspace.id,
         inventory_id: input.inventory_id,
         folder_id: input.folder_id,
+        audit_id: input.audit_id,
         requested_by: access.user_id,
         format: input.format,
         include_photos: input.include_photos,

@@ -3,6 +3,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
+    audit::check_audit_request,
     download::{get_own_export, stream_export_file},
     dto::{ExportInput, ExportJob},
     register::check_register_request,
@@ -26,7 +27,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(get_export_file))
 }
 
-/// Queues a report of an inventory or a folder. Viewers may export too.
+/// Queues a report of an inventory, a folder or an audit. Viewers may export too.
 #[utoipa::path(post, path = "/exports", request_body = ExportInput, responses((status = ACCEPTED, body = ExportJob)))]
 async fn create_export(
     State(state): State<AppState>,
@@ -36,7 +37,11 @@ async fn create_export(
 ) -> ApiResult<Response> {
     let export = build_export(&access, input);
     // Counting a large inventory must not hold the workspace lock. The job checks again.
-    check_register_request(&state.database, &access, &export).await?;
+    if let Some(audit_id) = export.audit_id {
+        check_audit_request(&state.database, &access, &export, audit_id).await?;
+    } else {
+        check_register_request(&state.database, &access, &export).await?;
+    }
     let (transaction, _) = request.begin().await?;
     let export = enqueue_export(&transaction, export).await?;
     request

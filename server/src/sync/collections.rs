@@ -18,6 +18,9 @@ pub enum Collection {
     Analyses,
     Incidents,
     Labels,
+    Audits,
+    AuditChunks,
+    AuditObservations,
 }
 
 impl Collection {
@@ -32,6 +35,9 @@ impl Collection {
             Self::Analyses => "analyses",
             Self::Incidents => "incidents",
             Self::Labels => "labels",
+            Self::Audits => "audits",
+            Self::AuditChunks => "audit_chunks",
+            Self::AuditObservations => "audit_observations",
         }
     }
 
@@ -40,6 +46,8 @@ impl Collection {
         match self {
             // Until it is reviewed, an analysis carries its text lines, which outweigh 20 assets.
             Self::Analyses => "CASE WHEN reviewed_at IS NULL THEN 20 ELSE 1 END",
+            // Up to 1,000 asset ids, which compress poorly.
+            Self::AuditChunks => "100",
             _ => "1",
         }
     }

@@ -5,9 +5,17 @@ use uuid::Uuid;
 
 use super::collections::Collection;
 use crate::{
-    analyses::dto::Analysis, asset_types::dto::AssetType, assets::dto::Asset, folders::dto::Folder,
-    incidents::dto::Incident, inventories::dto::Inventory, labels::dto::Label,
-    locations::dto::Location, members::dto::Member, workspaces::dto::Workspace,
+    analyses::dto::Analysis,
+    asset_types::dto::AssetType,
+    assets::dto::Asset,
+    audits::dto::{Audit, AuditChunk, AuditObservation},
+    folders::dto::Folder,
+    incidents::dto::Incident,
+    inventories::dto::Inventory,
+    labels::dto::Label,
+    locations::dto::Location,
+    members::dto::Member,
+    workspaces::dto::Workspace,
 };
 
 #[derive(Deserialize, IntoParams)]
@@ -71,4 +79,7 @@ pub struct SyncRecords {
     pub incidents: Vec<Incident>,
     /// Omits the token that an asset was created with while it is still the asset's `qrToken`.
     pub labels: Vec<Label>,
+    pub audits: Vec<Audit>,
+    pub audit_chunks: Vec<AuditChunk>,
+    pub audit_observations: Vec<AuditObservation>,
 }

@@ -1,7 +1,8 @@
 use anyhow::Context;
 use chrono::{DateTime, SecondsFormat, Utc};
 use platemark_entity::{
-    analysis, asset, asset_type, folder, incident, inventory, label, location, member,
+    analysis, asset, asset_type, audit, audit_chunk, audit_observation, folder, incident,
+    inventory, label, location, member,
 };
 use sea_orm::{
     ConnectionTrait, EntityTrait, FromQueryResult, IdenStatic, Iterable, QuerySelect, Select,
@@ -16,6 +17,7 @@ use super::{
 };
 use crate::{
     access::Access,
+    audits::add_observer_emails,
     database::{begin_snapshot, build_statement},
     error::{ApiError, ApiResult},
     session_token::SessionClaims,
@@ -58,6 +60,7 @@ pub async fn load_page(
     };
     let extent = changes.find_page_extent().await?;
     page.records = load_page_records(&changes, &extent).await?;
+    add_observer_emails(&snapshot, &mut page.records.audit_observations).await?;
     page.next_cursor = format_cursor(extent.end_timestamp);
     page.has_more = extent.has_more;
     if extent.has_more && query.since.is_none() {
@@ -130,6 +133,19 @@ async fn load_page_records(changes: &Changes<'_>, extent: &PageExtent) -> ApiRes
             .await?,
         labels: changes
             .load_records(extent, Collection::Labels, label::Entity::find())
+            .await?,
+        audits: changes
+            .load_records(extent, Collection::Audits, audit::Entity::find())
+            .await?,
+        audit_chunks: changes
+            .load_records(extent, Collection::AuditChunks, audit_chunk::Entity::find())
+            .await?,
+        audit_observations: changes
+            .load_records(
+                extent,
+                Collection::AuditObservations,
+                audit_observation::Entity::find(),
+            )
             .await?,
     })
 }

@@ -10,6 +10,7 @@ mod account;
 mod analyses;
 mod asset_types;
 mod assets;
+mod audits;
 mod auth;
 mod billing;
 mod exports;

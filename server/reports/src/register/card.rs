@@ -6,11 +6,12 @@ use super::card_fields::{build_field, build_field_grid, list_fields};
 use super::card_photos::{PHOTO_AREA_LEFT, build_photos, list_photo_frames};
 use super::model::UNREVIEWED_LABEL;
 use super::pdf_tables::GroupTracker;
-use super::source::{PHOTO_BATCH_SIZE, ProgressCounter};
+use super::source::PHOTO_BATCH_SIZE;
 use super::{AssetRow, PhotoRequest, Register, RegisterSource};
 use crate::ReportError;
 use crate::pdf::theme::{ACCENT, BODY_BOLD, CONTENT_WIDTH, DIVIDER, SUBHEADING, WARNING};
 use crate::pdf::{Block, Bounds, PageWriter, TextShaper};
+use crate::progress::ProgressCounter;
 
 const CARD_PADDING: f32 = 7.0;
 const SIDE_COLUMN_WIDTH: f32 = PHOTO_AREA_LEFT - 8.0;

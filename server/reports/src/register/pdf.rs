@@ -7,11 +7,12 @@ use zip::{CompressionMethod, ZipWriter};
 use super::card::write_cards;
 use super::cover::build_cover;
 use super::pdf_tables::{write_asset_table, write_open_incidents};
-use super::source::{ProgressCounter, read_batch};
+use super::source::read_batch;
 use super::{Register, RegisterSource};
 use crate::ReportError;
 use crate::format::format_count;
 use crate::pdf::{DocumentInfo, Fonts, PageWriter, TextShaper, render_document, write_cover};
+use crate::progress::ProgressCounter;
 
 /// A PDF is assembled in memory, and 1,000 assets with photos take about 90 MB.
 pub const ASSETS_PER_VOLUME: usize = 1000;

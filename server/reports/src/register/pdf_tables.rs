@@ -1,11 +1,11 @@
 use std::sync::Arc;
 
 use super::model::UNREVIEWED_LABEL;
-use super::source::ProgressCounter;
 use super::{AssetRow, AssetType, PURCHASE_COST_KEY, Placement, Register, RegisterSource};
 use crate::ReportError;
 use crate::format::{format_amount, format_date, join_non_empty};
 use crate::pdf::{PageWriter, Table, TableColumn};
+use crate::progress::ProgressCounter;
 
 /// Finds where one folder or location ends and the next begins.
 #[derive(Default)]

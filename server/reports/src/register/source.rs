@@ -1,7 +1,7 @@
 use std::collections::HashMap;
 
 use super::{AssetRow, IncidentRow};
-use crate::ReportError;
+use crate::{ProgressListener, ReportError};
 
 /// The number of assets whose photos are requested, and held in memory, at once.
 pub(super) const PHOTO_BATCH_SIZE: usize = 50;
@@ -9,7 +9,7 @@ pub(super) const PHOTO_BATCH_SIZE: usize = 50;
 pub type Rows<'a, T> = Box<dyn Iterator<Item = Result<T, ReportError>> + 'a>;
 
 /// Streams the rows of a report. A method may be called twice and must return the same rows.
-pub trait RegisterSource {
+pub trait RegisterSource: ProgressListener {
     /// Assets with the same placement must be adjacent.
     fn read_assets(&self) -> Result<Rows<'_, AssetRow>, ReportError>;
 
@@ -20,9 +20,6 @@ pub trait RegisterSource {
         &self,
         requests: &[PhotoRequest],
     ) -> Result<HashMap<String, Vec<u8>>, ReportError>;
-
-    /// Receives the completed fraction of the report, from 0 to 1. An error aborts the report.
-    fn report_progress(&self, fraction: f64) -> Result<(), ReportError>;
 }
 
 #[derive(Clone, Copy)]
@@ -38,28 +35,6 @@ pub enum PhotoSize {
     Thumbnail,
     /// Large enough to read a nameplate.
     Legible,
-}
-
-pub(super) struct ProgressCounter<'a> {
-    source: &'a dyn RegisterSource,
-    completed_step_count: usize,
-    total_step_count: usize,
-}
-
-impl<'a> ProgressCounter<'a> {
-    pub fn new(source: &'a dyn RegisterSource, total_step_count: usize) -> Self {
-        Self {
-            source,
-            completed_step_count: 0,
-            total_step_count,
-        }
-    }
-
-    pub fn complete_step(&mut self) -> Result<(), ReportError> {
-        self.completed_step_count += 1;
-        let fraction = self.completed_step_count as f64 / self.total_step_count as f64;
-        self.source.report_progress(fraction)
-    }
 }
 
 /// Returns the next `row_count` rows at most, or `None` after the last one.

@@ -2,12 +2,13 @@ use std::collections::HashMap;
 use std::io::Write;
 
 use super::model::{FieldValue, UNREVIEWED_LABEL};
-use super::source::{PHOTO_BATCH_SIZE, ProgressCounter, read_batch};
+use super::source::{PHOTO_BATCH_SIZE, read_batch};
 use super::workbook_columns::{
     CustomColumn, LEADING_COLUMNS, list_asset_columns, list_custom_columns, list_incident_columns,
 };
 use super::{AssetRow, PhotoRequest, PhotoSize, Register, RegisterSource};
 use crate::ReportError;
+use crate::progress::ProgressCounter;
 use crate::sheet::{Cell, SheetWriter, Workbook, create_workbook};
 
 /// Writes the sheets "Assets" and "Incidents".

@@ -4,8 +4,8 @@ use std::sync::Arc;
 
 use chrono::NaiveDate;
 use jpeg_encoder::{ColorType, Encoder};
-use platemark_reports::ReportError;
 use platemark_reports::register::*;
+use platemark_reports::{ProgressListener, ReportError};
 use serde_json::json;
 
 pub const MISSING_PHOTO_KEY: &str = "missing";
@@ -71,7 +71,9 @@ impl RegisterSource for Fixture {
             .map(|request| (request.storage_key.to_owned(), encode_photo(request.size)))
             .collect())
     }
+}
 
+impl ProgressListener for Fixture {
     fn report_progress(&self, fraction: f64) -> Result<(), ReportError> {
         self.reported_progress.borrow_mut().push(fraction);
         Ok(())

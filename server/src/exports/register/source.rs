@@ -2,7 +2,7 @@ use std::{collections::HashMap, sync::Arc};
 
 use platemark_entity::export_job;
 use platemark_reports::{
-    ReportError,
+    ProgressListener, ReportError,
     register::{AssetRow, IncidentRow, PhotoRequest, RegisterSource, Rows},
 };
 use sea_orm::{DatabaseTransaction, FromQueryResult};
@@ -58,7 +58,9 @@ impl RegisterSource for SnapshotSource {
         read_photos(&self.media, self.export.workspace_id, requests)
             .map_err(ReportError::from_source)
     }
+}
 
+impl ProgressListener for SnapshotSource {
     fn report_progress(&self, fraction: f64) -> Result<(), ReportError> {
         self.progress
             .send(fraction)

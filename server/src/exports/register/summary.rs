@@ -10,7 +10,10 @@ use sea_orm::{
 use uuid::Uuid;
 
 use super::{assets::convert_condition, scope::Scope};
-use crate::access::Access;
+use crate::{
+    access::Access,
+    exports::cover_names::{format_author, get_client_name},
+};
 
 /// Costs are summed as exact decimals.
 const SUBTOTALS_SQL: &str = "
@@ -57,16 +60,11 @@ pub async fn load_register(
         .map(|asset_type| asset_type.id)
         .zip(0..)
         .collect();
-    let client_label = scope
-        .inventory
-        .client_label
-        .as_ref()
-        .filter(|label| !label.trim().is_empty());
     let register = Register {
-        client_name: client_label.unwrap_or(&access.workspace.name).clone(),
+        client_name: get_client_name(&scope.inventory, access),
         inventory_name: scope.inventory.name.clone(),
         folder_path: scope.get_folder_path(),
-        author: format!("{}, {}", access.member.email, access.workspace.name),
+        author: format_author(access),
         date: export.get_local_date(export.created_at),
         currency: access.workspace.currency.clone(),
         include_photos: export.include_photos,

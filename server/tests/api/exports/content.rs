@@ -182,7 +182,7 @@ async fn pdf_cover_totals_cost_and_counts_unpriced_and_unreviewed_assets() {
 }
 
 /// Returns the program's output with every run of whitespace as one space.
-fn run_poppler(program: &str, pdf: &TestResponse, arguments: &[&str]) -> String {
+pub fn run_poppler(program: &str, pdf: &TestResponse, arguments: &[&str]) -> String {
     let file = tempfile::NamedTempFile::new().unwrap();
     std::fs::write(&file, &pdf.body).unwrap();
     let output = Command::new(program)

@@ -7,6 +7,7 @@ use std::io::Cursor;
 
 use calamine::{Data, Range, Reader, Xlsx};
 
+pub use self::content::run_poppler;
 use self::fixtures::*;
 use crate::support::*;
 
@@ -45,16 +46,16 @@ pub async fn export_file(client: &TestClient, inventory: &Value, overrides: Valu
     get_export_file(client, &export).await
 }
 
-struct Sheet(Range<Data>);
+pub struct Sheet(Range<Data>);
 
 impl Sheet {
-    fn read(file: &TestResponse, name: &str) -> Self {
+    pub fn read(file: &TestResponse, name: &str) -> Self {
         let mut workbook = Xlsx::new(Cursor::new(&file.body)).unwrap();
         Self(workbook.worksheet_range(name).unwrap())
     }
 
     /// The cells below `header`.
-    fn get_column(&self, header: &str) -> Vec<Data> {
+    pub fn get_column(&self, header: &str) -> Vec<Data> {
         let headers = self.0.headers().unwrap();
         let index = headers.iter().position(|text| text == header).unwrap();
         self.0
