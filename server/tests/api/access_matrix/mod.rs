@@ -7,6 +7,7 @@ mod policy;
 
 mod account;
 mod assets;
+mod audits;
 mod auth;
 mod billing;
 mod exports;
@@ -29,6 +30,7 @@ use crate::support::{Role::*, *};
 const FEATURES: &[fn() -> Vec<Operation>] = &[
     account::list_operations,
     assets::list_operations,
+    audits::list_operations,
     auth::list_operations,
     billing::list_operations,
     exports::list_operations,

@@ -64,7 +64,7 @@ impl AuditFixture {
     }
 }
 
-async fn create_audit(client: &TestClient, inventory: &Value, expected_count: usize) -> Value {
+pub async fn create_audit(client: &TestClient, inventory: &Value, expected_count: usize) -> Value {
     let fields = json!({ "inventoryId": inventory["id"], "name": "Annual count", "expectedCount": expected_count });
     client.create_record("audits", fields).await
 }
@@ -74,12 +74,12 @@ fn build_audit_record(audit: &Value, fields: Value) -> Value {
     build_record(merge_json(&references, fields))
 }
 
-async fn put_chunk(client: &TestClient, audit: &Value, asset_groups: Value) -> TestResponse {
+pub async fn put_chunk(client: &TestClient, audit: &Value, asset_groups: Value) -> TestResponse {
     let chunk = build_audit_record(audit, json!({ "assetGroups": asset_groups }));
     client.put_record("audit-chunks", &chunk).await
 }
 
-async fn put_observation(client: &TestClient, audit: &Value, fields: Value) -> TestResponse {
+pub async fn put_observation(client: &TestClient, audit: &Value, fields: Value) -> TestResponse {
     let observation = build_audit_record(audit, merge_json(&json!({ "kind": "scan" }), fields));
     client.put_record("audit-observations", &observation).await
 }

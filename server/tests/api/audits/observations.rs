@@ -114,3 +114,25 @@ async fn undo_of_an_observation_in_another_audit_returns_422() {
 
     response.assert_invalid_field("undoneObservationId");
 }
+
+#[tokio::test]
+async fn observation_stays_without_an_address_after_its_observer_deletes_their_account() {
+    let AuditFixture {
+        server,
+        audit,
+        asset,
+        ..
+    } = AuditFixture::start().await;
+    let editor = server.add_member(Role::Editor, None).await;
+    put_observation(&editor, &audit, json!({ "assetId": asset["id"] }))
+        .await
+        .expect_json();
+
+    editor.delete_account(&[]).await;
+
+    let page = get_results(&server.owner, &audit, "outcome=found").await;
+    assert_eq!(
+        list_property(&page["items"], "observerEmail"),
+        [Value::Null]
+    );
+}
