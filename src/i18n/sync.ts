@@ -65,11 +65,15 @@ export const syncStrings = {
     analyses: 'Analysis',
     incidents: 'Incident',
     labels: 'QR label',
+    audits: 'Audit',
+    auditChunks: 'Audit list',
+    auditObservations: 'Audit entry',
   },
   change: {
     created: (subject: string | null): string => (subject ? `New ${subject.toLowerCase()}` : 'New'),
     deleted: 'Deleted',
     restored: 'Restored',
+    finished: 'Finished',
     moved: (destination: string): string => `Moved to ${destination}`,
     changed: (labels: string[]): string =>
       labels.length > 2 ? `${labels.length} values changed` : `${labels.join(', ')} changed`,

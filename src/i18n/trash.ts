@@ -3,7 +3,7 @@ import { formatCount } from '@platemark/core/format/counts';
 export const trashStrings = {
   title: 'Recently deleted',
   search: 'Search deleted items',
-  kinds: { inventories: 'Inventory', folders: 'Folder', locations: 'Location' },
+  kinds: { inventories: 'Inventory', folders: 'Folder', locations: 'Location', audits: 'Audit' },
   withAssets: (kind: string, assetCount: number): string =>
     assetCount === 0 ? kind : `${kind} with ${formatCount(assetCount, 'asset')}`,
   deletedAt: (relativeTime: string): string => `Deleted ${relativeTime}`,
@@ -13,7 +13,8 @@ export const trashStrings = {
   open: 'Open',
   empty: {
     title: 'Nothing to restore',
-    message: 'Deleted assets, folders, locations and inventories can be restored from here.',
+    message:
+      'Deleted assets, folders, locations, audits and inventories can be restored from here.',
   },
   noMatch: {
     title: 'Nothing found',

@@ -134,7 +134,7 @@ export interface RandomService {
   generateBytes(byteCount: number): Uint8Array;
 }
 
-export type HapticEvent = 'shot' | 'scan' | 'save' | 'failure' | 'selection';
+export type HapticEvent = 'shot' | 'scan' | 'save' | 'warning' | 'failure' | 'selection';
 
 export interface HapticsService {
   playFeedback(event: HapticEvent): void;

@@ -12,6 +12,7 @@ const FEEDBACK_BY_EVENT: Record<HapticEvent, () => Promise<void>> = {
   shot: () => impactAsync(ImpactFeedbackStyle.Medium),
   scan: () => impactAsync(ImpactFeedbackStyle.Heavy),
   save: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   failure: () => notificationAsync(NotificationFeedbackType.Error),
   selection: selectionAsync,
 };

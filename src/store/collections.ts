@@ -9,6 +9,8 @@ interface CollectionConfig<C extends Collection> {
   isPerInventory?: boolean;
   /** Whether the records are read on demand, and not when the store opens. */
   isLazy?: boolean;
+  /** Replaces the default for large records, because writing one rewrites its whole shard. */
+  recordsPerShard?: number;
   /** Names the stored counter that includes `record`. Counters are readable without loading. */
   getCounterName?(record: LocalRecord<C>): CounterName | null;
 }
@@ -35,6 +37,9 @@ export const COLLECTION_CONFIGS: { [C in Collection]: CollectionConfig<C> } = {
   analyses: { isPerInventory: true, isLazy: true, getCounterName: getAnalysisCounterName },
   incidents: { isPerInventory: true },
   labels: { isLazy: true },
+  audits: { isPerInventory: true },
+  auditChunks: { isPerInventory: true, isLazy: true, recordsPerShard: 1 },
+  auditObservations: { isPerInventory: true, isLazy: true },
 };
 
 export const COLLECTIONS = Object.keys(COLLECTION_CONFIGS) as Collection[];

@@ -26,7 +26,7 @@ export const INVENTORY_ID = '00000000-0000-4000-8000-000000000003';
 export const ASSET_TYPE_ID = '00000000-0000-4000-8000-000000000004';
 export const TIMESTAMP = '2026-03-02T09:15:00.000Z';
 
-function buildSyncedRecord() {
+export function buildSyncedRecord() {
   return { id: randomUUID() as string, version: 1, updatedAt: TIMESTAMP, deletedAt: null };
 }
 

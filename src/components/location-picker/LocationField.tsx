@@ -9,18 +9,24 @@ import { PickerField } from '@/ui/PickerField';
 import { LocationPicker } from './LocationPicker';
 
 interface LocationFieldProps {
+  label?: string;
   inventoryId: string;
   value: TreePosition;
   onChange(position: TreePosition): unknown;
 }
 
-export function LocationField({ inventoryId, value, onChange }: LocationFieldProps): ReactNode {
+export function LocationField({
+  label = treeStrings.picker.fieldLabel,
+  inventoryId,
+  value,
+  onChange,
+}: LocationFieldProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const pathNames = useFullPathNames(inventoryId, value);
   return (
     <>
       <PickerField
-        label={treeStrings.picker.fieldLabel}
+        label={label}
         value={formatPath(pathNames)}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -7,6 +7,7 @@ import { HeadingSection } from './HeadingSection';
 import { HistorySection } from './history/HistorySection';
 import { IncidentsSection } from './IncidentsSection';
 import { LabelSection } from './label/LabelSection';
+import { LastSeenSection } from './LastSeenSection';
 import { LocationSection } from './LocationSection';
 import { NoticesSection } from './NoticesSection';
 
@@ -15,6 +16,7 @@ export const DETAIL_SECTIONS: ComponentType<{ asset: LocalAsset }>[] = [
   HeadingSection,
   NoticesSection,
   LocationSection,
+  LastSeenSection,
   FieldsSection,
   LabelSection,
   IncidentsSection,

@@ -7,6 +7,8 @@ import {
 } from '@platemark/core/exports/exportOptions';
 import type { ReactNode } from 'react';
 
+import { FORMAT_ICONS } from '@/components/export/formatIcons';
+import { UnsentChangesAlert } from '@/components/export/UnsentChangesAlert';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { exportStrings as strings } from '@/i18n/export';
 import { ActionBar } from '@/ui/ActionBar';
@@ -18,9 +20,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { FORMAT_ICONS } from './formatIcons';
 import { ScopeField } from './ScopeField';
-import { UnsentChangesAlert } from './UnsentChangesAlert';
 import type { ExportScope } from './useExportScope';
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [

@@ -1,23 +1,17 @@
 import { createExport } from '@platemark/core/api/exports';
 import type { ExportOptions } from '@platemark/core/exports/exportOptions';
-import Boxes from 'lucide-react-native/icons/boxes';
 import { useState, type ReactNode } from 'react';
 
+import { ExportStatusView } from '@/components/export/ExportStatusView';
+import { InventoryGate } from '@/components/InventoryGate';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useExportDownload, type DownloadedExport } from '@/hooks/useExportDownload';
-import { useRecord } from '@/hooks/useRecords';
-import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
 import { useApiClient } from '@/hooks/useWorkspaceStore';
 import { exportStrings } from '@/i18n/export';
-import { inventoriesStrings } from '@/i18n/inventories';
-import { EmptyView } from '@/ui/EmptyView';
 import { ModalHeader } from '@/ui/Header';
-import { LoadingPlaceholder } from '@/ui/LoadingPlaceholder';
-import { ScrollScreen } from '@/ui/ScrollScreen';
 
 import { ExportForm } from './ExportForm';
-import { ExportStatusView } from './ExportStatusView';
 import { useExportScope } from './useExportScope';
 
 interface ExportScreenProps {
@@ -26,17 +20,13 @@ interface ExportScreenProps {
 }
 
 export function ExportScreen(props: ExportScreenProps): ReactNode {
-  const inventory = useRecord('inventories', props.inventoryId);
-  const isFirstPullComplete = useIsFirstPullComplete();
-  if (inventory?.deletedAt === null) return <InventoryExport {...props} />;
   return (
-    <ScrollScreen header={<ModalHeader title={exportStrings.title} />}>
-      {isFirstPullComplete ? (
-        <EmptyView icon={Boxes} {...inventoriesStrings.missing} />
-      ) : (
-        <LoadingPlaceholder />
-      )}
-    </ScrollScreen>
+    <InventoryGate
+      inventoryId={props.inventoryId}
+      header={<ModalHeader title={exportStrings.title} />}
+    >
+      {() => <InventoryExport {...props} />}
+    </InventoryGate>
   );
 }
 
@@ -64,8 +54,9 @@ function InventoryExport({ inventoryId, initialFolderId }: ExportScreenProps): R
   }
   return (
     <ExportStatusView
+      title={exportStrings.title}
       state={download.state}
-      scope={scope}
+      subjectName={scope.name}
       options={options}
       share={share}
       onRetry={download.start}

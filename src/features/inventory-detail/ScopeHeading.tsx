@@ -11,6 +11,7 @@ import { spacing } from '@/ui/theme';
 
 import { Breadcrumb } from './Breadcrumb';
 import { FilterBar } from './FilterBar';
+import { OpenAuditRows } from './OpenAuditRows';
 import type { Scope } from './scope';
 import type { AssetList } from './useAssetList';
 
@@ -36,6 +37,7 @@ export function ScopeHeading({ scope, list, isAboveRows }: ScopeHeadingProps): R
         {node && <Breadcrumb scope={scope} nodeId={node.id} />}
         <ScreenTitle title={(node ?? inventory).name} subtitle={getSubtitle(scope)} />
       </View>
+      <OpenAuditRows scope={scope} />
       <SearchField
         placeholder={strings[node ? getNodeKind(node) : 'inventory'].search}
         value={list.query}

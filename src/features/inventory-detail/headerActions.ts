@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -10,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 
 import { getPositionParams } from '@/components/tree/nodeRoutes';
+import { auditStrings } from '@/i18n/audits';
 import { commonStrings } from '@/i18n/common';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import { labelStrings } from '@/i18n/labels';
@@ -41,6 +44,8 @@ export function listHeaderActions(context: ActionContext): (IconButtonProps | fa
           params: { inventoryId: inventory.id, ...getPositionParams(position) },
         }),
     },
+    // A viewer has no menu to hold it.
+    !context.permissions.canEdit && getAuditListAction(context.scope),
     {
       icon: FileDown,
       label: strings.export,
@@ -69,6 +74,8 @@ function canReorder({ tree, node }: Scope): boolean {
 export function listMenuItems(context: ActionContext): (MenuItem | false)[] {
   const { scope, permissions, openSheet } = context;
   return [
+    permissions.canEdit && getNewAuditAction(scope),
+    permissions.canEdit && getAuditListAction(scope),
     permissions.canEdit &&
       canReorder(scope) && {
         icon: ArrowDownUp,
@@ -77,6 +84,23 @@ export function listMenuItems(context: ActionContext): (MenuItem | false)[] {
       },
     ...(scope.node ? listNodeMenuItems(scope.node, context) : listInventoryMenuItems(context)),
   ];
+}
+
+function getAuditListAction({ inventory }: Scope): IconButtonProps {
+  return {
+    icon: ClipboardList,
+    label: auditStrings.showAll,
+    onPress: () => router.navigate({ pathname: '/audit', params: { inventoryId: inventory.id } }),
+  };
+}
+
+function getNewAuditAction({ inventory, node, position }: Scope): MenuItem {
+  const params = { inventoryId: inventory.id, ...getPositionParams(position) };
+  return {
+    icon: ClipboardCheck,
+    label: auditStrings.start.menuItems[node ? getNodeKind(node) : 'inventory'],
+    onPress: () => router.navigate({ pathname: '/audit/new', params }),
+  };
 }
 
 function listInventoryMenuItems({

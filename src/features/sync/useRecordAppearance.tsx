@@ -1,6 +1,7 @@
 import type { Collection } from '@platemark/core/api/records';
 import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import Boxes from 'lucide-react-native/icons/boxes';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Package from 'lucide-react-native/icons/package';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Shapes from 'lucide-react-native/icons/shapes';
@@ -28,6 +29,9 @@ const COLLECTION_ICONS: Record<Collection, IconComponent> = {
   analyses: Package,
   incidents: TriangleAlert,
   labels: QrCode,
+  audits: ClipboardCheck,
+  auditChunks: ClipboardCheck,
+  auditObservations: ClipboardCheck,
 };
 
 export interface RecordAppearance {
@@ -39,10 +43,13 @@ function getRecordName(record: LocalRecord): string | undefined {
   if ('email' in record) {
     return record.email;
   }
+  if ('code' in record) {
+    return record.code ?? undefined;
+  }
   return 'name' in record ? record.name : undefined;
 }
 
-/** An analysis, an incident or a bound label appears as its asset. */
+/** An analysis, an incident, an observation or a bound label appears as its asset. */
 export function useRecordAppearance(collection: Collection, record: LocalRecord): RecordAppearance {
   const referencedId = 'assetId' in record ? record.assetId : null;
   const { asset: referencedAsset } = useAsset(referencedId ?? undefined);

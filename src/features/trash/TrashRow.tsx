@@ -2,6 +2,7 @@ import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import { formatRelativeTime } from '@platemark/core/format/dates';
 import { joinDetails } from '@platemark/core/format/details';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -49,6 +50,13 @@ function getRowContent(store: WorkspaceStore, item: TrashItem): RowContent {
       title: getAssetDisplayName(item.record, getRecord(store, 'assetTypes', item.record.typeId)),
       subtitle: joinDetails(item.record.tag, inventoryName),
       leading: <AssetThumbnail asset={item.record} size={sizes.touchTarget} />,
+    };
+  }
+  if (item.collection === 'audits') {
+    return {
+      title: name,
+      subtitle: joinDetails(strings.kinds.audits, inventoryName),
+      leading: <IconTile icon={ClipboardList} />,
     };
   }
   const isFolder = item.collection === 'folders';

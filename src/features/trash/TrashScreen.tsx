@@ -29,10 +29,18 @@ function useTrashItems(): TrashItem[] {
   const inventories = useDeletedRecords('inventories');
   const folders = useDeletedRecords('folders');
   const locations = useDeletedRecords('locations');
+  const audits = useDeletedRecords('audits');
   const assets = useDeletedRecords('assets');
   return useMemo(
-    () => listTrashItems({ inventories: isOwner ? inventories : [], folders, locations, assets }),
-    [isOwner, inventories, folders, locations, assets],
+    () =>
+      listTrashItems({
+        inventories: isOwner ? inventories : [],
+        folders,
+        locations,
+        assets,
+        audits,
+      }),
+    [isOwner, inventories, folders, locations, assets, audits],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Folder, Inventory, Location } from '@platemark/core/api/records';
+import type { Audit, Folder, Inventory, Location } from '@platemark/core/api/records';
 import { normalizeText } from '@platemark/core/search/normalizeText';
 import { sortByKey } from '@platemark/core/search/sortByKey';
 
@@ -10,6 +10,7 @@ export type TrashItem = { searchText: string } & (
   | { collection: 'inventories'; record: Inventory }
   | { collection: 'folders'; record: Folder; assetCount: number }
   | { collection: 'locations'; record: Location }
+  | { collection: 'audits'; record: Audit }
 );
 
 export interface DeletedRecords {
@@ -17,6 +18,7 @@ export interface DeletedRecords {
   folders: readonly Folder[];
   locations: readonly Location[];
   assets: readonly LocalAsset[];
+  audits: readonly Audit[];
 }
 
 function countByDeletedAt(assets: readonly LocalAsset[]): Map<string | null, number> {
@@ -34,6 +36,7 @@ export function listTrashItems({
   folders,
   locations,
   assets,
+  audits,
 }: DeletedRecords): TrashItem[] {
   const deletionTimes = new Map<string | null, string | null>(
     folders.map(({ id, deletedAt }) => [id, deletedAt]),
@@ -51,6 +54,7 @@ export function listTrashItems({
     ...locations
       .filter(wasDeletedItself)
       .map((record) => ({ collection: 'locations', record }) as const),
+    ...audits.map((record) => ({ collection: 'audits', record }) as const),
   ];
   const items: TrashItem[] = [
     ...containerItems.map((item) => ({ ...item, searchText: normalizeText(item.record.name) })),

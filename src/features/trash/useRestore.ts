@@ -15,6 +15,8 @@ function getHref({ collection, record }: TrashItem): Href {
   switch (collection) {
     case 'assets':
       return `/asset/${record.id}`;
+    case 'audits':
+      return `/audit/${record.id}`;
     case 'inventories':
       return getPositionHref(record.id, ROOT_POSITION);
     case 'folders':

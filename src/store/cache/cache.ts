@@ -84,7 +84,7 @@ export class Cache {
     const { name } = emptyManifest;
     const manifest = this.manifests.entries.get(name) ?? emptyManifest;
     if (manifest === emptyManifest) {
-      transaction.setEntry(this.segments, name, createSegment(name));
+      transaction.setEntry(this.segments, name, createSegment(manifest));
     }
     const segment = this.getLoadedSegment(name);
     const oldRecord = getSegmentRecord(segment, record.id);
@@ -112,8 +112,9 @@ export class Cache {
     }
   }
 
-  removeSegment(transaction: Transaction, { name, collection, recordCount }: Manifest): void {
-    for (const shardKey of listShardKeys(name, recordCount)) {
+  removeSegment(transaction: Transaction, manifest: Manifest): void {
+    const { name, collection } = manifest;
+    for (const shardKey of listShardKeys(manifest)) {
       transaction.persistValue(shardKey, () => undefined);
     }
     this.manifests.setValue(transaction, name, undefined);
@@ -136,7 +137,7 @@ export class Cache {
 
   private async loadSegment(manifest: Manifest): Promise<void> {
     try {
-      const segment = await readSegment(this.storage, manifest.name, manifest.recordCount);
+      const segment = await readSegment(this.storage, manifest);
       // A different manifest means that the segment was removed during the read.
       if (this.manifests.entries.get(manifest.name) === manifest) {
         this.segments.set(manifest.name, segment);

@@ -1,8 +1,10 @@
+import { COLLECTION_CONFIGS } from '../collections';
 import type { LocalRecord } from '../localRecords';
 import type { JsonStorage } from '../storage/jsonStorage';
 import type { Transaction } from '../storage/transaction';
+import type { Manifest } from './manifest';
 
-const RECORDS_PER_SHARD = 100;
+const DEFAULT_RECORDS_PER_SHARD = 100;
 /** Parsing in batches lets the UI respond while a large inventory loads. */
 const SHARDS_PER_READ = 25;
 
@@ -12,6 +14,7 @@ const SHARDS_PER_READ = 25;
  */
 export interface Segment {
   name: string;
+  recordsPerShard: number;
   recordsByIndex: Map<number, LocalRecord>;
   indexesById: Map<string, number>;
 }
@@ -20,24 +23,30 @@ function getShardKey(segmentName: string, shardIndex: number): string {
   return `shards/${segmentName}/${shardIndex}`;
 }
 
-export function listShardKeys(segmentName: string, recordCount: number): string[] {
-  return Array.from({ length: Math.ceil(recordCount / RECORDS_PER_SHARD) }, (_, shardIndex) =>
-    getShardKey(segmentName, shardIndex),
+function getRecordsPerShard({ collection }: Manifest): number {
+  return COLLECTION_CONFIGS[collection].recordsPerShard ?? DEFAULT_RECORDS_PER_SHARD;
+}
+
+export function listShardKeys(manifest: Manifest): string[] {
+  const shardCount = Math.ceil(manifest.recordCount / getRecordsPerShard(manifest));
+  return Array.from({ length: shardCount }, (_, shardIndex) =>
+    getShardKey(manifest.name, shardIndex),
   );
 }
 
-export function createSegment(name: string): Segment {
-  return { name, recordsByIndex: new Map(), indexesById: new Map() };
+export function createSegment(manifest: Manifest): Segment {
+  return {
+    name: manifest.name,
+    recordsPerShard: getRecordsPerShard(manifest),
+    recordsByIndex: new Map(),
+    indexesById: new Map(),
+  };
 }
 
-export async function readSegment(
-  storage: JsonStorage,
-  name: string,
-  recordCount: number,
-): Promise<Segment> {
-  const segment = createSegment(name);
+export async function readSegment(storage: JsonStorage, manifest: Manifest): Promise<Segment> {
+  const segment = createSegment(manifest);
   const { recordsByIndex, indexesById } = segment;
-  const shardKeys = listShardKeys(name, recordCount);
+  const shardKeys = listShardKeys(manifest);
   let index = 0;
   while (shardKeys.length > 0) {
     const shards = await storage.readValues<LocalRecord[]>(shardKeys.splice(0, SHARDS_PER_READ));
@@ -58,8 +67,8 @@ export function getSegmentRecord(segment: Segment, id: string): LocalRecord | un
 }
 
 function listShardRecords(segment: Segment, shardIndex: number): LocalRecord[] {
-  return Array.from({ length: RECORDS_PER_SHARD }, (_, offset) =>
-    segment.recordsByIndex.get(shardIndex * RECORDS_PER_SHARD + offset),
+  return Array.from({ length: segment.recordsPerShard }, (_, offset) =>
+    segment.recordsByIndex.get(shardIndex * segment.recordsPerShard + offset),
   ).filter((record) => record !== undefined);
 }
 
@@ -72,7 +81,7 @@ export function setSegmentRecord(
   transaction.setEntry(segment.indexesById, record.id, index);
   transaction.setEntry(segment.recordsByIndex, index, record);
 
-  const shardIndex = Math.floor(index / RECORDS_PER_SHARD);
+  const shardIndex = Math.floor(index / segment.recordsPerShard);
   transaction.persistValue(getShardKey(segment.name, shardIndex), () =>
     listShardRecords(segment, shardIndex),
   );

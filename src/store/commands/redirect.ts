@@ -1,3 +1,5 @@
+import type { Collection } from '@platemark/core/api/records';
+
 import type { LocalRecord } from '../localRecords';
 import { type Operation, resetOperationStatus, type SideEffect } from '../outbox/operation';
 import { listInventoryOperations } from '../queries/syncState';
@@ -5,6 +7,9 @@ import type { WorkspaceStore } from '../workspaceStore';
 import { enqueueOperation } from './enqueue';
 
 const TREE_REFERENCES = new Set(['parentId', 'folderId', 'locationId']);
+
+/** An audit describes its inventory, so it moves only if all of that inventory is new. */
+const AUDIT_COLLECTIONS: Collection[] = ['audits', 'auditChunks', 'auditObservations'];
 
 /** Returns the id of the folder, location or asset whose inventory `record` shares. */
 function getAnchorId(record: LocalRecord): string {
@@ -20,7 +25,10 @@ export function listRedirectableOperations(
     ({ collection }) => collection !== 'inventories',
   );
   const newIds = new Set(operations.filter(({ base }) => !base).map(({ record }) => record.id));
-  return operations.filter(({ record }) => newIds.has(getAnchorId(record)));
+  const isNewInventory = store.outbox.listRecordOperations(inventoryId)[0]?.base === null;
+  return operations.filter(({ collection, record }) =>
+    AUDIT_COLLECTIONS.includes(collection) ? isNewInventory : newIds.has(getAnchorId(record)),
+  );
 }
 
 function moveRecord(record: LocalRecord, inventoryId: string, movedIds: Set<string>): LocalRecord {

@@ -48,6 +48,8 @@ const REFERENCE_PROPERTIES = new Set([
   'locationId',
   'typeId',
   'assetId',
+  'auditId',
+  'undoneObservationId',
 ]);
 
 export function isOperationOn<C extends Collection>(
@@ -69,12 +71,15 @@ export function listReferencedIds({ record }: Operation): string[] {
     .map(([, id]) => id);
 }
 
-/** Returns the id of the record that the user acted on: for an analysis or a binding, its asset. */
+/**
+ * Returns the id of the record that the user acted on: for an analysis or a binding its asset, and
+ * for a chunk its audit.
+ */
 export function getSubjectId(operation: Operation): string {
   if (isOperationOn(operation, 'analyses') || isOperationOn(operation, 'labels')) {
     return operation.record.assetId ?? operation.record.id;
   }
-  return operation.record.id;
+  return isOperationOn(operation, 'auditChunks') ? operation.record.auditId : operation.record.id;
 }
 
 export function getReviewedAnalysisId({ sideEffects }: Operation): string | undefined {

@@ -62,3 +62,9 @@ export function listInventorySummaries(store: WorkspaceStore): readonly Inventor
       })),
   );
 }
+
+/** Whether no interrupted or running download has left out a part of the inventory. */
+export function isInventoryDownloaded(store: WorkspaceStore, inventoryId: string): boolean {
+  const { backfillCursors, lastPulledAt } = store.getMetadata();
+  return lastPulledAt !== null && !(inventoryId in backfillCursors);
+}

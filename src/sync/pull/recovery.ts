@@ -50,8 +50,11 @@ function isOfferable(store: WorkspaceStore, { collection, record }: MissingRecor
   const inventoryId = getInventoryId(collection, record);
   const inventory = inventoryId ? store.cache.getRecord('inventories', inventoryId) : undefined;
   const isQueuedForCreation = store.outbox.listRecordOperations(record.id)[0]?.base === null;
+  // The server attributes an observation to whoever uploads it.
+  const isOtherUsersObservation = 'observedBy' in record && record.observedBy !== store.userId;
   return (
     !UNOFFERED_COLLECTIONS.includes(collection) &&
+    !isOtherUsersObservation &&
     !record.deletedAt &&
     !inventory?.deletedAt &&
     !isQueuedForCreation

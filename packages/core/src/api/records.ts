@@ -12,6 +12,9 @@ export type Asset = Schemas['Asset'];
 export type Analysis = Schemas['Analysis'];
 export type Incident = Schemas['Incident'];
 export type Label = Schemas['Label'];
+export type Audit = Schemas['Audit'];
+export type AuditChunk = Schemas['AuditChunk'];
+export type AuditObservation = Schemas['AuditObservation'];
 export type Problem = Schemas['Problem'];
 
 export type Plan = Workspace['plan'];
@@ -41,6 +44,9 @@ export interface RecordsByCollection {
   analyses: Analysis;
   incidents: Incident;
   labels: Label;
+  audits: Audit;
+  auditChunks: AuditChunk;
+  auditObservations: AuditObservation;
 }
 
 export type Collection = keyof RecordsByCollection;

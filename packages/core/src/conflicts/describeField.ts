@@ -35,6 +35,7 @@ const EMPTY_TEXT = 'Empty';
 const LABELS: Partial<Record<string, string>> = {
   capturedAt: 'Captured',
   clientLabel: 'Client or site label',
+  finishedAt: 'Finished',
   siteKind: 'Kind of site',
   sortIndex: 'Position in the list',
 };
@@ -99,7 +100,7 @@ function describeStructuredField(
 }
 
 function formatScalar(key: string, value: string | number | boolean): string {
-  if (key === 'capturedAt') {
+  if (key === 'capturedAt' || key === 'finishedAt') {
     return formatDateTime(String(value));
   }
   return (

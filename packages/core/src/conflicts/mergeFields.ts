@@ -1,4 +1,11 @@
-import type { Asset, AssetType, Collection, FieldDefinition, PhotoSlot } from '../api/records';
+import type {
+  Asset,
+  AssetType,
+  Audit,
+  Collection,
+  FieldDefinition,
+  PhotoSlot,
+} from '../api/records';
 import { findPhoto, PHOTO_SLOTS, removePhoto, setPhoto } from '../assets/photos';
 import type { TreePosition } from '../tree/types';
 
@@ -38,6 +45,13 @@ function createPropertyFields(...keys: string[]): MergeField<Properties>[] {
   }));
 }
 
+/** Two people who both finish an audit agree, and the time that reached the server first stays. */
+const FINISHED_AT_FIELD: MergeField<Pick<Audit, 'finishedAt'>> = {
+  key: 'finishedAt',
+  isEqual: (first, second) => (first.finishedAt === null) === (second.finishedAt === null),
+  getPatch: ({ finishedAt }) => ({ finishedAt }),
+};
+
 const PROPERTY_FIELDS: Record<Collection, MergeField[]> = {
   members: createPropertyFields('role', 'status', 'inventoryIds'),
   assetTypes: createPropertyFields('name', 'icon'),
@@ -59,6 +73,9 @@ const PROPERTY_FIELDS: Record<Collection, MergeField[]> = {
   analyses: [],
   incidents: createPropertyFields('status', 'priority', 'description', 'note'),
   labels: createPropertyFields('assetId', 'inventoryId'),
+  audits: [...createPropertyFields('name'), FINISHED_AT_FIELD],
+  auditChunks: [],
+  auditObservations: [],
 };
 
 const POSITION_FIELD: MergeField<TreePosition> = {

@@ -107,6 +107,10 @@ export const PROBLEM_TEXTS: Partial<Record<ProblemCode, ErrorText>> = {
     title: 'The photo is too large',
     message: 'Choose a photo of at most 52 megapixels.',
   },
+  audit_finished: {
+    title: 'This audit is finished',
+    message: 'A finished audit is kept as a record, so it can’t be deleted or reopened.',
+  },
   export_too_large: {
     title: 'Too many assets for photos',
     message: 'The limit with photos is 10,000 assets. Choose a folder or turn photos off.',

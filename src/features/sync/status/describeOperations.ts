@@ -46,6 +46,9 @@ function describeNetChange(
     return strings.restored;
   }
   const changedKeys = listChangedKeys(collection, base, record);
+  if (changedKeys.includes('finishedAt')) {
+    return strings.finished;
+  }
   const moveKey = changedKeys.find((key) => MOVE_KEYS.includes(key));
   const labels = changedKeys
     .filter((key) => key !== moveKey)

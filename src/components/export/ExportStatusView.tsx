@@ -24,12 +24,13 @@ import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { FORMAT_ICONS } from './formatIcons';
-import type { ExportScope } from './useExportScope';
 
 interface ExportStatusViewProps {
+  title: string;
   state: ExportState;
-  scope: ExportScope;
-  options: ExportOptions;
+  /** What the report is of. */
+  subjectName: string;
+  options: Pick<ExportOptions, 'format' | 'includePhotos'>;
   share: AsyncAction<[file: DownloadedExport]>;
   onRetry(): void;
   onReset(): void;
@@ -49,11 +50,11 @@ function describeState(state: ExportState): EmptyViewProps {
 }
 
 export function ExportStatusView(props: ExportStatusViewProps): ReactNode {
-  const { state } = props;
+  const { title, state } = props;
   const description = describeState(state);
   useAnnouncement(description.title);
   return (
-    <ScrollScreen header={<ModalHeader title={strings.title} />} footer={<Actions {...props} />}>
+    <ScrollScreen header={<ModalHeader title={title} />} footer={<Actions {...props} />}>
       <EmptyView {...description} />
       <RowGroup>
         <ReportRow {...props} />
@@ -63,7 +64,7 @@ export function ExportStatusView(props: ExportStatusViewProps): ReactNode {
   );
 }
 
-function ReportRow({ state, scope, options }: ExportStatusViewProps): ReactNode {
+function ReportRow({ state, subjectName, options }: ExportStatusViewProps): ReactNode {
   const icon = <IconTile icon={FORMAT_ICONS[options.format]} />;
   if (state.status === 'ready') {
     const { fileName, assetCount, byteCount } = state.file;
@@ -73,7 +74,7 @@ function ReportRow({ state, scope, options }: ExportStatusViewProps): ReactNode 
   return (
     <ListItem
       leading={icon}
-      title={scope.name}
+      title={subjectName}
       subtitle={joinDetails(
         EXPORT_FORMAT_TEXTS[options.format].label,
         options.includePhotos && strings.withPhotos,

@@ -1,0 +1,79 @@
+import { joinDetails } from '@platemark/core/format/details';
+import Package from 'lucide-react-native/icons/package';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AssetThumbnail } from '@/components/photos/AssetThumbnail';
+import { useObservationTexts } from '@/hooks/useObservationTexts';
+import { auditStrings as strings } from '@/i18n/audits';
+import { IconTile } from '@/ui/IconTile';
+import { layoutStyles } from '@/ui/layout';
+import { ListItem, type ListItemProps } from '@/ui/ListItem';
+import { StatusBadge } from '@/ui/StatusBadge';
+import { TagBadge } from '@/ui/TagBadge';
+import { sizes, spacing } from '@/ui/theme';
+
+import type { Subject } from './useSubject';
+
+interface SubjectItemProps extends Pick<ListItemProps, 'action' | 'badges' | 'onPress'> {
+  subject: Subject;
+}
+
+function useSubtitle({ asset, outcome, observation, expectedNodeName }: Subject): string {
+  const texts = useObservationTexts(observation);
+  const seenIn = texts?.nodeName && strings.seenIn(texts.nodeName);
+  switch (outcome) {
+    case 'missing':
+      return joinDetails(expectedNodeName, asset?.serialNumber);
+    case 'found':
+      return joinDetails(texts?.observer, texts?.time);
+    case 'misplaced':
+      return [seenIn, expectedNodeName && strings.expectedIn(expectedNodeName)]
+        .filter(Boolean)
+        .join('\n');
+    case 'unexpected':
+      return joinDetails(!asset && strings.unknownCode, seenIn ?? texts?.observer);
+  }
+}
+
+/** An asset or unknown code, with where it was expected or seen. */
+export function SubjectItem({ subject, badges, ...itemProps }: SubjectItemProps): ReactNode {
+  const { asset, name, observation } = subject;
+  const placeholderIcon = observation?.code ? ScanBarcode : Package;
+  return (
+    <ListItem
+      leading={
+        asset ? (
+          <AssetThumbnail asset={asset} />
+        ) : (
+          <IconTile icon={placeholderIcon} size={sizes.thumbnail} />
+        )
+      }
+      title={name}
+      subtitle={useSubtitle(subject)}
+      maxLineCount={4}
+      badges={
+        <>
+          {asset && <TagBadge tag={asset.tag} />}
+          {!!asset?.deletedAt && <StatusBadge label={strings.deletedAsset} />}
+          {badges}
+        </>
+      }
+      {...itemProps}
+    />
+  );
+}
+
+/** Buttons under a SubjectItem, aligned with its text. */
+export function SubjectActions({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[layoutStyles.wrappingRow, styles.actions]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    paddingLeft: sizes.thumbnail + 2 * spacing.md,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,111 @@
+import type { Audit, AuditObservation } from '@platemark/core/api/records';
+import {
+  type AuditEvaluation,
+  evaluateAudit,
+  getSubjectKey,
+  isLaterObservation,
+  listActiveObservations,
+} from '@platemark/core/audits/evaluateAudit';
+import { indexExpectedPaths } from '@platemark/core/audits/expectedList';
+import { arePathsNested, type NodePath } from '@platemark/core/audits/nodePaths';
+
+import type { WorkspaceStore } from '../workspaceStore';
+import { getRecord, listAllRecords, listRecords } from './records';
+import { listInventoryOperations } from './syncState';
+
+// Chunks and observations load on demand, and these queries see only the loaded ones.
+
+/** Returns the audits of an inventory, newest first. */
+export function listAudits(store: WorkspaceStore, inventoryId: string): Audit[] {
+  return [...listRecords(store, 'audits', inventoryId)].sort(
+    (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
+  );
+}
+
+/** Returns the audits in progress that cover all or a part of `scopePath`, newest first. */
+export function listOpenAudits(
+  store: WorkspaceStore,
+  inventoryId: string,
+  scopePath: NodePath,
+): Audit[] {
+  return listAudits(store, inventoryId).filter(
+    ({ finishedAt, nodePath }) => finishedAt === null && arePathsNested(nodePath, scopePath),
+  );
+}
+
+/** Whether the server has the audit with its expected list and this device's observations. */
+export function isAuditUploaded(store: WorkspaceStore, audit: Audit): boolean {
+  return !listInventoryOperations(store, audit.inventoryId).some(
+    ({ record }) => ('auditId' in record ? record.auditId : record.id) === audit.id,
+  );
+}
+
+function getExpectedPaths(store: WorkspaceStore, audit: Audit): Map<string, NodePath> {
+  return store.revisions.memoize(`expectedPaths/${audit.id}`, ['auditChunks'], () => {
+    const chunks = listAllRecords(store, 'auditChunks', audit.inventoryId);
+    return indexExpectedPaths(chunks.filter(({ auditId }) => auditId === audit.id));
+  });
+}
+
+function getActiveObservations(store: WorkspaceStore, audit: Audit): readonly AuditObservation[] {
+  return store.revisions.memoize(`activeObservations/${audit.id}`, ['auditObservations'], () => {
+    const observations = listAllRecords(store, 'auditObservations', audit.inventoryId);
+    return listActiveObservations(observations.filter(({ auditId }) => auditId === audit.id));
+  });
+}
+
+export function getAuditEvaluation(store: WorkspaceStore, audit: Audit): AuditEvaluation {
+  return store.revisions.memoize(
+    `auditEvaluation/${audit.id}`,
+    ['auditChunks', 'auditObservations'],
+    () => evaluateAudit(getExpectedPaths(store, audit), getActiveObservations(store, audit)),
+  );
+}
+
+/** Returns the observations of one asset or code that nobody has undone. */
+export function listSubjectObservations(
+  store: WorkspaceStore,
+  audit: Audit,
+  subjectKey: string,
+): AuditObservation[] {
+  return getActiveObservations(store, audit).filter((each) => getSubjectKey(each) === subjectKey);
+}
+
+/** Counts the observations that reached the server after the audit was finished. */
+export function countLateObservations(store: WorkspaceStore, audit: Audit): number {
+  return store.revisions.memoize(`lateObservations/${audit.id}`, ['auditObservations'], () => {
+    const observations = listAllRecords(store, 'auditObservations', audit.inventoryId);
+    return observations.filter(({ auditId, isLate }) => isLate && auditId === audit.id).length;
+  });
+}
+
+/** Returns each asset's latest observation in any audit of the inventory, by asset id. */
+export function getLastObservations(
+  store: WorkspaceStore,
+  inventoryId: string,
+): ReadonlyMap<string, AuditObservation> {
+  return store.revisions.memoize(
+    `lastObservations/${inventoryId}`,
+    ['inventories', 'audits', 'auditObservations'],
+    () => {
+      const lastObservations = new Map<string, AuditObservation>();
+      for (const audit of listRecords(store, 'audits', inventoryId)) {
+        for (const observation of getActiveObservations(store, audit)) {
+          const key = getSubjectKey(observation);
+          const current = lastObservations.get(key);
+          if (!current || isLaterObservation(observation, current)) {
+            lastObservations.set(key, observation);
+          }
+        }
+      }
+      return lastObservations;
+    },
+  );
+}
+
+/** Returns the present names of the path's folders and location, deleted ones included. */
+export function getNodePathNames(store: WorkspaceStore, nodePath: NodePath): string[] {
+  return nodePath.flatMap(
+    (id) => (getRecord(store, 'folders', id) ?? getRecord(store, 'locations', id))?.name ?? [],
+  );
+}
