@@ -1,6 +1,8 @@
 import { createBrowserRouter } from 'react-router';
 
 import { AssetsPage } from './features/assets/AssetsPage';
+import { AuditPage } from './features/audits/AuditPage';
+import { AuditsPage } from './features/audits/AuditsPage';
 import { SessionGate } from './features/auth/SessionGate';
 import { ImportPage } from './features/import/ImportPage';
 import { UploadPage } from './features/import/UploadPage';
@@ -15,6 +17,8 @@ const pageRoutes = [
   { index: true, Component: OverviewPage },
   { path: 'assets', Component: AssetsPage },
   { path: 'incidents', Component: IncidentsPage },
+  { path: 'audits', Component: AuditsPage },
+  { path: 'audits/:auditId', Component: AuditPage },
   {
     Component: EditorRoutes,
     children: [

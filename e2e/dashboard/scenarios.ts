@@ -6,6 +6,7 @@ import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { generateEmail, readSignInCode } from '../../dev/server/signIn';
 import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { pressButton } from '../support/app';
+import { createHallAudit } from '../support/audits';
 import { PUMP_NAMEPLATE } from '../support/capture';
 import {
   chooseMenuItem,
@@ -171,6 +172,24 @@ async function visitReview(page: Page, owner: WorkspaceClient, inspectState: Ins
   await inspectState('review-manual-entry');
 }
 
+async function visitAudits(page: Page, owner: WorkspaceClient, inspectState: InspectState) {
+  await openDashboard(page, owner, '/audits');
+  await page.getByText('No audits yet').waitFor();
+  await inspectState('audits-empty');
+  await createHallAudit(owner);
+  await page.getByText('1 unexpected').waitFor();
+  await inspectState('audits');
+  await page.getByRole('link', { name: 'Annual count' }).click();
+  await pressButton(page, /^Misplaced/);
+  await page.getByRole('link', { name: 'Hydraulic press' }).waitFor();
+  await inspectState('audit');
+  await pressButton(page, 'Audit report');
+  await inspectAndClose(page, inspectState, 'audit-report');
+  await page.getByRole('link', { name: 'Hydraulic press' }).click();
+  await getPanel(page).getByText('8127-0442').waitFor();
+  await inspectState('audit-asset');
+}
+
 /** Together they reach every page and dialog. They need the real analyzer. */
 export const SCENARIOS = {
   'signing in': visitSignIn,
@@ -178,4 +197,5 @@ export const SCENARIOS = {
   'the dialogs of the list': visitListDialogs,
   'conflicts and failures': visitFailures,
   review: visitReview,
+  audits: visitAudits,
 };

@@ -1,10 +1,11 @@
-import { Boxes, ChartColumn, ListChecks, Plus, TriangleAlert } from 'lucide-react';
+import { Boxes, ChartColumn, ClipboardCheck, ListChecks, Plus, TriangleAlert } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useMatch } from 'react-router';
 
 import { InventoryDialog } from '../../components/InventoryDialog';
 import { countOpenIncidents, useStatistics } from '../../data/statistics';
 import { useWorkspace } from '../../data/workspace';
+import { auditStrings } from '../../i18n/audits';
 import { inventoriesStrings } from '../../i18n/inventories';
 import { navigationStrings as strings } from '../../i18n/navigation';
 import { useUrlParameters } from '../../ui/useUrlParameters';
@@ -42,6 +43,7 @@ export function Sidebar(): ReactNode {
         label={strings.incidents}
         count={statistics && countOpenIncidents(statistics)}
       />
+      <SectionLink to="/audits" icon={ClipboardCheck} label={auditStrings.title} />
       <p className={styles.heading}>{inventoriesStrings.title}</p>
       <InventoryLinks />
       {canEdit && (
