@@ -1,40 +1,13 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { getCaptureDraft, updateCaptureDraft } from '@/store/captureDraft';
-import { listRecords } from '@/store/queries/records';
 import { getStorageName } from '@/store/workspaceStore';
-import { openWorkspace } from '@/sync/openWorkspace';
-import {
-  ASSET_TYPE_ID,
-  buildAsset,
-  buildLocalPhoto,
-  buildLocation,
-  INVENTORY_ID,
-} from '@/testing/builders';
+import { buildAsset, buildLocation, INVENTORY_ID } from '@/testing/builders';
 import { showCodeToCamera } from '@/testing/fakeCamera';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { advanceTime } from '@/testing/renderApp';
 import { fillField, pressButton } from '@/testing/userActions';
 
-async function renderCapture(options = {}) {
-  const app = await renderApp({
-    url: '/capture',
-    routes: ['capture'],
-    isOnline: false,
-    ...options,
-  });
-  return {
-    ...app,
-    listSaved: (collection) => listRecords(app.getWorkspace().store, collection),
-    listPhotoFiles: () => app.dependencies.files.listFiles('photos'),
-  };
-}
-
-async function takePhoto(slot) {
-  await pressButton(`Add ${slot} photo`);
-  await pressButton('Take photo');
-  await pressButton('Done');
-}
+import { renderCapture, takePhoto } from './renderCapture';
 
 function pressCameraButton(name) {
   return userEvent.press(within(screen.getByLabelText('Camera')).getByRole('button', { name }));
@@ -177,115 +150,6 @@ describe('Save and next', () => {
 
     expect(listSaved('assets')).toEqual([]);
     expect(screen.getByText(/That photo could not be added/)).toBeOnTheScreen();
-  });
-});
-
-describe('the draft', () => {
-  it('survives a restart after each shot', async () => {
-    const { dependencies, session } = await renderCapture();
-    await takePhoto('equipment');
-
-    const { store } = await openWorkspace(dependencies, session);
-
-    expect(getCaptureDraft(store).photos).toMatchObject([{ slot: 'equipment' }]);
-  });
-
-  it('is offered on Inventories', async () => {
-    const { getWorkspace } = await renderCapture({ url: '/', routes: ['(tabs)/index', 'capture'] });
-    const settings = { inventoryId: INVENTORY_ID, typeId: ASSET_TYPE_ID, condition: 'good' };
-    await act(() =>
-      updateCaptureDraft(getWorkspace().store, settings, { photos: [buildLocalPhoto()] }),
-    );
-
-    await pressButton('Continue capture');
-
-    expect(screen.getByRole('button', { name: 'Replace nameplate photo' })).toBeOnTheScreen();
-  });
-
-  it('is not shown again after a second Capture screen saved it', async () => {
-    await renderCapture();
-    await takePhoto('equipment');
-    await act(async () => router.push('/capture'));
-    await pressButton(/^Analyse/);
-
-    await act(async () => router.back());
-
-    expect(screen.getByRole('button', { name: 'Add equipment photo' })).toBeOnTheScreen();
-  });
-
-  it('is deleted with its files after a confirmation', async () => {
-    const { getWorkspace, listPhotoFiles } = await renderCapture();
-    await takePhoto('equipment');
-
-    await pressButton('Close');
-    await pressButton('Discard');
-
-    expect([getCaptureDraft(getWorkspace().store).photos, listPhotoFiles()]).toEqual([[], []]);
-  });
-});
-
-describe('typed text', () => {
-  async function typeAndRestart() {
-    const { restartApp } = await renderCapture({ routes: ['(tabs)/index', 'capture'] });
-    await pressButton('Enter manually');
-    await fillField('Name', 'Forklift');
-    const app = await restartApp();
-    await pressButton('Continue capture');
-    return app;
-  }
-
-  it('survives a restart', async () => {
-    await typeAndRestart();
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Forklift');
-  });
-
-  it('is cleared by Start over', async () => {
-    await typeAndRestart();
-
-    await pressButton('Start over');
-    await pressButton('Discard');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
-  });
-
-  it('leaves the draft when the asset is saved', async () => {
-    const { getWorkspace } = await typeAndRestart();
-
-    await pressButton('Save and next');
-
-    expect(getCaptureDraft(getWorkspace().store).texts).toEqual({});
-  });
-});
-
-describe('a restart behind the system camera', () => {
-  const location = buildLocation();
-
-  async function restartBehindSystemCamera(recoveredUri) {
-    const url = `/capture?inventoryId=${INVENTORY_ID}&locationId=${location.id}`;
-    const { dependencies, restartApp } = await renderCapture({ url, locations: [location] });
-    jest.spyOn(dependencies.imagePicker, 'takePhoto').mockReturnValue(new Promise(() => {}));
-    jest.spyOn(dependencies.imagePicker, 'recoverPhoto').mockResolvedValue(recoveredUri);
-    await pressButton('Add nameplate photo');
-    await pressButton('System camera');
-    return restartApp();
-  }
-
-  it('reopens the capture with the shot and its location', async () => {
-    const { getWorkspace } = await restartBehindSystemCamera('file:///cache/recovered.jpg');
-    await screen.findByRole('button', { name: 'Replace nameplate photo' });
-
-    await pressButton(/^Analyse/);
-
-    expect(listRecords(getWorkspace().store, 'assets')).toMatchObject([
-      { locationId: location.id, photos: [{ slot: 'nameplate' }] },
-    ]);
-  });
-
-  it('stays on Inventories if the user took no shot', async () => {
-    const { getPathname } = await restartBehindSystemCamera(null);
-
-    expect(getPathname()).toBe('/');
   });
 });
 
