@@ -31,10 +31,12 @@ export function createLineProposal(line: TextLine, field: AssetField): Proposal 
     .filter((index) => index >= 0 && index < [...value].length);
   const isUncertain =
     line.lowConfidenceIndexes.length > 0 ? lowConfidenceIndexes.length > 0 : hasLowConfidence(line);
+  // A line is a single reading, without the analyzer's checks for confusable glyphs such as O and 0.
+  const isUnverifiedIdentifier = field.id === 'serialNumber' || field.id === 'barcode';
   return {
     key: field.key,
     value,
-    confidence: isUncertain ? 0 : 1,
+    confidence: isUncertain || isUnverifiedIdentifier ? 0 : 1,
     source: { slot: line.slot, boundingPolygon: line.boundingPolygon },
     lowConfidenceIndexes,
   };

@@ -100,6 +100,16 @@ describe('leaving Review', () => {
 
     expect([getStoredAsset().brand, getPathname()]).toEqual([null, '/']);
   });
+
+  it.each(['Later', 'Close'])('by %s asks before it discards an edit', async (buttonName) => {
+    await renderReview({ analysis });
+    await fillField('Brand', 'Crown');
+
+    await pressButton(buttonName);
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Crown');
+  });
 });
 
 describe('a recognised line', () => {
@@ -115,8 +125,8 @@ describe('a recognised line', () => {
     expect(screen.getByLabelText('Serial number')).toHaveDisplayValue('1635201');
   });
 
-  it('must be confirmed when it has an uncertain character', async () => {
-    await fillSerialNumberFromLine({ text: '16352O1', lowConfidenceIndexes: [5] });
+  it('must be confirmed as a serial number, even with no uncertain character', async () => {
+    await fillSerialNumberFromLine({ text: '16352O1', confidence: 0.99, lowConfidenceIndexes: [] });
 
     expect(getSaveButton()).toBeDisabled();
   });

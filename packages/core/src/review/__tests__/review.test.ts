@@ -97,14 +97,18 @@ describe('filling a field from a recognised line', () => {
     expect(createLineProposal(buildLine(text), getField(key)).value).toBe(expectedValue);
   });
 
+  it.each(['serialNumber', 'barcode'])('flags a %s even when its line is confident', (key) => {
+    expect(createLineProposal(buildLine('16352O1'), getField(key)).confidence).toBe(0);
+  });
+
   it('flags a value that holds an uncertain character', () => {
-    const proposal = createLineProposal(buildLine('S/N: 2W057', [7]), getField('serialNumber'));
+    const proposal = createLineProposal(buildLine('M/N: 2W057', [7]), getField('model'));
 
     expect(proposal).toMatchObject({ confidence: 0, lowConfidenceIndexes: [2] });
   });
 
   it('does not flag a value whose caption alone is uncertain', () => {
-    const proposal = createLineProposal(buildLine('S/N: 2W057', [1]), getField('serialNumber'));
+    const proposal = createLineProposal(buildLine('M/N: 2W057', [1]), getField('model'));
 
     expect(proposal).toMatchObject({ confidence: 1, lowConfidenceIndexes: [] });
   });
