@@ -4,6 +4,7 @@ export const assetFormStrings = {
   ...sharedAssetFormStrings,
   scanInto: (fieldLabel: string): string => `Scan ${fieldLabel.toLowerCase()}`,
   scanHint: 'Hold one barcode inside the frame, and cover the others.',
+  labelRefused: 'That is a Platemark label. Scan the maker’s barcode.',
   typeInstead: 'Type it instead',
   outdatedAnalysis: {
     title: 'The analysis is of the old photos',

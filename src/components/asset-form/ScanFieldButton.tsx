@@ -1,4 +1,5 @@
 import type { AssetField } from '@platemark/core/fields/assetFields';
+import { parseLabelUrl } from '@platemark/core/labels/labelUrl';
 import Barcode from 'lucide-react-native/icons/barcode';
 import { useState, type ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { assetFormStrings } from '@/i18n/assetForm';
 import { Button } from '@/ui/Button';
 import { ModalHeader } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
+import { InlineAlert } from '@/ui/InlineAlert';
 import { Text } from '@/ui/Text';
 
 import { CameraPermissionGate } from '../camera/CameraPermissionGate';
@@ -24,21 +26,31 @@ interface ScanFieldButtonProps {
   onScan(text: string): void;
 }
 
-/** Opens the scanner, and passes on the first code that it reads. */
+/** Opens the scanner, and passes on the first code that is not a QR label. */
 export function ScanFieldButton({ field, onScan }: ScanFieldButtonProps): ReactNode {
   const [isScannerOpen, setIsScannerOpen] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
   const title = assetFormStrings.scanInto(field.label);
   const closeScanner = (): void => setIsScannerOpen(false);
   const typeAction = { label: assetFormStrings.typeInstead, onPress: closeScanner };
 
+  function openScanner(): void {
+    setRefusal(undefined);
+    setIsScannerOpen(true);
+  }
+
   function fillField(text: string): void {
+    if (parseLabelUrl(text)) {
+      setRefusal(assetFormStrings.labelRefused);
+      return;
+    }
     closeScanner();
     onScan(text.replace(CONTROL_CHARACTERS, ' ').trim());
   }
 
   return (
     <>
-      <IconButton icon={Barcode} label={title} onPress={() => setIsScannerOpen(true)} />
+      <IconButton icon={Barcode} label={title} onPress={openScanner} />
       {isScannerOpen && (
         <FullScreenModal label={title} onClose={closeScanner}>
           <CameraPermissionGate
@@ -46,6 +58,7 @@ export function ScanFieldButton({ field, onScan }: ScanFieldButtonProps): ReactN
             alternativeAction={typeAction}
           >
             <CodeScanner title={title} onScan={fillField} onClose={closeScanner}>
+              <InlineAlert tone="warning" message={refusal} />
               <Text color="onOverlay">{assetFormStrings.scanHint}</Text>
               <Button variant="overlay" {...typeAction} />
             </CodeScanner>

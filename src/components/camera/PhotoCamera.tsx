@@ -140,7 +140,8 @@ export function PhotoCamera({
         />
         {!nameplateShot && (
           <ShutterRow
-            isDisabled={!slot}
+            // The slots are emptied after a save, which would delete a shot taken during it.
+            isDisabled={!slot || saveAction?.button.isLoading === true}
             isCameraIdle={isCameraIdle}
             onShutter={addShot}
             onLibrary={() => addPickedPhoto('library')}

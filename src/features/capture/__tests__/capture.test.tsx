@@ -139,6 +139,17 @@ describe('Save and next', () => {
     expect(listSaved('assets')).toMatchObject([{ photos: [{ slot: 'equipment' }] }]);
   });
 
+  it('disables the shutter while it waits for that shot', async () => {
+    const { dependencies } = await renderCapture();
+    delayPhotoStorage(dependencies);
+    await pressButton('Add equipment photo');
+    await pressButton('Take photo');
+
+    await pressCameraButton('Save and next');
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  });
+
   it('saves nothing when that shot cannot be stored', async () => {
     const { dependencies, listSaved } = await renderCapture();
     delayPhotoStorage(dependencies, () => Promise.reject(new Error('disk full')));
@@ -201,6 +212,16 @@ describe('manual entry', () => {
     await showCodeToCamera('000123\r\n');
 
     expect(screen.getByLabelText('Serial number')).toHaveProp('value', '000123');
+  });
+
+  it('does not take a QR label for the serial number', async () => {
+    await renderManualEntry();
+    await pressButton('Scan serial number');
+
+    await showCodeToCamera(`https://assets.example.com/q/${'A'.repeat(22)}`);
+    await pressButton('Type it instead');
+
+    expect(screen.getByLabelText('Serial number')).toHaveProp('value', '');
   });
 
   it('links to an asset with the same serial number', async () => {
