@@ -7,6 +7,7 @@ import type {
   PhotoSlot,
 } from '../api/records';
 import { findPhoto, PHOTO_SLOTS, removePhoto, setPhoto } from '../assets/photos';
+import { getCustomValue } from '../fields/assetFields';
 import type { TreePosition } from '../tree/types';
 
 /** The unit in which two versions of a record are compared and merged. */
@@ -96,10 +97,10 @@ const CAPTURED_AT_FIELD: MergeField<Pick<Asset, 'capturedAt'>> = {
 function createCustomField(key: string): MergeField<WithCustomFields> {
   return {
     key: `customFields.${key}`,
-    isEqual: (first, second) => first.customFields[key] === second.customFields[key],
+    isEqual: (first, second) => getCustomValue(first, key) === getCustomValue(second, key),
     getPatch(source, target) {
       const { [key]: _replacedValue, ...otherValues } = target.customFields;
-      const value = source.customFields[key];
+      const value = getCustomValue(source, key);
       return { customFields: value === undefined ? otherValues : { ...otherValues, [key]: value } };
     },
   };

@@ -72,9 +72,17 @@ export function getAssetFields(assetType: Pick<AssetType, 'fieldDefs'> | undefin
   return [...LEADING_FIELDS, ...customFields, ...TRAILING_FIELDS];
 }
 
+/** Ignores inherited properties, because a field labelled Constructor has the key `constructor`. */
+export function getCustomValue(
+  { customFields }: Pick<Asset, 'customFields'>,
+  key: string,
+): FieldValue | undefined {
+  return Object.hasOwn(customFields, key) ? customFields[key] : undefined;
+}
+
 /** Returns the stored value of `field`, or undefined when it is empty. */
 export function getFieldValue(asset: AssetValues, field: AssetField): FieldValue | undefined {
-  const value = field.isCustom ? asset.customFields[field.key] : asset[field.key];
+  const value = field.isCustom ? getCustomValue(asset, field.key) : asset[field.key];
   return value === null || value === '' ? undefined : value;
 }
 

@@ -31,6 +31,14 @@ describe('the asset form', () => {
     expect(fillForm(savedAsset, {}).savedAsset.customFields).toEqual({ cost: 27.83 });
   });
 
+  it('fills a field whose key is also a property of every object', () => {
+    const fieldDefs = [{ key: 'constructor', label: 'Constructor', kind: 'text', required: false }];
+
+    const { savedAsset } = fillForm(buildAsset(), { custom_constructor: 'ABB' }, { fieldDefs });
+
+    expect(savedAsset.customFields.constructor).toBe('ABB');
+  });
+
   it('stores a cleared field as absent', () => {
     const asset = buildAsset({ brand: 'ABB', customFields: { cost: 1 } });
 
