@@ -46,6 +46,17 @@ describe('an asset edited on both sides', () => {
     expect(getSyncState(device.store, asset.id)).toBe('conflict');
   });
 
+  it('is listed as discarded once its author is a viewer', async () => {
+    const { device } = await createAssetConflict({ condition: 'fair' }, { condition: 'poor' });
+    device.server.currentMember = { ...device.server.currentMember, role: 'viewer' };
+
+    await device.restartApp();
+
+    expect(device.listDiscardedChanges()).toMatchObject([
+      { reason: 'no_permission', operation: { record: { condition: 'fair' } } },
+    ]);
+  });
+
   it('uploads the chosen value with the one-sided changes', async () => {
     const { device, conflict } = await createAssetConflict(
       { condition: 'fair', brand: 'Mycom' },

@@ -1,6 +1,7 @@
 import type { SyncPage } from '@platemark/core/api/sync';
 
 import { COLLECTIONS } from '@/store/collections';
+import { requeueOperations } from '@/store/commands/retry';
 import type { LocalRecord } from '@/store/localRecords';
 import type { Metadata } from '@/store/metadata';
 
@@ -37,6 +38,13 @@ export async function storePullResult(
     );
     if (hasEvictions) {
       evictInventories(store, transaction, evictedInventoryIds);
+    }
+    if (metadata.currentMember?.role === 'viewer') {
+      // A viewer cannot resolve these, and the server's refusal lists them as discarded.
+      const refusedOperations = store.outbox
+        .listOperations()
+        .filter(({ status }) => status === 'conflict' || status === 'rejected');
+      requeueOperations(store, transaction, refusedOperations);
     }
     store.updateMetadata(transaction, metadata);
   });
