@@ -1,7 +1,8 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { AxiosResponse } from 'axios';
 import sharp from 'sharp';
 
-import { COLLECTIONS, isUnfinishedAnalysis } from '@/store/collections';
+import { COLLECTIONS } from '@/store/collections';
 import { discardOperations } from '@/store/commands/discard';
 import { listRecords } from '@/store/queries/records';
 

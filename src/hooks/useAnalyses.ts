@@ -1,7 +1,7 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis } from '@platemark/core/api/records';
 import { useCallback, useEffect } from 'react';
 
-import { isUnfinishedAnalysis } from '@/store/collections';
 import type { LocalAsset } from '@/store/localRecords';
 import {
   countAvailableCredits,

@@ -1,5 +1,5 @@
 import type { AssetType } from '@platemark/core/api/records';
-import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
+import { sortByName } from '@platemark/core/search/sortByKey';
 import { useMemo } from 'react';
 
 import { useRecords } from './useRecords';
@@ -7,8 +7,5 @@ import { useRecords } from './useRecords';
 /** Returns the types that are not deleted, by name. */
 export function useAssetTypes(): AssetType[] {
   const assetTypes = useRecords('assetTypes');
-  return useMemo(
-    () => sortByKey(assetTypes, ({ name }) => buildNaturalSortKey(name)),
-    [assetTypes],
-  );
+  return useMemo(() => sortByName(assetTypes), [assetTypes]);
 }

@@ -1,3 +1,4 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis, Collection } from '@platemark/core/api/records';
 
 import type { LocalRecord } from './localRecords';
@@ -13,10 +14,6 @@ interface CollectionConfig<C extends Collection> {
   recordsPerShard?: number;
   /** Names the stored counter that includes `record`. Counters are readable without loading. */
   getCounterName?(record: LocalRecord<C>): CounterName | null;
-}
-
-export function isUnfinishedAnalysis({ status }: Pick<Analysis, 'status'>): boolean {
-  return status === 'queued' || status === 'running';
 }
 
 function getAnalysisCounterName(analysis: Analysis): CounterName | null {

@@ -1,6 +1,8 @@
-import { ANALYSIS_POLL_INTERVAL_MS, getAnalysis } from '@platemark/core/api/analyses';
-
-import { isUnfinishedAnalysis } from '@/store/collections';
+import {
+  ANALYSIS_POLL_INTERVAL_MS,
+  getAnalysis,
+  isUnfinishedAnalysis,
+} from '@platemark/core/api/analyses';
 
 import { cacheRecords } from './cacheRecords';
 import type { OpenWorkspace } from './openWorkspace';

@@ -1,4 +1,4 @@
-export const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 
 /** Backoff per key. It runs on timers, so the device's clock has no effect on it. */
 export class RetrySchedule {

@@ -1,5 +1,5 @@
 import type { Condition } from '@platemark/core/api/records';
-import { CONDITION_LABELS, CONDITIONS } from '@platemark/core/assets/conditions';
+import { CONDITION_LABELS, CONDITION_OPTIONS, CONDITIONS } from '@platemark/core/assets/conditions';
 import type { ReactNode } from 'react';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -9,7 +9,6 @@ import { BottomSheet } from '@/ui/BottomSheet';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { OptionGroup } from '@/ui/OptionGroup';
 
-import { CONDITION_OPTIONS } from '../conditionOptions';
 import type { AssetActionSheetProps } from './useAssetActionSheet';
 import { useAssetSubject } from './useAssetSubject';
 

@@ -1,4 +1,5 @@
 import type { Asset } from '@platemark/core/api/records';
+import { CONDITION_OPTIONS } from '@platemark/core/assets/conditions';
 import type { ReactNode } from 'react';
 
 import { useAssetTypes } from '@/hooks/useAssetTypes';
@@ -7,7 +8,6 @@ import { assetFormStrings } from '@/i18n/assetForm';
 import { SelectField } from '@/ui/SelectField';
 
 import { ASSET_TYPE_ICONS } from '../assetTypeIcons';
-import { CONDITION_OPTIONS } from '../conditionOptions';
 
 export type TypeAndCondition = Pick<Asset, 'typeId' | 'condition'>;
 

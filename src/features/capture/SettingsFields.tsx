@@ -1,4 +1,4 @@
-import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
+import { sortByName } from '@platemark/core/search/sortByKey';
 import { ROOT_POSITION } from '@platemark/core/tree/types';
 import type { ReactNode } from 'react';
 
@@ -14,7 +14,7 @@ import type { CaptureDraftEditor } from './useCaptureDraft';
 /** The values of these fields, except the printed label, carry over to the next capture. */
 export function SettingsFields({ draft }: { draft: CaptureDraftEditor }): ReactNode {
   const { settings, updateSettings } = draft;
-  const inventories = sortByKey(useRecords('inventories'), ({ name }) => buildNaturalSortKey(name));
+  const inventories = sortByName(useRecords('inventories'));
 
   return (
     <>

@@ -1,5 +1,6 @@
 import type { AssetType, Inventory } from '@platemark/core/api/records';
 import { DEFAULT_CONDITION } from '@platemark/core/assets/conditions';
+import { findDefaultAssetType } from '@platemark/core/assets/newAsset';
 
 import { hasDraftContent, type CaptureDraft, type CaptureSettings } from '@/store/captureDraft';
 
@@ -31,9 +32,7 @@ export function getInitialSettings(sources: SettingsSources): CaptureSettings {
 
   const { inventoryId = '', folderId = null, locationId = null } = resolveTarget(sources);
   const assetType =
-    assetTypes.find(({ id }) => id === draft?.settings.typeId) ??
-    assetTypes.find(({ icon }) => icon === 'general') ??
-    assetTypes[0];
+    assetTypes.find(({ id }) => id === draft?.settings.typeId) ?? findDefaultAssetType(assetTypes);
   return {
     inventoryId,
     folderId,

@@ -1,3 +1,4 @@
+import { CONDITION_OPTIONS } from '@platemark/core/assets/conditions';
 import { ASSET_SORT_ORDERS } from '@platemark/core/search/sortAssets';
 import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
@@ -5,7 +6,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ASSET_TYPE_ICONS } from '@/components/assetTypeIcons';
-import { CONDITION_OPTIONS } from '@/components/conditionOptions';
 import { useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import { listAllRecords } from '@/store/queries/records';

@@ -1,3 +1,4 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import Boxes from 'lucide-react-native/icons/boxes';
@@ -12,7 +13,6 @@ import { useOpenAnalyses } from '@/hooks/useAnalyses';
 import { useIncidents } from '@/hooks/useIncidents';
 import { usePermissions } from '@/hooks/useWorkspace';
 import { navigationStrings } from '@/i18n/navigation';
-import { isUnfinishedAnalysis } from '@/store/collections';
 import type { IconComponent } from '@/ui/Icon';
 import { layoutStyles } from '@/ui/layout';
 import { createThemedStyles } from '@/ui/theme';

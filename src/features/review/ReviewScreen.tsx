@@ -1,3 +1,4 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis } from '@platemark/core/api/records';
 import { useState, type ReactNode } from 'react';
 
@@ -5,7 +6,6 @@ import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
 import { LoadBoundary } from '@/components/LoadBoundary';
 import { useOpenAnalysis } from '@/hooks/useAnalyses';
 import { reviewStrings } from '@/i18n/review';
-import { isUnfinishedAnalysis } from '@/store/collections';
 import type { LocalAsset } from '@/store/localRecords';
 import { ModalHeader } from '@/ui/Header';
 import { ScrollScreen } from '@/ui/ScrollScreen';

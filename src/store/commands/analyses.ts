@@ -1,6 +1,6 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis } from '@platemark/core/api/records';
 
-import { isUnfinishedAnalysis } from '../collections';
 import type { LocalAsset } from '../localRecords';
 import { getOpenAnalysis } from '../queries/analyses';
 import type { Transaction } from '../storage/transaction';

@@ -29,7 +29,7 @@ export function replaceOperations(
   const activeBase: LocalRecord | null = base && { ...base, deletedAt: null };
   const activeRecord = toLocalRecord(collection, { ...record, deletedAt: null });
 
-  function enqueue(operation: Omit<NewOperation, 'collection'>): void {
+  function enqueueReplacement(operation: Omit<NewOperation, 'collection'>): void {
     const replaced = ownOperations.findLast(({ action }) => action === operation.action);
     const sideEffects = replaced?.sideEffects ?? [];
     enqueueOperation(store, transaction, { collection, sideEffects, ...operation });
@@ -40,10 +40,10 @@ export function replaceOperations(
     releasePhotos(store, transaction, operation.record);
   }
   if (activeBase && base?.deletedAt) {
-    enqueue({ action: 'restore', base, record: activeBase });
+    enqueueReplacement({ action: 'restore', base, record: activeBase });
   }
   if (!activeBase || listChangedKeys(collection, activeBase, activeRecord).length > 0) {
-    enqueue({ action: 'save', base: activeBase, record: activeRecord, sideEffects: [] });
+    enqueueReplacement({ action: 'save', base: activeBase, record: activeRecord, sideEffects: [] });
   }
   // Analysis requests, label bindings and reviews keep their order, after the record's values.
   for (const operation of operations) {
@@ -51,10 +51,10 @@ export function replaceOperations(
     if (operation.collection !== collection) {
       outbox.putOperation(transaction, { ...operation, sequence: outbox.allocateSequence() });
     } else if (getReviewedAnalysisId(operation)) {
-      enqueue({ action: 'save', base: activeRecord, record: activeRecord, sideEffects });
+      enqueueReplacement({ action: 'save', base: activeRecord, record: activeRecord, sideEffects });
     }
   }
   if (record.deletedAt) {
-    enqueue({ action: 'delete', base: activeRecord, record });
+    enqueueReplacement({ action: 'delete', base: activeRecord, record });
   }
 }

@@ -94,7 +94,7 @@ export function saveSiblingOrder(
   });
 }
 
-export function restoreNode(store: WorkspaceStore, record: NodeRecord): Promise<void> {
+function restoreNode(store: WorkspaceStore, record: NodeRecord): Promise<void> {
   return isFolder(record)
     ? restoreFolder(store, record)
     : restoreRecords(store, 'locations', [record]);

@@ -1,8 +1,8 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis } from '@platemark/core/api/records';
 import { findPhoto } from '@platemark/core/assets/photos';
 import { isSamePhoto } from '@platemark/core/conflicts/mergeFields';
 
-import { isUnfinishedAnalysis } from '../collections';
 import type { LocalAsset, LocalPhoto, PhotoReference } from '../localRecords';
 import { isOperationOn } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';

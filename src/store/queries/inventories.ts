@@ -1,4 +1,5 @@
 import type { Inventory } from '@platemark/core/api/records';
+import { sortByName } from '@platemark/core/search/sortByKey';
 
 import type { Operation } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -53,13 +54,11 @@ export function countAssets(store: WorkspaceStore, inventoryId: string): number 
 /** Returns the inventories that are not deleted, by name. */
 export function listInventorySummaries(store: WorkspaceStore): readonly InventorySummary[] {
   return store.revisions.memoize('inventorySummaries', ['inventories', 'assets', 'outbox'], () =>
-    [...listRecords(store, 'inventories')]
-      .sort((first, second) => first.name.localeCompare(second.name))
-      .map((inventory) => ({
-        inventory,
-        assetCount: countAssets(store, inventory.id),
-        ...getSyncSummary(store, inventory.id),
-      })),
+    sortByName(listRecords(store, 'inventories')).map((inventory) => ({
+      inventory,
+      assetCount: countAssets(store, inventory.id),
+      ...getSyncSummary(store, inventory.id),
+    })),
   );
 }
 

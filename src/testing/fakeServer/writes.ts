@@ -1,3 +1,4 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Collection, Label } from '@platemark/core/api/records';
 import { deriveTag } from '@platemark/core/assets/qrToken';
 import { buildTree } from '@platemark/core/tree/buildTree';
@@ -9,7 +10,6 @@ import {
 import { validateFolderMove } from '@platemark/core/tree/move';
 import type { TreeRecords } from '@platemark/core/tree/types';
 
-import { isUnfinishedAnalysis } from '@/store/collections';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
 import { getPhotoFieldName, listRecordPhotos } from '@/store/recordPhotos';
 

@@ -21,3 +21,7 @@ export async function getAnalysis(client: ApiClient, analysisId: string): Promis
 export async function listAssetAnalyses(client: ApiClient, assetId: string): Promise<Analysis[]> {
   return (await client.get<Analysis[]>(`/assets/${assetId}/analyses`)).data;
 }
+
+export function isUnfinishedAnalysis({ status }: Pick<Analysis, 'status'>): boolean {
+  return status === 'queued' || status === 'running';
+}

@@ -8,7 +8,7 @@ import {
 
 import { ApiError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 

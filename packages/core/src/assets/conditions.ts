@@ -14,6 +14,11 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   out_of_service: 'Out of service',
 };
 
+export const CONDITION_OPTIONS = CONDITIONS.map((value) => ({
+  value,
+  label: CONDITION_LABELS[value],
+}));
+
 export const CONDITION_TONES: Record<Condition, Tone> = {
   new: 'success',
   good: 'success',

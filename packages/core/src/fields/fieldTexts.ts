@@ -23,7 +23,7 @@ export interface FieldFormContext<Values extends AssetValues = AssetValues> {
 const REQUIRED_MESSAGE = 'Fill in this field.';
 const NAME_OR_PHOTO_MESSAGE = 'Add a name or a photo.';
 
-export function formatFieldText(value: FieldValue | undefined, decimalSeparator: string): string {
+function formatFieldText(value: FieldValue | undefined, decimalSeparator: string): string {
   return typeof value === 'number' ? formatNumberText(value, decimalSeparator) : (value ?? '');
 }
 
@@ -81,7 +81,7 @@ export function createFieldTextsSchema(
   });
 }
 
-export function listChangedFields(texts: FieldTexts, context: FieldFormContext): AssetField[] {
+function listChangedFields(texts: FieldTexts, context: FieldFormContext): AssetField[] {
   return context.fields.filter(
     (field) => getTrimmedText(texts, field) !== getStoredText(field, context),
   );

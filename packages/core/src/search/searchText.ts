@@ -1,6 +1,6 @@
 import { normalizeText } from './normalizeText';
 
-export const SEARCH_FIELDS = ['name', 'brand', 'model', 'serialNumber', 'tag', 'barcode'] as const;
+const SEARCH_FIELDS = ['name', 'brand', 'model', 'serialNumber', 'tag', 'barcode'] as const;
 
 export type SearchField = (typeof SEARCH_FIELDS)[number];
 

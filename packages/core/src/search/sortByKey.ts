@@ -34,3 +34,7 @@ export function sortByKey<Item>(
     })
     .map((entry) => entry.item);
 }
+
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return sortByKey(items, ({ name }) => buildNaturalSortKey(name));
+}

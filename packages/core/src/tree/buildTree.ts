@@ -1,4 +1,4 @@
-import { buildNaturalSortKey, sortByKey } from '../search/sortByKey';
+import { sortByName } from '../search/sortByKey';
 import type { InventoryTree, TreeFolder, TreeLocation } from './types';
 
 type ParentIds = Map<string, string | null>;
@@ -17,9 +17,7 @@ function groupByParent<Node extends TreeFolder | TreeLocation>(
   nodes: readonly Node[],
   parentIds: ParentIds,
 ): Map<string | null, Node[]> {
-  const sortedNodes = sortByKey(nodes, (node) => buildNaturalSortKey(node.name)).sort(
-    (left, right) => left.sortIndex - right.sortIndex,
-  );
+  const sortedNodes = sortByName(nodes).sort((left, right) => left.sortIndex - right.sortIndex);
   const groups = new Map<string | null, Node[]>();
   for (const node of sortedNodes) {
     const parentId = parentIds.get(node.id) ?? null;

@@ -1,6 +1,6 @@
 import type { InventoryTree, TreeFolder, TreePosition } from './types';
 
-export const PATH_SEPARATOR = ' › ';
+const PATH_SEPARATOR = ' › ';
 
 /**
  * Returns where `position` is listed. Its location decides, wherever that now is, and a reference

@@ -27,7 +27,7 @@ function listChildren({ tree, position: { folderId } }: Scope): NodeRecord[] {
   return [...(tree.childFolders.get(folderId) ?? []), ...(tree.childLocations.get(folderId) ?? [])];
 }
 
-function sortByName(nodes: readonly NodeRecord[]): NodeRecord[] {
+function sortByKindAndName(nodes: readonly NodeRecord[]): NodeRecord[] {
   return sortByKey(nodes, (node) => `${getNodeKind(node)} ${buildNaturalSortKey(node.name)}`);
 }
 
@@ -83,7 +83,7 @@ export function ReorderSheet({ scope, onClose }: ScopeSheetProps): ReactNode {
       <IncrementalList data={nodes} keyExtractor={({ id }) => id} renderItem={renderRow} />
       <ActionBar
         primary={{ label: strings.save, isLoading: saving.isPending, onPress: saving.run }}
-        secondary={{ label: strings.sortByName, onPress: () => setNodes(sortByName(nodes)) }}
+        secondary={{ label: strings.sortByName, onPress: () => setNodes(sortByKindAndName(nodes)) }}
       >
         <InlineAlert tone="danger" message={saving.errorMessage} />
       </ActionBar>

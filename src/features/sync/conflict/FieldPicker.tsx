@@ -44,7 +44,7 @@ export function FieldPicker({
 
   const twoSidedGroups = differences
     .filter(({ changedOn }) => changedOn === 'both')
-    .map(({ key }) => <LabelledFieldOptions key={key} {...getOptions(key)} />);
+    .map(({ key }) => <LabeledFieldOptions key={key} {...getOptions(key)} />);
   const oneSidedRows = differences.flatMap(({ key, changedOn }) =>
     changedOn === 'both'
       ? []
@@ -71,7 +71,7 @@ export function FieldPicker({
   );
 }
 
-function LabelledFieldOptions(props: FieldOptionsProps): ReactNode {
+function LabeledFieldOptions(props: FieldOptionsProps): ReactNode {
   return (
     <View style={styles.group}>
       <Text variant="label">{props.label}</Text>

@@ -3,7 +3,7 @@ import { getLineRect, layOutLineCrop, layOutTextRegion } from '../geometry';
 const PHOTO = { width: 2000, height: 1000 };
 const VIEWPORT = { width: 330, height: 60 };
 
-function rotate([x, y], radians) {
+function rotatePoint([x, y], radians) {
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
   return [x * cos - y * sin, x * sin + y * cos];
 }
@@ -12,13 +12,13 @@ function rotate([x, y], radians) {
 function buildPolygon(degrees) {
   const corners = [-200, 200, 200, -200].map((x, index) => [x, index < 2 ? -20 : 20]);
   return corners
-    .map((corner) => rotate(corner, (degrees * Math.PI) / 180))
+    .map((corner) => rotatePoint(corner, (degrees * Math.PI) / 180))
     .map(([x, y]) => [(600 + x) / PHOTO.width, (300 + y) / PHOTO.height]);
 }
 
 function projectToViewport(polygon, { left, top, width, height, rotation }) {
   return polygon
-    .map(([x, y]) => rotate([(x - 0.5) * width, (y - 0.5) * height], rotation))
+    .map(([x, y]) => rotatePoint([(x - 0.5) * width, (y - 0.5) * height], rotation))
     .map(([x, y]) => [Math.round(left + width / 2 + x), Math.round(top + height / 2 + y)]);
 }
 
