@@ -138,7 +138,8 @@ const addIncident: Action = async (context) => {
 const printLabel: Action = async ({ store, random }) => {
   const token = encodeQrToken(random.generateBytes(16));
   await createBlankLabels(store, [token]);
-  return token;
+  // The property name tells the label from the asset whose `qrToken` it becomes.
+  return `"token":"${token}"`;
 };
 
 const scanBlankLabel: Action = async ({ store, random }) => {
