@@ -1,4 +1,8 @@
-use fast_image_resize::Resizer;
+use fast_image_resize::{
+    Resizer,
+    images::{TypedImage, TypedImageRef},
+    pixels::U8x3,
+};
 use image::RgbImage;
 use jpeg_encoder::{ColorType, Encoder, SamplingFactor};
 
@@ -6,6 +10,8 @@ use jpeg_encoder::{ColorType, Encoder, SamplingFactor};
 pub enum EncodeError {
     #[error(transparent)]
     Resize(#[from] fast_image_resize::ResizeError),
+    #[error(transparent)]
+    PixelBuffer(#[from] fast_image_resize::ImageBufferError),
     #[error(transparent)]
     Jpeg(#[from] jpeg_encoder::EncodingError),
     #[error("a side of the image exceeds the 65,535 pixels that JPEG allows")]
@@ -19,8 +25,12 @@ pub fn scale_down(photo: RgbImage, max_side_length: u32) -> Result<RgbImage, Enc
         return Ok(photo);
     }
     let scale_length = |length: u32| (f64::from(length) * scale).round().max(1.0) as u32;
-    let mut scaled_photo = RgbImage::new(scale_length(photo.width()), scale_length(photo.height()));
-    Resizer::new().resize(&photo, &mut scaled_photo, None)?;
+    let (width, height) = (scale_length(photo.width()), scale_length(photo.height()));
+    let mut scaled_photo = RgbImage::new(width, height);
+    // The untyped `resize` compiles its kernels for every pixel type, which takes minutes.
+    let source = TypedImageRef::<U8x3>::from_buffer(photo.width(), photo.height(), &photo)?;
+    let mut destination = TypedImage::<U8x3>::from_buffer(width, height, &mut scaled_photo)?;
+    Resizer::new().resize_typed(&source, &mut destination, None)?;
     Ok(scaled_photo)
 }
 
