@@ -10,6 +10,10 @@ use crate::{
     validation::{MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH, check_text},
 };
 
+/// A longer number would lose digits as an `f64`, and one near `f64::MAX` cannot be read back from
+/// `jsonb`, which stores it without an exponent.
+const MAX_INTEGER_DIGIT_COUNT: i32 = 15;
+
 /// Checks only the values that differ from `stored_values`, so that editing a type never blocks
 /// the assets that use it.
 pub fn check_custom_fields(
@@ -26,7 +30,7 @@ pub fn check_custom_fields(
         })
 }
 
-/// Without a `field_def`, any number or text within the length limit is valid.
+/// Without a `field_def`, any number or text within the limits is valid.
 pub fn check_field_value(
     key: &str,
     value: &FieldValue,
@@ -34,8 +38,9 @@ pub fn check_field_value(
 ) -> ApiResult<()> {
     check_text(key, MAX_SHORT_TEXT_LENGTH, "customFields")?;
     let path = format!("customFields.{key}");
-    if let FieldValue::Text(text) = value {
-        check_text(text, MAX_LONG_TEXT_LENGTH, &path)?;
+    match value {
+        FieldValue::Text(text) => check_text(text, MAX_LONG_TEXT_LENGTH, &path)?,
+        FieldValue::Number(number) => check_number(*number, &path)?,
     }
     match field_def {
         Some(field_def) if !matches_field_def(value, field_def) => Err(ApiError::invalid_field(
@@ -44,6 +49,14 @@ pub fn check_field_value(
         )),
         _ => Ok(()),
     }
+}
+
+fn check_number(number: f64, path: &str) -> ApiResult<()> {
+    if number.abs() >= 10_f64.powi(MAX_INTEGER_DIGIT_COUNT) {
+        let reason = format!("must have at most {MAX_INTEGER_DIGIT_COUNT} integer digits");
+        return Err(ApiError::invalid_field(path, reason));
+    }
+    Ok(())
 }
 
 fn matches_field_def(value: &FieldValue, field_def: &FieldDef) -> bool {

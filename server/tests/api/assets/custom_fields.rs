@@ -103,3 +103,27 @@ async fn missing_required_value_is_accepted() {
 
     assert_eq!(response.status, StatusCode::OK);
 }
+
+#[tokio::test]
+async fn number_with_more_than_15_digits_returns_422() {
+    let server = TestServer::start().await;
+
+    for number in [f64::MAX, -1e15] {
+        let fields = json!({ "customFields": { "purchaseCost": number } });
+
+        let response = put_new_asset(&server, fields).await;
+
+        response.assert_invalid_field("customFields.purchaseCost");
+    }
+}
+
+#[tokio::test]
+async fn number_with_15_digits_is_read_back_unchanged() {
+    let server = TestServer::start().await;
+    let values = json!({ "purchaseCost": 999_999_999_999_999_i64 });
+
+    put_new_asset(&server, json!({ "customFields": values })).await;
+
+    let page = server.owner.pull_changes().await;
+    assert_eq!(page["assets"][0]["customFields"], values);
+}
