@@ -8,10 +8,16 @@ use std::collections::HashSet;
 
 use chrono::{DateTime, Utc};
 use platemark_entity::{SyncedRecord, asset, folder};
-use sea_orm::{ColumnTrait, Condition, EntityTrait, QueryFilter, QuerySelect, Select};
+use sea_orm::{
+    ColumnTrait, Condition, EntityTrait, QueryFilter, QuerySelect, Select, sea_query::Expr,
+};
 use uuid::Uuid;
 
-use super::{dto::Folder, save::resolve_folder_id, tree::Subtree};
+use super::{
+    dto::Folder,
+    save::{MAX_FOLDER_DEPTH, resolve_folder_id},
+    tree::{Subtree, list_path_ids},
+};
 use crate::{
     access::Access,
     assets::{AssetChange, store_asset_changes},
@@ -26,16 +32,31 @@ pub struct FolderDeletion {
     pub version: i32,
     /// The assets to delete too. One that has left the folder since the user saw it is kept.
     pub delete_asset_ids: HashSet<Uuid>,
-    /// The same for every record of the deletion, which is how a restore finds them.
-    pub deleted_at: DateTime<Utc>,
 }
 
 impl FolderDeletion {
-    fn edit_asset(&self, asset: &mut asset::Model, node_ids: &[Uuid]) {
+    /// Every record of a deletion gets the same `deleted_at`, which is how a restore finds them. A
+    /// later batch or a repeated request therefore takes it from an asset that is already deleted.
+    async fn choose_timestamp(
+        &self,
+        transaction: &mut WriteTransaction,
+        node_ids: &[Uuid],
+    ) -> ApiResult<DateTime<Utc>> {
+        let deleted_asset = select_asset_batch(node_ids)
+            .filter(asset::Column::Id.eq_any(self.delete_asset_ids.iter().copied()))
+            // The two are equal in an asset that was deleted on its own.
+            .filter(Expr::cust("deleted_at < updated_at"))
+            .one(transaction)
+            .await?;
+        let deleted_at = deleted_asset.and_then(|asset| asset.deleted_at);
+        Ok(deleted_at.unwrap_or_else(|| transaction.allocate_timestamp()))
+    }
+
+    fn edit_asset(&self, asset: &mut asset::Model, node_ids: &[Uuid], deleted_at: DateTime<Utc>) {
         if asset.location_id.is_some_and(|id| !node_ids.contains(&id)) {
             asset.folder_id = None;
         } else if self.delete_asset_ids.contains(&asset.id) {
-            asset.deleted_at = Some(self.deleted_at);
+            asset.deleted_at = Some(deleted_at);
         } else {
             asset.folder_id = None;
             asset.location_id = None;
@@ -57,11 +78,14 @@ pub async fn delete_folder_batch(
 
     let subtree = Subtree::load(transaction, &folder).await?;
     let node_ids = subtree.list_node_ids();
+    let deleted_at = deletion.choose_timestamp(transaction, &node_ids).await?;
     let assets = select_asset_batch(&node_ids)
         .filter(asset::Column::DeletedAt.is_null())
         .all(transaction)
         .await?;
-    let changes = AssetChange::from_edits(assets, |asset| deletion.edit_asset(asset, &node_ids));
+    let changes = AssetChange::from_edits(assets, |asset| {
+        deletion.edit_asset(asset, &node_ids, deleted_at)
+    });
     if store_asset_changes(transaction, access.user_id, changes)
         .await?
         .len()
@@ -69,12 +93,11 @@ pub async fn delete_folder_batch(
     {
         return Ok(None);
     }
-    store_subtree(transaction, subtree, folder, Some(deletion.deleted_at))
+    store_subtree(transaction, subtree, folder, Some(deleted_at))
         .await
         .map(Some)
 }
 
-/// A folder whose parent is still deleted returns to the inventory root.
 pub async fn restore_folder_batch(
     transaction: &mut WriteTransaction,
     access: &Access,
@@ -98,7 +121,21 @@ pub async fn restore_folder_batch(
     {
         return Ok(None);
     }
-    folder.parent_id = resolve_folder_id(
+    folder.parent_id = find_restored_parent_id(transaction, access, &folder, &subtree).await?;
+    store_subtree(transaction, subtree, folder, None)
+        .await
+        .map(Some)
+}
+
+/// Returns `None`, the inventory root, if the parent of `folder` is still deleted or has been moved
+/// too deep to hold `subtree`.
+async fn find_restored_parent_id(
+    transaction: &WriteTransaction,
+    access: &Access,
+    folder: &folder::Model,
+    subtree: &Subtree,
+) -> ApiResult<Option<Uuid>> {
+    let parent_id = resolve_folder_id(
         transaction,
         access,
         folder.parent_id,
@@ -106,9 +143,11 @@ pub async fn restore_folder_batch(
         "parentId",
     )
     .await?;
-    store_subtree(transaction, subtree, folder, None)
-        .await
-        .map(Some)
+    let Some(parent_id) = parent_id else {
+        return Ok(None);
+    };
+    let parent_depth = list_path_ids(transaction, parent_id).await?.len();
+    Ok((parent_depth + subtree.count_levels(folder.id) <= MAX_FOLDER_DEPTH).then_some(parent_id))
 }
 
 fn select_asset_batch(node_ids: &[Uuid]) -> Select<asset::Entity> {

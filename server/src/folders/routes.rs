@@ -1,5 +1,4 @@
 use axum::response::Response;
-use chrono::{SubsecRound, Utc};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
@@ -15,9 +14,6 @@ use crate::{
     state::AppState,
     write_request::WriteRequest,
 };
-
-/// PostgreSQL stores microseconds.
-const TIMESTAMP_FRACTION_DIGITS: u16 = 6;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -56,7 +52,6 @@ async fn delete_folder(
         folder_id: id,
         version: query.version,
         delete_asset_ids: input.delete_asset_ids.into_iter().collect(),
-        deleted_at: Utc::now().trunc_subsecs(TIMESTAMP_FRACTION_DIGITS),
     };
     loop {
         let (mut transaction, access) = request.begin().await?;

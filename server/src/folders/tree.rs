@@ -1,5 +1,7 @@
 //! Queries that follow the references between folders.
 
+use std::collections::HashSet;
+
 use platemark_entity::{folder, location};
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
 use uuid::Uuid;
@@ -68,13 +70,20 @@ impl Subtree {
 
     /// Counts the folder levels from `folder_id` down, itself included.
     pub fn count_levels(&self, folder_id: Uuid) -> usize {
-        let children = self
-            .folders
+        let mut level_ids = HashSet::from([folder_id]);
+        let mut level_count = 0;
+        while !level_ids.is_empty() {
+            level_ids = self.list_child_ids(&level_ids);
+            level_count += 1;
+        }
+        level_count
+    }
+
+    fn list_child_ids(&self, parent_ids: &HashSet<Uuid>) -> HashSet<Uuid> {
+        self.folders
             .iter()
-            .filter(|folder| folder.parent_id == Some(folder_id));
-        1 + children
-            .map(|child| self.count_levels(child.id))
-            .max()
-            .unwrap_or(0)
+            .filter(|folder| folder.parent_id.is_some_and(|id| parent_ids.contains(&id)))
+            .map(|folder| folder.id)
+            .collect()
     }
 }
