@@ -44,6 +44,10 @@ impl Collection {
     /// Returns SQL for how much of a page's capacity a row takes.
     pub fn get_weight_sql(self) -> &'static str {
         match self {
+            // A full page of records with long texts would not arrive within a request's timeout.
+            Self::Assets => {
+                "1 + (octet_length(description) + pg_column_size(custom_fields)) / 1000"
+            }
             // Until it is reviewed, an analysis carries its text lines, which outweigh 20 assets.
             Self::Analyses => "CASE WHEN reviewed_at IS NULL THEN 20 ELSE 1 END",
             // Up to 1,000 asset ids, which compress poorly.

@@ -149,3 +149,19 @@ async fn renewed_epoch_appears_in_an_empty_pull() {
         json!(epoch)
     );
 }
+
+#[tokio::test]
+async fn page_holds_fewer_assets_when_their_texts_are_long() {
+    let server = TestServer::start().await;
+    let inventory = server.owner.create_inventory().await;
+    server.store_assets(&inventory, &["Pump"; 200]).await;
+    server
+        .execute_sql("UPDATE assets SET description = repeat('泵', 5000)")
+        .await;
+
+    let first_page = server.owner.pull_changes().await;
+    let second_page = pull_next_page(&server.owner, &first_page).await;
+
+    assert_eq!(list_property(&first_page["assets"], "id").len(), 125);
+    assert_eq!(list_property(&second_page["assets"], "id").len(), 75);
+}
