@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{
     dto::ImportSettingsInput,
-    files::{RETENTION, get_file_path, read_register},
+    files::{RETENTION, read_stored_register},
     job::ImportJob,
     json_columns::{decode_column, encode_column},
     lookup::{get_editable_import, get_uncommitted_import},
@@ -38,8 +38,7 @@ pub async fn resolve_settings(
     let mapping = settings
         .mapping
         .ok_or_else(|| ApiError::invalid_field("mapping", "is required"))?;
-    let file = state.media.read_object(&get_file_path(&import)).await?;
-    read_register(file, options, |register| {
+    read_stored_register(state, &import, options, |register| {
         Ok(ResolvedSettings {
             resolved_mapping: resolve_mapping(register, mapping)?,
             read_options: register.get_options(),

@@ -6,7 +6,7 @@ use object_store::path::Path;
 use platemark_entity::import;
 use platemark_register::{ReadOptions, Register};
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
-use tokio::sync::Semaphore;
+use tokio::sync::{Semaphore, SemaphorePermit};
 
 use crate::{error::ApiResult, media::get_workspace_path, state::AppState};
 
@@ -23,13 +23,33 @@ pub fn get_file_path(import: &import::Model) -> Path {
     ))
 }
 
-/// Opens `file` and runs `read` on a blocking thread.
-pub async fn read_register<T: Send + 'static>(
+pub async fn read_uploaded_register<T: Send + 'static>(
     file: Bytes,
+    read: impl FnOnce(&mut Register) -> ApiResult<T> + Send + 'static,
+) -> ApiResult<T> {
+    let permit = READ_PERMITS.acquire().await.map_err(anyhow::Error::from)?;
+    read_register(permit, file, ReadOptions::default(), read).await
+}
+
+/// Loads the file only once it has a permit, so that waiting requests hold no copy of it.
+pub async fn read_stored_register<T: Send + 'static>(
+    state: &AppState,
+    import: &import::Model,
     options: ReadOptions,
     read: impl FnOnce(&mut Register) -> ApiResult<T> + Send + 'static,
 ) -> ApiResult<T> {
     let permit = READ_PERMITS.acquire().await.map_err(anyhow::Error::from)?;
+    let file = state.media.read_object(&get_file_path(import)).await?;
+    read_register(permit, file, options, read).await
+}
+
+/// Opens `file` and runs `read` on a blocking thread.
+async fn read_register<T: Send + 'static>(
+    permit: SemaphorePermit<'static>,
+    file: Bytes,
+    options: ReadOptions,
+    read: impl FnOnce(&mut Register) -> ApiResult<T> + Send + 'static,
+) -> ApiResult<T> {
     let task = tokio::task::spawn_blocking(move || {
         let _permit = permit;
         read(&mut Register::open(&file, &options)?)

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::{
     dto::{ImportForm, ImportPreview, ImportSettingsInput},
-    files::{RETENTION, get_file_path, read_register},
+    files::{RETENTION, get_file_path, read_stored_register, read_uploaded_register},
     json_columns::encode_column,
     known_fields::list_workspace_fields,
     lookup::get_uncommitted_import,
@@ -23,7 +23,7 @@ pub async fn create_import(
     access.require_editor()?;
     get_active_inventory(&state.database, access, form.inventory_id).await?;
     let known_fields = list_workspace_fields(&state.database, &access.workspace).await?;
-    let preview = read_register(form.file.clone(), ReadOptions::default(), move |register| {
+    let preview = read_uploaded_register(form.file.clone(), move |register| {
         Ok(build_preview(register, &known_fields, None)?)
     })
     .await?;
@@ -61,8 +61,7 @@ pub async fn update_preview(
     let import = get_uncommitted_import(&state.database, access, id).await?;
     let known_fields = list_workspace_fields(&state.database, &access.workspace).await?;
     let options = settings.get_read_options(ReadOptions::default());
-    let file = state.media.read_object(&get_file_path(&import)).await?;
-    let preview = read_register(file, options.clone(), move |register| {
+    let preview = read_stored_register(state, &import, options.clone(), move |register| {
         Ok(build_preview(register, &known_fields, settings.mapping)?)
     })
     .await?;

@@ -12,7 +12,7 @@ use uuid::Uuid;
 
 use super::{
     dto::{ImportProblemPage, ImportProblemQuery},
-    files::{get_file_path, read_register},
+    files::read_stored_register,
     json_columns::{decode_column, encode_column},
 };
 use crate::{error::ApiResult, state::AppState};
@@ -71,8 +71,8 @@ pub async fn build_rejected_rows_file(
 ) -> ApiResult<Vec<u8>> {
     let select = select_problems(import.id, ImportProblemSeverity::Rejection);
     let rejections = decode_problems(&select.all(&state.database).await?)?;
-    let file = state.media.read_object(&get_file_path(import)).await?;
-    read_register(file, decode_column(&import.read_options)?, move |register| {
+    let options = decode_column(&import.read_options)?;
+    read_stored_register(state, import, options, move |register| {
         Ok(write_rejected_rows(register, &rejections).map_err(anyhow::Error::from)?)
     })
     .await

@@ -2,6 +2,7 @@ mod access;
 mod creation;
 mod custom_fields;
 mod interruptions;
+mod memory;
 mod own_export;
 mod previews;
 mod problems;
