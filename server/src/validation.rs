@@ -41,12 +41,13 @@ fn to_camel_case(path: &str) -> String {
 /// PostgreSQL cannot store a NUL character in text or JSON.
 pub fn reject_nul(text: &str, field: &str) -> ApiResult<()> {
     if text.contains('\0') {
-        return Err(ApiError::invalid_field(
-            field,
-            "must not contain a NUL character",
-        ));
+        return Err(build_nul_error(field));
     }
     Ok(())
+}
+
+pub fn build_nul_error(field: &str) -> ApiError {
+    ApiError::invalid_field(field, "must not contain a NUL character")
 }
 
 /// Checks a text that garde's rules do not reach, such as a map entry.

@@ -17,7 +17,7 @@ use url::form_urlencoded;
 use crate::{
     error::{ApiError, ApiResult},
     problem::ErrorCode,
-    validation::{reject_nul, validate_input},
+    validation::{build_nul_error, reject_nul, validate_input},
 };
 
 pub const MAX_JSON_BODY_MEGABYTES: usize = 1;
@@ -62,7 +62,9 @@ impl<T: DeserializeOwned + Validate<Context = ()>, S: Send + Sync> OptionalFromR
                 format!("invalid JSON: {error}"),
             )
         })?;
-        reject_nul_in_json(&value, "")?;
+        if let Some(path) = find_nul_path(&value) {
+            return Err(build_nul_error(&path));
+        }
         let input = deserialize_input(value)?;
         validate_input(&input)?;
         Ok(Some(Self(input)))
@@ -147,23 +149,24 @@ fn deserialize_input<'de, T: DeserializeOwned>(
     })
 }
 
-fn reject_nul_in_json(value: &Value, path: &str) -> ApiResult<()> {
+/// Returns the path, relative to `value`, of the first text or object key with a NUL character.
+fn find_nul_path(value: &Value) -> Option<String> {
     match value {
-        Value::String(text) => reject_nul(text, path),
-        Value::Array(items) => items
-            .iter()
-            .try_for_each(|item| reject_nul_in_json(item, path)),
-        Value::Object(properties) => properties.iter().try_for_each(|(key, item)| {
-            reject_nul(key, path)?;
-            reject_nul_in_json(item, &join_path(path, key))
+        Value::String(text) => text.contains('\0').then(String::new),
+        Value::Array(items) => items.iter().find_map(find_nul_path),
+        Value::Object(properties) => properties.iter().find_map(|(key, item)| {
+            if key.contains('\0') {
+                return Some(String::new());
+            }
+            find_nul_path(item).map(|path| join_path(key, &path))
         }),
-        _ => Ok(()),
+        _ => None,
     }
 }
 
-fn join_path(parent_path: &str, key: &str) -> String {
-    match parent_path {
-        "" => key.to_owned(),
-        _ => format!("{parent_path}.{key}"),
+fn join_path(parent_path: &str, child_path: &str) -> String {
+    match (parent_path, child_path) {
+        ("", path) | (path, "") => path.to_owned(),
+        _ => format!("{parent_path}.{child_path}"),
     }
 }

@@ -102,6 +102,15 @@ async fn nul_character_returns_422_naming_the_property() {
 }
 
 #[tokio::test]
+async fn nul_character_in_a_nested_key_returns_422_naming_its_object() {
+    let server = TestServer::start().await;
+
+    let response = put_inventory(&server, json!({ "outer": { "inner": { "a\0b": 1 } } })).await;
+
+    response.assert_invalid_field("outer.inner");
+}
+
+#[tokio::test]
 async fn json_body_over_1_mb_returns_413() {
     let server = TestServer::start().await;
 
