@@ -1,12 +1,11 @@
 //! Writes a report to a temporary file, stores the file, and only then marks the export ready.
 
-use std::{convert::Infallible, io::BufWriter, time::Duration};
+use std::{convert::Infallible, fs::File, io::BufWriter, time::Duration};
 
 use async_trait::async_trait;
 use platemark_entity::export_job::{self, ExportStatus};
 use sea_orm::{ColumnTrait, ConnectionTrait, DbErr, EntityTrait, QueryFilter, Set};
 use serde::{Deserialize, Serialize};
-use tempfile::NamedTempFile;
 use tokio::sync::watch;
 use uuid::Uuid;
 
@@ -44,10 +43,11 @@ impl Job for WriteExportJob {
         let Some(export) = select.one(&context.state.database).await? else {
             return Ok(());
         };
-        let file = NamedTempFile::new()?;
+        // The file has no name, so the operating system removes it even if the process is killed.
+        let file = tempfile::tempfile()?;
         let (progress, progress_receiver) = watch::channel(0.0);
         let output = ReportOutput {
-            file: BufWriter::new(file.reopen()?),
+            file: BufWriter::new(file.try_clone()?),
             progress,
         };
         let result = tokio::select! {
@@ -55,7 +55,7 @@ impl Job for WriteExportJob {
             never = self.store_progress_periodically(context, progress_receiver) => match never {},
         };
         match result {
-            Ok(report) => self.publish_file(context, &export, report, &file).await,
+            Ok(report) => self.publish_file(context, &export, report, file).await,
             // Another attempt would be refused too, as when the requester has lost access.
             Err(ApiError::Problem(problem)) => {
                 tracing::info!("export {} was refused: {}", export.id, problem.detail);
@@ -111,10 +111,10 @@ impl WriteExportJob {
         context: &JobContext,
         export: &export_job::Model,
         report: WrittenReport,
-        file: &NamedTempFile,
+        file: File,
     ) -> anyhow::Result<()> {
         let path = get_export_path(export);
-        context.state.media.upload_file(&path, file.path()).await?;
+        let byte_count = context.state.media.upload_file(&path, file).await?;
         let date = export.get_local_date(export.created_at);
         let file_name = build_file_name(&report.title, date, report.file_type.extension);
         let changes = export_job::ActiveModel {
@@ -123,7 +123,7 @@ impl WriteExportJob {
             asset_count: Set(Some(report.asset_count.try_into()?)),
             file_name: Set(Some(file_name)),
             content_type: Set(Some(report.file_type.content_type.to_owned())),
-            byte_count: Set(Some(file.as_file().metadata()?.len().try_into()?)),
+            byte_count: Set(Some(byte_count.try_into()?)),
             ..Default::default()
         };
         self.finish_export(context, changes).await
