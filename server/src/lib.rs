@@ -103,6 +103,7 @@ pub fn build_job_registry() -> JobRegistry {
         .register_job::<mail::Mail>()
         .register_job::<workspaces::RemoveWorkspaceJob>()
         .register_cleanup(billing::refresh_google_play_subscriptions)
+        .register_cleanup(billing::replace_expiring_plans)
         .register_cleanup(exports::remove_expired_exports)
         .register_cleanup(imports::remove_expired_imports)
         .register_cleanup(jobs::remove_expired_rows)

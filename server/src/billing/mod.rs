@@ -11,6 +11,8 @@ mod subscriptions;
 mod verification;
 
 pub use self::{
-    renewals::refresh_google_play_subscriptions, routes::build_router, settings::StoreSettings,
+    renewals::{refresh_google_play_subscriptions, replace_expiring_plans},
+    routes::build_router,
+    settings::StoreSettings,
     subscriptions::set_plan,
 };

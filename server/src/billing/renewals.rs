@@ -3,14 +3,15 @@
 use chrono::{TimeDelta, Utc};
 use platemark_entity::purchase::{self, Column, Store};
 use platemark_receipts::Purchase;
-use sea_orm::{ColumnTrait, Condition, EntityTrait, QueryFilter};
+use sea_orm::{ColumnTrait, Condition, ConnectionTrait, EntityTrait, QueryFilter};
 
 use super::{
     purchases::{apply_purchase, find_bound_workspace_id},
-    subscriptions::RENEWAL_GRACE_PERIOD,
+    subscriptions::{RENEWAL_GRACE_PERIOD, replace_expiring_plan},
     verification::verify_receipt,
 };
 use crate::{
+    database::build_statement,
     error::{ApiError, ApiResult},
     problem::ErrorCode,
     state::AppState,
@@ -19,6 +20,11 @@ use crate::{
 const REFRESH_INTERVAL: TimeDelta = TimeDelta::days(1);
 /// Google Play accepts a purchase token for this long after its subscription has expired.
 const TOKEN_RETENTION: TimeDelta = TimeDelta::days(60);
+
+const EXPIRING_WORKSPACES_SQL: &str = "
+    SELECT DISTINCT workspaces.id
+    FROM workspaces JOIN purchases ON purchases.workspace_id = workspaces.id
+    WHERE plan_expires_at < $1 AND NOT is_revoked AND expires_at > greatest(plan_expires_at, now())";
 
 /// Applies `purchase` to its workspace. Does nothing if that is unknown or has been removed.
 pub async fn apply_store_update(
@@ -62,4 +68,17 @@ pub async fn refresh_google_play_subscriptions(state: AppState) -> anyhow::Resul
 async fn refresh_subscription(state: &AppState, row: &purchase::Model) -> ApiResult<()> {
     let purchase = verify_receipt(state, row.store, &row.product_id, &row.transaction_id).await?;
     apply_store_update(state, row.store, &purchase).await
+}
+
+/// A store renews a downgraded subscription while the higher plan still applies, and sends nothing
+/// when that plan ends. The lower plan takes over within the grace period.
+pub async fn replace_expiring_plans(state: AppState) -> anyhow::Result<()> {
+    let deadline = Utc::now() + RENEWAL_GRACE_PERIOD;
+    let statement = build_statement(EXPIRING_WORKSPACES_SQL, [deadline.into()]);
+    for row in state.database.query_all_raw(statement).await? {
+        let mut transaction = state.begin_write(row.try_get("", "id")?).await?;
+        replace_expiring_plan(&mut transaction, deadline).await?;
+        transaction.commit().await?;
+    }
+    Ok(())
 }

@@ -44,6 +44,10 @@ impl Entitlement {
 pub async fn find_best_entitlement(
     transaction: &WriteTransaction,
 ) -> ApiResult<Option<Entitlement>> {
+    Ok(list_entitlements(transaction).await?.into_iter().max())
+}
+
+async fn list_entitlements(transaction: &WriteTransaction) -> ApiResult<Vec<Entitlement>> {
     let purchases = purchase::Entity::find()
         .filter(purchase::Column::WorkspaceId.eq(transaction.workspace().id))
         .filter(purchase::Column::ExpiresAt.is_not_null())
@@ -52,7 +56,7 @@ pub async fn find_best_entitlement(
     Ok(purchases
         .iter()
         .filter_map(Entitlement::from_purchase)
-        .max())
+        .collect())
 }
 
 /// Sets the plan of the best subscription. `previous` was the best before this transaction. A plan
@@ -69,6 +73,25 @@ pub async fn update_subscribed_plan(
     match best {
         Some(best) => set_plan(transaction, best.plan, Some(best.expires_at)).await,
         None => set_plan(transaction, Plan::Free, None).await,
+    }
+}
+
+/// Replaces a plan that expires before `deadline` with the best subscription that outlasts it.
+pub async fn replace_expiring_plan(
+    transaction: &mut WriteTransaction,
+    deadline: DateTime<Utc>,
+) -> ApiResult<()> {
+    let current = Entitlement::from_workspace(transaction.workspace());
+    let successor = list_entitlements(transaction)
+        .await?
+        .into_iter()
+        .filter(|entitlement| entitlement.expires_at > current.expires_at)
+        .max();
+    match successor {
+        Some(successor) if current.expires_at < deadline => {
+            set_plan(transaction, successor.plan, Some(successor.expires_at)).await
+        }
+        _ => Ok(()),
     }
 }
 

@@ -15,6 +15,13 @@ fn build_subscription(plan: &str, remaining_day_count: i64) -> Value {
     merge_json(&build_receipt(&format!("plan_{plan}_monthly")), fields)
 }
 
+async fn notify_renewal(server: &TestServer, receipt: &Value, plan: &str) {
+    let fields = json!({ "originalTransactionId": receipt["transactionId"] });
+    let renewal = merge_json(&build_subscription(plan, 30), fields);
+    let response = post_notification(&server.anonymous, &renewal).await;
+    assert_eq!(response.status, StatusCode::OK);
+}
+
 async fn move_expiry_to_the_past(server: &TestServer) {
     let sql = "UPDATE purchases SET expires_at = now() - interval '2 days',
                    verified_at = now() - interval '2 days';
@@ -78,6 +85,31 @@ async fn higher_of_two_subscriptions_applies() {
     post_receipt(&server.owner, &build_subscription("business", 10)).await;
 
     post_receipt(&server.owner, &build_subscription("pro", 30)).await;
+
+    assert_eq!(get_plan(&server.owner).await, "business");
+}
+
+#[tokio::test]
+async fn lower_subscription_applies_once_the_paid_period_of_the_higher_ends() {
+    let server = TestServer::start().await;
+    let fields = json!({ "expiresAt": Utc::now() - TimeDelta::minutes(1) });
+    let ended_receipt = merge_json(&build_receipt("plan_business_monthly"), fields);
+    post_receipt(&server.owner, &ended_receipt).await;
+    notify_renewal(&server, &ended_receipt, "pro").await;
+
+    server.run_cleanups().await;
+
+    assert_eq!(get_plan(&server.owner).await, "pro");
+}
+
+#[tokio::test]
+async fn lower_subscription_waits_for_the_paid_period_of_the_higher() {
+    let server = TestServer::start().await;
+    let receipt = build_subscription("business", 10);
+    post_receipt(&server.owner, &receipt).await;
+    notify_renewal(&server, &receipt, "pro").await;
+
+    server.run_cleanups().await;
 
     assert_eq!(get_plan(&server.owner).await, "business");
 }
