@@ -91,7 +91,7 @@ impl Access {
         Ok(access)
     }
 
-    pub fn is_owner(&self) -> bool {
+    fn is_owner(&self) -> bool {
         self.member.role == Role::Owner
     }
 
@@ -127,7 +127,7 @@ impl Access {
     }
 
     /// Returns the inventories that the member is restricted to, or `None` for all of them.
-    pub fn get_inventory_restriction(&self) -> Option<&[Uuid]> {
+    fn get_inventory_restriction(&self) -> Option<&[Uuid]> {
         self.member
             .inventory_ids
             .as_deref()

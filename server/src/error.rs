@@ -70,6 +70,10 @@ impl ApiError {
         }
     }
 
+    pub fn is_not_found(&self) -> bool {
+        matches!(self, Self::Problem(problem) if problem.code == ErrorCode::NotFound)
+    }
+
     /// Returns what the client may know of this error, and logs what it may not.
     pub fn into_problem(self) -> Problem {
         let (code, detail) = match self {

@@ -11,7 +11,6 @@ use crate::{
     access::Access,
     error::{ApiError, ApiResult},
     idempotency::{IdempotencyKey, StoredResponse},
-    problem::ErrorCode,
     session_token::SessionClaims,
     state::AppState,
     write_transaction::WriteTransaction,
@@ -40,8 +39,7 @@ impl WriteRequest {
     /// ends here with its stored response.
     pub async fn begin(&self) -> ApiResult<(WriteTransaction, Access)> {
         let result = self.state.begin_write(self.claims.workspace_id).await;
-        if matches!(&result, Err(ApiError::Problem(problem)) if problem.code == ErrorCode::NotFound)
-        {
+        if result.as_ref().is_err_and(ApiError::is_not_found) {
             // The workspace has been removed. Answer 401 or 403, as a read does.
             Access::load(&self.state.database, &self.claims).await?;
         }

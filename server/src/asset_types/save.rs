@@ -9,7 +9,7 @@ use crate::{
     access::Access,
     error::{ApiError, ApiResult},
     records::{check_version, find_record},
-    validation::{MAX_SHORT_TEXT_LENGTH, check_text, validate_input},
+    validation::{MAX_SHORT_TEXT_LENGTH, check_text},
     write_transaction::WriteTransaction,
 };
 
@@ -23,7 +23,6 @@ pub async fn save_asset_type(
     access.require_editor()?;
     let stored = find_record::<asset_type::Entity>(transaction, access, id).await?;
     check_version(id, stored.as_ref(), input.version, AssetType::from)?;
-    validate_input(&input)?;
     for (index, field_def) in input.field_defs.iter().enumerate() {
         check_field_def(
             field_def,

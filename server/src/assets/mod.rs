@@ -14,6 +14,6 @@ pub use self::{
     custom_fields::check_field_value,
     qr_token::{derive_tag, generate_qr_token},
     routes::build_router,
-    save::{save_asset, save_assets},
+    save::save_assets,
     store::{AssetChange, store_asset_change, store_asset_changes},
 };

@@ -10,12 +10,7 @@ use super::{
     subscriptions::{RENEWAL_GRACE_PERIOD, replace_expiring_plan},
     verification::verify_receipt,
 };
-use crate::{
-    database::build_statement,
-    error::{ApiError, ApiResult},
-    problem::ErrorCode,
-    state::AppState,
-};
+use crate::{database::build_statement, error::ApiResult, state::AppState};
 
 const REFRESH_INTERVAL: TimeDelta = TimeDelta::days(1);
 /// Google Play accepts a purchase token for this long after its subscription has expired.
@@ -37,7 +32,7 @@ pub async fn apply_store_update(
         return Ok(());
     };
     let mut transaction = match state.begin_write(workspace_id).await {
-        Err(ApiError::Problem(problem)) if problem.code == ErrorCode::NotFound => return Ok(()),
+        Err(error) if error.is_not_found() => return Ok(()),
         result => result?,
     };
     apply_purchase(&mut transaction, store, purchase).await?;

@@ -8,6 +8,6 @@ mod tree;
 
 pub use self::{
     routes::build_router,
-    save::{MAX_FOLDER_DEPTH, resolve_folder_id, save_folder},
+    save::{MAX_FOLDER_DEPTH, resolve_folder_id},
     tree::Subtree,
 };

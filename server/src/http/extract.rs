@@ -10,7 +10,10 @@ use axum::{
     response::{IntoResponse, Response},
 };
 use garde::Validate;
-use serde::{Deserializer, Serialize, de::DeserializeOwned};
+use serde::{
+    Deserialize, Deserializer, Serialize,
+    de::{DeserializeOwned, IntoDeserializer},
+};
 use serde_json::Value;
 use url::form_urlencoded;
 
@@ -109,6 +112,17 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequestParts<S> for Query<T> {
             serde_urlencoded::Deserializer::new(form_urlencoded::parse(query.as_bytes()));
         deserialize_input(deserializer).map(Self)
     }
+}
+
+/// Reads a query parameter whose values are separated by commas.
+pub fn deserialize_list<'de, D: Deserializer<'de>, T: DeserializeOwned>(
+    deserializer: D,
+) -> Result<Option<Vec<T>>, D::Error> {
+    let text = String::deserialize(deserializer)?;
+    let items = text
+        .split(',')
+        .map(|item| T::deserialize(item.into_deserializer()));
+    items.collect::<Result<_, _>>().map(Some)
 }
 
 /// A parameter that does not parse identifies no record, and so answers 404.

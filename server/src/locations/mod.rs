@@ -5,4 +5,4 @@ pub mod dto;
 mod routes;
 mod save;
 
-pub use self::{routes::build_router, save::save_location};
+pub use routes::build_router;

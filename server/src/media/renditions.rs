@@ -38,7 +38,7 @@ impl PhotoSize {
         }
     }
 
-    pub fn get_max_side_length(self) -> u32 {
+    fn get_max_side_length(self) -> u32 {
         match self {
             Self::Full => 4_096,
             Self::Report => 1_024,

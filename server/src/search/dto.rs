@@ -1,15 +1,13 @@
 use chrono::{DateTime, Utc};
 use garde::Validate;
 use platemark_entity::asset::Condition;
-use serde::{
-    Deserialize, Deserializer, Serialize,
-    de::{DeserializeOwned, IntoDeserializer},
-};
+use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use crate::{
     assets::dto::Asset,
+    http::extract::deserialize_list,
     validation::{MAX_SHORT_TEXT_LENGTH, check_timestamp},
 };
 
@@ -48,16 +46,6 @@ pub struct AssetFilter {
     /// Keeps only the assets whose latest analysis has not been reviewed.
     #[serde(default)]
     pub to_review: bool,
-}
-
-fn deserialize_list<'de, D: Deserializer<'de>, T: DeserializeOwned>(
-    deserializer: D,
-) -> Result<Option<Vec<T>>, D::Error> {
-    let text = String::deserialize(deserializer)?;
-    let items = text
-        .split(',')
-        .map(|item| T::deserialize(item.into_deserializer()));
-    items.collect::<Result<_, _>>().map(Some)
 }
 
 #[derive(Clone, Copy, Debug, Default, Deserialize, ToSchema)]

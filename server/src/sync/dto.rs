@@ -1,5 +1,5 @@
 use chrono::{DateTime, Utc};
-use serde::{Deserialize, Deserializer, Serialize, de::IntoDeserializer};
+use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -10,6 +10,7 @@ use crate::{
     assets::dto::Asset,
     audits::dto::{Audit, AuditChunk, AuditObservation},
     folders::dto::Folder,
+    http::extract::deserialize_list,
     incidents::dto::Incident,
     inventories::dto::Inventory,
     labels::dto::Label,
@@ -26,19 +27,9 @@ pub struct SyncQuery {
     /// Omits the records of other inventories.
     pub inventory_id: Option<Uuid>,
     /// The collections to fill, such as `inventories,folders`. Defaults to all.
-    #[serde(default, deserialize_with = "deserialize_collections")]
+    #[serde(default, deserialize_with = "deserialize_list")]
     #[param(value_type = Option<String>)]
     pub collections: Option<Vec<Collection>>,
-}
-
-fn deserialize_collections<'de, D: Deserializer<'de>>(
-    deserializer: D,
-) -> Result<Option<Vec<Collection>>, D::Error> {
-    let names = String::deserialize(deserializer)?;
-    let collections = names
-        .split(',')
-        .map(|name| Collection::deserialize(name.into_deserializer()));
-    collections.collect::<Result<_, _>>().map(Some)
 }
 
 /// The oldest changes after `since`, deleted records included.
