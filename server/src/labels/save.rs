@@ -112,8 +112,8 @@ pub async fn check_label_is_unused(
     };
     let asset = get_record::<asset::Entity>(transaction, access, asset_id).await?;
     if asset.qr_token == label.token {
-        let detail = format!("label {} is in use by asset {asset_id}", label.id);
-        return Err(ApiError::new(ErrorCode::ValidationFailed, detail));
+        let reason = format!("label {} is in use by asset {asset_id}", label.id);
+        return Err(ApiError::invalid_field("id", reason));
     }
     Ok(())
 }

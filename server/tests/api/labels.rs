@@ -162,7 +162,7 @@ async fn current_label_of_an_asset_cannot_be_deleted() {
 
     let response = server.owner.delete_record("labels", &label).await;
 
-    response.assert_problem(StatusCode::UNPROCESSABLE_ENTITY, "validation_failed");
+    response.assert_invalid_field("id");
 }
 
 #[tokio::test]
