@@ -43,6 +43,16 @@ async fn post_export_returns_202_with_a_queued_job() {
 }
 
 #[tokio::test]
+async fn ready_export_has_the_byte_count_of_its_file() {
+    let (server, inventory) = start_with_inventory().await;
+
+    let export = run_export(&server.owner, &inventory, json!({})).await;
+
+    let file = get_export_file(&server.owner, &export).await;
+    assert_eq!(export["byteCount"], file.body.len());
+}
+
+#[tokio::test]
 async fn unknown_format_returns_422() {
     let (server, inventory) = start_with_inventory().await;
 
