@@ -9,7 +9,7 @@ use tokio::sync::Mutex;
 
 #[async_trait]
 pub trait Analyzer: Send + Sync {
-    async fn analyse(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput>;
+    async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput>;
 }
 
 pub struct NameplateAnalyzer {
@@ -40,7 +40,7 @@ impl NameplateAnalyzer {
 
 #[async_trait]
 impl Analyzer for NameplateAnalyzer {
-    async fn analyse(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         let reader = Arc::clone(&self.reader).lock_owned().await;
         Ok(tokio::task::spawn_blocking(move || reader.analyse(&input)).await??)
     }

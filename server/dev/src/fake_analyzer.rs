@@ -11,7 +11,7 @@ const COMPOSED_VALUES: [FixedValue; 2] = [
     ("name", "Centrifugal pump", 0.9),
     ("description", "Veltrona CP 40-160 centrifugal pump", 0.9),
 ];
-const RECOGNISED_VALUES: [FixedValue; 3] = [
+const RECOGNIZED_VALUES: [FixedValue; 3] = [
     ("brand", "Veltrona", 0.97),
     ("model", "CP 40-160", 0.92),
     ("serialNumber", "48B0-2291", 0.4),
@@ -23,7 +23,7 @@ pub struct FakeAnalyzer;
 
 #[async_trait]
 impl Analyzer for FakeAnalyzer {
-    async fn analyse(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         let has_nameplate = input
             .photos
             .iter()
@@ -35,7 +35,7 @@ impl Analyzer for FakeAnalyzer {
         };
         let mut proposals = Vec::from(COMPOSED_VALUES.map(|value| build_proposal(value, None)));
         let mut text_lines = Vec::new();
-        for (line_index, value) in RECOGNISED_VALUES.into_iter().enumerate() {
+        for (line_index, value) in RECOGNIZED_VALUES.into_iter().enumerate() {
             let bounding_polygon = get_line_polygon(line_index);
             let proposal = build_proposal(
                 value,

@@ -136,7 +136,7 @@ async fn load_input(state: &AppState, asset_id: Uuid) -> anyhow::Result<Analysis
 /// A failure here is not retried, because the same photos would fail again.
 async fn run_analyzer(state: &AppState, input: AnalysisInput) -> Outcome {
     let timeout = Duration::from_secs(state.settings.analysis_timeout_seconds);
-    match tokio::time::timeout(timeout, state.analyzer.analyse(input)).await {
+    match tokio::time::timeout(timeout, state.analyzer.analyze(input)).await {
         Ok(Ok(output)) if output.proposals.is_empty() => Err(AnalysisFailureReason::NoText),
         Ok(Ok(output)) => Ok(output),
         Ok(Err(error)) => {

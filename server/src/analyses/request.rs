@@ -34,7 +34,7 @@ pub async fn request_analysis(
     if let Some(existing) = find_existing_analysis(transaction, access, asset_id, id).await? {
         return Ok(existing);
     }
-    check_asset_is_analysable(&asset)?;
+    check_asset_is_analyzable(&asset)?;
     check_available_credit(transaction).await?;
     ANALYSIS_RATE_LIMIT
         .count_request(transaction, &asset.workspace_id.to_string())
@@ -76,7 +76,7 @@ async fn find_existing_analysis(
     }
 }
 
-fn check_asset_is_analysable(asset: &asset::Model) -> ApiResult<()> {
+fn check_asset_is_analyzable(asset: &asset::Model) -> ApiResult<()> {
     if asset.deleted_at.is_some() {
         return Err(ApiError::new(
             ErrorCode::RecordDeleted,

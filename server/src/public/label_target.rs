@@ -21,10 +21,10 @@ pub enum LabelTarget {
     /// The token is unknown, or its label is blank.
     Unregistered,
     Deleted,
-    Asset(LabelledAsset),
+    Asset(LabeledAsset),
 }
 
-pub struct LabelledAsset {
+pub struct LabeledAsset {
     pub id: Uuid,
     pub workspace_id: Uuid,
     /// `None` for a private asset, so that no page can show its fields.
@@ -52,7 +52,7 @@ pub async fn resolve_token(
         return Ok(LabelTarget::Deleted);
     }
     let is_public: bool = row.try_get("", "is_public")?;
-    Ok(LabelTarget::Asset(LabelledAsset {
+    Ok(LabelTarget::Asset(LabeledAsset {
         id: row.try_get("", "id")?,
         workspace_id: row.try_get("", "workspace_id")?,
         public_record: is_public.then_some(PublicRecord::from_query_result(&row, "")?),

@@ -9,7 +9,7 @@ use sea_orm::{ConnectionTrait, EntityTrait};
 use serde_json::json;
 use uuid::Uuid;
 
-use super::{form::ReportForm, label_target::LabelledAsset};
+use super::{form::ReportForm, label_target::LabeledAsset};
 use crate::{
     error::{ApiError, ApiResult},
     incidents::store_new_incident,
@@ -33,7 +33,7 @@ enum StoreOutcome {
 pub async fn submit_report(
     state: &AppState,
     token: &str,
-    asset: &LabelledAsset,
+    asset: &LabeledAsset,
     form: &ReportForm,
 ) -> ApiResult<Uuid> {
     let database = &state.database;
@@ -51,7 +51,7 @@ pub async fn submit_report(
 }
 
 /// A reload or a second tap repeats the id. A form that was edited and sent again gets a new one.
-fn derive_incident_id(asset: &LabelledAsset, form: &ReportForm) -> Uuid {
+fn derive_incident_id(asset: &LabeledAsset, form: &ReportForm) -> Uuid {
     let values = json!([
         form.form_id.unwrap_or_else(Uuid::new_v4),
         form.priority,
@@ -64,7 +64,7 @@ fn derive_incident_id(asset: &LabelledAsset, form: &ReportForm) -> Uuid {
 
 async fn store_report(
     state: &AppState,
-    asset: &LabelledAsset,
+    asset: &LabeledAsset,
     id: Uuid,
     form: &ReportForm,
 ) -> ApiResult<StoreOutcome> {
@@ -94,7 +94,7 @@ async fn store_report(
 
 async fn store_photo(
     state: &AppState,
-    asset: &LabelledAsset,
+    asset: &LabeledAsset,
     form: &ReportForm,
 ) -> ApiResult<Option<Uuid>> {
     let Some(file) = form.photo.clone() else {

@@ -47,9 +47,9 @@ struct VisionAnalyzer {
 
 #[async_trait]
 impl Analyzer for VisionAnalyzer {
-    async fn analyse(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         let (output, answer) = tokio::join!(
-            self.built_in.analyse(input.clone()),
+            self.built_in.analyze(input.clone()),
             self.client.request_answer(&input)
         );
         let mut output = output?;

@@ -38,7 +38,7 @@ async fn revoked_member_receives_403() {
 #[tokio::test]
 async fn write_to_a_removed_workspace_returns_403() {
     let server = TestServer::start().await;
-    server.owner.create_analysable_asset().await;
+    server.owner.create_analyzable_asset().await;
     server.execute_sql("DELETE FROM workspaces").await;
 
     let response = server

@@ -149,7 +149,7 @@ async fn deletion_removes_the_owned_workspace_with_its_media() {
 #[tokio::test]
 async fn deletion_keeps_a_workspace_that_the_user_does_not_own() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let other_owner = server.sign_up("other@example.com").await;
 
     other_owner

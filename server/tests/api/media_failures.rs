@@ -71,7 +71,7 @@ async fn upload_repeated_after_a_failure_is_readable() {
 #[tokio::test]
 async fn analysis_is_retried_after_the_store_recovers() {
     let (server, directory) = MediaDirectory::start_server().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     directory.make_unavailable();
     let analysis = server.owner.post_analysis(&asset).await.expect_json();
     server.wait_for_jobs().await;

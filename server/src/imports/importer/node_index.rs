@@ -67,7 +67,8 @@ impl NodeIndex {
     /// Takes over the stored state of a node.
     pub fn apply_change(&mut self, node: Node, is_deleted: bool) {
         if let Some(old_node) = self.nodes.remove(&node.id) {
-            self.get_namesake_ids(&old_node).retain(|id| *id != node.id);
+            self.get_same_name_ids(&old_node)
+                .retain(|id| *id != node.id);
         }
         if !is_deleted {
             self.insert_node(node);
@@ -76,11 +77,11 @@ impl NodeIndex {
 
     fn insert_node(&mut self, node: Node) {
         self.next_sort_index = self.next_sort_index.max(node.sort_index.saturating_add(1));
-        self.get_namesake_ids(&node).push(node.id);
+        self.get_same_name_ids(&node).push(node.id);
         self.nodes.insert(node.id, node);
     }
 
-    fn get_namesake_ids(&mut self, node: &Node) -> &mut Vec<Uuid> {
+    fn get_same_name_ids(&mut self, node: &Node) -> &mut Vec<Uuid> {
         let ids_by_parent = self
             .ids_by_name
             .entry(normalize_name(&node.name))

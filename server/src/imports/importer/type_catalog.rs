@@ -115,15 +115,15 @@ impl TypeCatalog {
     }
 
     fn find_shared_field(&self, field: &CustomField) -> Option<&FieldDef> {
-        let mut namesakes = self
+        let mut same_label_fields = self
             .types
             .values()
             .filter_map(|asset_type| asset_type.find_field_by_label(&field.label));
         match &field.key {
-            Some(key) => namesakes
+            Some(key) => same_label_fields
                 .find(|other| other.key == *key)
                 .or_else(|| self.find_key(key)),
-            None => namesakes.find(|other| other.kind == to_field_kind(field.kind)),
+            None => same_label_fields.find(|other| other.kind == to_field_kind(field.kind)),
         }
     }
 

@@ -16,7 +16,7 @@ use crate::{
     public::{
         form::ReportForm,
         form_error::{FormError, describe_accepted_photos, describe_unreadable_photo},
-        label_target::LabelledAsset,
+        label_target::LabeledAsset,
     },
     validation::{MAX_INCIDENT_DESCRIPTION_LENGTH, MAX_SHORT_TEXT_LENGTH},
 };
@@ -32,13 +32,13 @@ const PRIORITY_HINTS: [(IncidentPriority, &str); 4] = [
 pub struct ReportPage<'a> {
     token: &'a str,
     /// `None` if the database did not answer.
-    asset: Option<&'a LabelledAsset>,
+    asset: Option<&'a LabeledAsset>,
     form: &'a ReportForm,
     error: Option<FormError>,
 }
 
 impl<'a> ReportPage<'a> {
-    pub fn new(token: &'a str, asset: Option<&'a LabelledAsset>, form: &'a ReportForm) -> Self {
+    pub fn new(token: &'a str, asset: Option<&'a LabeledAsset>, form: &'a ReportForm) -> Self {
         Self {
             token,
             asset,

@@ -10,7 +10,7 @@ struct FailingAnalyzer(fn() -> anyhow::Error);
 
 #[async_trait]
 impl Analyzer for FailingAnalyzer {
-    async fn analyse(&self, _input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, _input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         Err(self.0())
     }
 }

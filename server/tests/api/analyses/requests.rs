@@ -5,7 +5,7 @@ use crate::support::*;
 #[tokio::test]
 async fn request_returns_202_with_a_queued_analysis() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
 
     let response = server.owner.post_analysis(&asset).await;
 
@@ -48,7 +48,7 @@ async fn credit_is_charged_only_when_the_analysis_is_done() {
 #[tokio::test]
 async fn request_without_a_credit_returns_402() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     server.owner.set_plan(json!({ "credits": 0 })).await;
 
     let response = server.owner.post_analysis(&asset).await;
@@ -123,7 +123,7 @@ async fn asset_with_only_a_detail_photo_returns_422() {
 #[tokio::test]
 async fn deleted_asset_returns_422() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     server.owner.delete_record("assets", &asset).await;
 
     let response = server.owner.post_analysis(&asset).await;

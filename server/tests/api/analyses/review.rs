@@ -43,7 +43,7 @@ async fn conflicting_review_leaves_the_analysis_unreviewed() {
 #[tokio::test]
 async fn review_supersedes_earlier_analyses_but_not_later_ones() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let mut analyses = Vec::new();
     for _ in 0..3 {
         analyses.push(server.owner.post_analysis(&asset).await.expect_json());

@@ -112,7 +112,7 @@ async fn asset_without_a_name_or_a_photo_returns_422() {
 #[tokio::test]
 async fn asset_with_a_photo_needs_no_name() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
 
     let response = edit_asset(&server, &asset, json!({ "name": "" })).await;
 
@@ -122,7 +122,7 @@ async fn asset_with_a_photo_needs_no_name() {
 #[tokio::test]
 async fn update_without_photos_keeps_the_stored_ones() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
 
     let response = edit_asset(&server, &asset, json!({ "photos": null })).await;
 
@@ -132,7 +132,7 @@ async fn update_without_photos_keeps_the_stored_ones() {
 #[tokio::test]
 async fn second_photo_in_a_slot_returns_422() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let photo = &asset["photos"][0];
 
     let response = edit_asset(&server, &asset, json!({ "photos": [photo, photo] })).await;

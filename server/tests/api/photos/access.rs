@@ -3,7 +3,7 @@ use super::*;
 #[tokio::test]
 async fn viewer_of_the_inventory_can_read_a_photo() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let viewer = server.add_member(Role::Viewer, None).await;
 
     let response = get_photo(&viewer, &asset["photos"][0], "thumbnail").await;
@@ -14,7 +14,7 @@ async fn viewer_of_the_inventory_can_read_a_photo() {
 #[tokio::test]
 async fn photo_in_an_inaccessible_inventory_returns_404() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let viewer = server.add_member(Role::Viewer, Some(Vec::new())).await;
 
     let response = get_photo(&viewer, &asset["photos"][0], "thumbnail").await;

@@ -35,7 +35,7 @@ async fn unclaimed_upload_is_removed_after_30_days() {
 #[tokio::test]
 async fn claimed_upload_never_expires() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
 
     run_cleanups_after_days(&server, 1_000).await;
 

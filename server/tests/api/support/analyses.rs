@@ -7,14 +7,14 @@ impl TestClient {
     }
 
     /// Creates an asset with a nameplate photo in a new inventory.
-    pub async fn create_analysable_asset(&self) -> Value {
+    pub async fn create_analyzable_asset(&self) -> Value {
         self.create_asset_with_photo(&self.create_inventory().await, "nameplate")
             .await
     }
 
     /// Returns a new asset and its queued analysis.
     pub async fn start_analysis(&self) -> (Value, Value) {
-        let asset = self.create_analysable_asset().await;
+        let asset = self.create_analyzable_asset().await;
         let analysis = self.post_analysis(&asset).await.expect_json();
         (asset, analysis)
     }

@@ -55,10 +55,10 @@ impl PausedAnalyzer {
 
 #[async_trait]
 impl Analyzer for PausedAnalyzer {
-    async fn analyse(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         self.call_count.fetch_add(1, Ordering::SeqCst);
         self.permits.acquire().await?.forget();
-        FakeAnalyzer.analyse(input).await
+        FakeAnalyzer.analyze(input).await
     }
 }
 

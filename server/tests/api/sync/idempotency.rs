@@ -52,7 +52,7 @@ async fn concurrent_attempts_apply_once() {
 #[tokio::test]
 async fn repeated_analysis_request_returns_202_and_costs_one_credit() {
     let server = TestServer::start().await;
-    let asset = server.owner.create_analysable_asset().await;
+    let asset = server.owner.create_analyzable_asset().await;
     let path = format!("/assets/{}/analyses", get_id(&asset));
     send_with_key(&server.owner, Method::POST, &path, &json!({})).await;
     server.wait_for_jobs().await;

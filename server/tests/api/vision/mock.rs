@@ -21,7 +21,7 @@ struct FixedAnalyzer(AnalysisOutput);
 
 #[async_trait]
 impl Analyzer for FixedAnalyzer {
-    async fn analyse(&self, _input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
+    async fn analyze(&self, _input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         Ok(self.0.clone())
     }
 }
@@ -56,8 +56,8 @@ pub fn reply_with_content(content: String) -> MethodRouter {
     post(async move || Json(json!({ "choices": [{ "message": { "content": content } }] })))
 }
 
-pub async fn analyse_with_answer(built_in: &AnalysisOutput, answer: Value) -> AnalysisOutput {
-    analyse_with_handler(
+pub async fn analyze_with_answer(built_in: &AnalysisOutput, answer: Value) -> AnalysisOutput {
+    analyze_with_handler(
         built_in,
         reply_with_content(answer.to_string()),
         ANALYSIS_TIMEOUT,
@@ -65,7 +65,7 @@ pub async fn analyse_with_answer(built_in: &AnalysisOutput, answer: Value) -> An
     .await
 }
 
-pub async fn analyse_with_handler(
+pub async fn analyze_with_handler(
     built_in: &AnalysisOutput,
     handler: MethodRouter,
     analysis_timeout: Duration,
@@ -82,7 +82,7 @@ pub async fn analyse_with_handler(
     let analyzer = settings
         .wrap_analyzer(Arc::new(FixedAnalyzer(built_in.clone())), analysis_timeout)
         .unwrap();
-    analyzer.analyse(build_input()).await.unwrap()
+    analyzer.analyze(build_input()).await.unwrap()
 }
 
 fn build_input() -> AnalysisInput {

@@ -24,7 +24,7 @@ async fn request_holds_the_model_name_the_photo_and_a_schema_with_the_custom_fie
     let (sender, mut receiver) = mpsc::unbounded_channel();
     let handler = post(async move |Json(body): Json<Value>| sender.send(body).unwrap());
 
-    analyse_with_handler(&build_output(&[], &[]), handler, ANALYSIS_TIMEOUT).await;
+    analyze_with_handler(&build_output(&[], &[]), handler, ANALYSIS_TIMEOUT).await;
 
     let body = receiver.try_recv().unwrap();
     assert_eq!(body["model"], "test-model");
@@ -37,7 +37,7 @@ async fn request_holds_the_model_name_the_photo_and_a_schema_with_the_custom_fie
 
 #[tokio::test]
 async fn describes_equipment_that_shows_no_text() {
-    let output = analyse_with_answer(
+    let output = analyze_with_answer(
         &build_output(&[], &[]),
         json!({ "description": "A green pump." }),
     )
@@ -52,7 +52,7 @@ async fn describes_equipment_that_shows_no_text() {
 
 #[tokio::test]
 async fn serial_number_that_nothing_confirms_is_flagged() {
-    let output = analyse_with_answer(
+    let output = analyze_with_answer(
         &build_output(&[], &["230 V"]),
         json!({ "serialNumber": "K48213" }),
     )
@@ -65,8 +65,8 @@ async fn serial_number_that_nothing_confirms_is_flagged() {
 }
 
 #[tokio::test]
-async fn serial_number_in_the_recognised_text_is_not_flagged() {
-    let output = analyse_with_answer(
+async fn serial_number_in_the_recognized_text_is_not_flagged() {
+    let output = analyze_with_answer(
         &build_output(&[], &["ID:K48213"]),
         json!({ "serialNumber": "K48213" }),
     )
@@ -82,7 +82,7 @@ async fn serial_number_in_the_recognised_text_is_not_flagged() {
 async fn serial_number_in_a_barcode_is_not_flagged() {
     let built_in = build_output(&[("barcode", "K48213", 0.99)], &[]);
 
-    let output = analyse_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
+    let output = analyze_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
 
     assert_eq!(
         get_value_and_flag(&output, "serialNumber"),
@@ -91,8 +91,8 @@ async fn serial_number_in_a_barcode_is_not_flagged() {
 }
 
 #[tokio::test]
-async fn serial_number_that_is_part_of_a_recognised_word_is_flagged() {
-    let output = analyse_with_answer(
+async fn serial_number_that_is_part_of_a_recognized_word_is_flagged() {
+    let output = analyze_with_answer(
         &build_output(&[], &["K482137"]),
         json!({ "serialNumber": "K48213" }),
     )
@@ -108,7 +108,7 @@ async fn serial_number_that_is_part_of_a_recognised_word_is_flagged() {
 async fn serial_number_stays_flagged_when_the_two_analyses_choose_different_lines() {
     let built_in = build_output(&[("serialNumber", "7700215", 0.4)], &["7700215", "K48213"]);
 
-    let output = analyse_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
+    let output = analyze_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
 
     assert_eq!(
         get_value_and_flag(&output, "serialNumber"),
@@ -120,7 +120,7 @@ async fn serial_number_stays_flagged_when_the_two_analyses_choose_different_line
 async fn confident_built_in_value_is_not_replaced() {
     let built_in = build_output(&[("serialNumber", "7700215", 0.9)], &["7700215", "K48213"]);
 
-    let output = analyse_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
+    let output = analyze_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
 
     assert_eq!(output.proposals, built_in.proposals);
 }
@@ -129,7 +129,7 @@ async fn confident_built_in_value_is_not_replaced() {
 async fn values_that_an_asset_cannot_store_are_ignored() {
     let answer = json!({ "stages": "several", "brand": "a\u{0}b", "model": "x".repeat(201), "name": 7, "color": "red" });
 
-    let output = analyse_with_answer(&build_output(&[], &[]), answer).await;
+    let output = analyze_with_answer(&build_output(&[], &[]), answer).await;
 
     assert_eq!(output.proposals, []);
 }
@@ -140,7 +140,7 @@ async fn built_in_result_stands_after_a_server_error() {
     let handler = post(async || StatusCode::INTERNAL_SERVER_ERROR);
 
     assert_eq!(
-        analyse_with_handler(&built_in, handler, ANALYSIS_TIMEOUT).await,
+        analyze_with_handler(&built_in, handler, ANALYSIS_TIMEOUT).await,
         built_in
     );
 }
@@ -151,7 +151,7 @@ async fn built_in_result_stands_when_the_answer_is_not_json() {
     let handler = reply_with_content("This is a pump.".to_owned());
 
     assert_eq!(
-        analyse_with_handler(&built_in, handler, ANALYSIS_TIMEOUT).await,
+        analyze_with_handler(&built_in, handler, ANALYSIS_TIMEOUT).await,
         built_in
     );
 }
@@ -161,7 +161,7 @@ async fn built_in_result_stands_after_a_timeout() {
     let built_in = build_output(&[("model", "CP 40", 0.9)], &[]);
 
     let output =
-        analyse_with_handler(&built_in, post(pending::<()>), Duration::from_millis(100)).await;
+        analyze_with_handler(&built_in, post(pending::<()>), Duration::from_millis(100)).await;
 
     assert_eq!(output, built_in);
 }
