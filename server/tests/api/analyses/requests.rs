@@ -144,3 +144,18 @@ async fn request_after_2000_in_an_hour_returns_429() {
 
     response.assert_problem(StatusCode::TOO_MANY_REQUESTS, "rate_limited");
 }
+
+#[tokio::test]
+async fn analyses_of_one_asset_are_listed_newest_first() {
+    let server = TestServer::start().await;
+    let (asset, first) = server.owner.start_analysis().await;
+    server.owner.wait_for_analysis(&first).await;
+    let second = server.owner.post_analysis(&asset).await.json();
+    server.owner.start_analysis().await;
+
+    let path = format!("/assets/{}/analyses", get_id(&asset));
+    let analyses = server.owner.get(&path).await.expect_json();
+
+    let expected_ids = [second["id"].clone(), first["id"].clone()];
+    assert_eq!(list_property(&analyses, "id"), expected_ids);
+}
