@@ -11,6 +11,6 @@ mod routes;
 pub use self::{
     cancel::{cancel_asset_analyses, cancel_inventory_analyses},
     job::AnalysisJob,
-    review::mark_analysis_reviewed,
+    review::{close_outdated_analyses, mark_analysis_reviewed},
     routes::build_router,
 };

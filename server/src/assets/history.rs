@@ -85,7 +85,10 @@ fn describe_change(change: &AssetChange) -> Option<(HistoryAction, Diff)> {
     let action = match (old.deleted_at, change.new.deleted_at) {
         (None, Some(_)) => HistoryAction::Deleted,
         (Some(_), None) => HistoryAction::Restored,
-        _ if change.reviewed_analysis_id.is_some() => HistoryAction::Reviewed,
+        // A device also names the analysis that a replaced photo outdates, which is no review.
+        _ if change.reviewed_analysis_id.is_some() && !change.removes_photo() => {
+            HistoryAction::Reviewed
+        }
         _ if diff.is_empty() => return None,
         _ if diff
             .keys()

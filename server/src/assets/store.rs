@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::history::record_history;
 use crate::{
-    analyses::{cancel_asset_analyses, mark_analysis_reviewed},
+    analyses::{cancel_asset_analyses, close_outdated_analyses, mark_analysis_reviewed},
     error::ApiResult,
     media::uploads::claim_uploads,
     search::update_search_entries,
@@ -40,6 +40,12 @@ impl AssetChange {
             .into_iter()
             .map(|stored| Self::from_edit(stored, &edit))
             .collect()
+    }
+
+    /// A photo that is replaced counts as removed.
+    pub(super) fn removes_photo(&self) -> bool {
+        let mut old_photos = self.old.iter().flat_map(|old| &old.photos.0);
+        old_photos.any(|photo| !self.new.photos.0.contains(photo))
     }
 
     fn list_added_storage_keys(&self) -> impl Iterator<Item = Uuid> {
@@ -95,6 +101,9 @@ pub async fn store_asset_changes(
     for change in &changes {
         if let Some(analysis_id) = change.reviewed_analysis_id {
             mark_analysis_reviewed(transaction, change.new.id, analysis_id).await?;
+        }
+        if change.removes_photo() {
+            close_outdated_analyses(transaction, change.new.id).await?;
         }
     }
     Ok(assets)

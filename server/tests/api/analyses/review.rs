@@ -106,3 +106,33 @@ async fn review_of_another_asset_analysis_returns_422() {
 
     response.assert_invalid_field("reviewedAnalysisId");
 }
+
+#[tokio::test]
+async fn removing_a_photo_closes_the_unreviewed_analysis() {
+    let server = TestServer::start().await;
+    let owner = &server.owner;
+    let (asset, analysis) = owner.start_analysis().await;
+    owner.wait_for_analysis(&analysis).await;
+
+    owner
+        .edit_record("assets", &asset, json!({ "photos": [] }))
+        .await;
+
+    assert!(owner.get_analysis(&analysis).await["reviewedAt"].is_string());
+}
+
+#[tokio::test]
+async fn adding_a_photo_keeps_the_analysis_unreviewed() {
+    let server = TestServer::start().await;
+    let owner = &server.owner;
+    let (asset, analysis) = owner.start_analysis().await;
+    let photo = owner.upload_photo(get_id(&asset), "detail").await;
+    let changes = json!({ "photos": [asset["photos"][0], photo] });
+
+    owner
+        .edit_record("assets", &asset, changes)
+        .await
+        .expect_json();
+
+    assert!(owner.get_analysis(&analysis).await["reviewedAt"].is_null());
+}

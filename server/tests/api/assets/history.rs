@@ -60,3 +60,14 @@ async fn save_without_changes_adds_no_entry() {
         ["created"]
     );
 }
+
+#[tokio::test]
+async fn removing_a_photo_is_an_update_although_it_names_an_analysis() {
+    let server = TestServer::start().await;
+    let (asset, analysis) = server.owner.start_analysis().await;
+    let changes = json!({ "photos": [], "reviewedAnalysisId": analysis["id"] });
+
+    edit_asset(&server, &asset, changes).await;
+
+    assert_eq!(get_history(&server, &asset).await[0]["action"], "updated");
+}
