@@ -10,7 +10,7 @@ const MAX_RECEIPT_LENGTH: usize = 20_000;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct BillingCatalogue {
+pub struct BillingCatalog {
     /// The operator's e-mail address or https URL.
     #[schema(required)]
     pub contact: Option<String>,

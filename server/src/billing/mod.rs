@@ -1,6 +1,6 @@
 //! Plans and credit packs, and the store purchases that grant them.
 
-mod catalogue;
+mod catalog;
 mod credit_history;
 pub mod dto;
 mod purchases;

@@ -9,7 +9,7 @@ use sea_orm::{
 use uuid::Uuid;
 
 use super::{
-    catalogue::{Product, get_product},
+    catalog::{Product, get_product},
     dto::PurchaseStatus,
     subscriptions::{Entitlement, find_best_entitlement, update_subscribed_plan},
 };

@@ -3,11 +3,11 @@ use platemark_entity::purchase::Store;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{
-    catalogue::{list_credit_packs, list_plan_offers},
+    catalog::{list_credit_packs, list_plan_offers},
     credit_history::load_credit_history,
     dto::{
-        AppStoreNotification, BillingCatalogue, CreditHistoryPage, CreditHistoryQuery,
-        PurchaseInput, PurchaseResult,
+        AppStoreNotification, BillingCatalog, CreditHistoryPage, CreditHistoryQuery, PurchaseInput,
+        PurchaseResult,
     },
     purchases::apply_purchase,
     renewals::apply_store_update,
@@ -31,19 +31,19 @@ const RECEIPT_RATE_LIMIT: RateLimit = RateLimit {
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(get_billing_catalogue))
+        .routes(routes!(get_billing_catalog))
         .routes(routes!(redeem_purchase))
         .routes(routes!(receive_app_store_notification))
         .routes(routes!(get_credit_history))
 }
 
 /// Returns the plans, the credit packs and the operator's contact.
-#[utoipa::path(get, path = "/billing", responses((status = OK, body = BillingCatalogue)))]
-async fn get_billing_catalogue(
+#[utoipa::path(get, path = "/billing", responses((status = OK, body = BillingCatalog)))]
+async fn get_billing_catalog(
     State(state): State<AppState>,
     _access: Access,
-) -> Json<BillingCatalogue> {
-    Json(BillingCatalogue {
+) -> Json<BillingCatalog> {
+    Json(BillingCatalog {
         contact: state.settings.billing_contact.clone(),
         plans: list_plan_offers(),
         credit_packs: list_credit_packs(),

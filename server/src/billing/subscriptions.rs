@@ -7,7 +7,7 @@ use platemark_entity::{
 };
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, Set};
 
-use super::catalogue::{Product, get_product};
+use super::catalog::{Product, get_product};
 use crate::{error::ApiResult, write_transaction::WriteTransaction};
 
 /// A plan outlasts its paid period by this much, so that members keep their access until the

@@ -2,7 +2,7 @@ use platemark_entity::purchase::Store;
 use platemark_receipts::{Purchase, Receipt, ReceiptError, ReceiptVerifier};
 use sea_orm::ActiveEnum;
 
-use super::catalogue::{Product, get_product};
+use super::catalog::{Product, get_product};
 use crate::{
     error::{ApiError, ApiResult},
     problem::ErrorCode,

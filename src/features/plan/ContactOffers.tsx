@@ -1,4 +1,4 @@
-import type { BillingCatalogue } from '@platemark/core/api/billing';
+import type { BillingCatalog } from '@platemark/core/api/billing';
 import { getContactUrl } from '@platemark/core/billing/plans';
 import type { ReactNode } from 'react';
 
@@ -14,10 +14,10 @@ import { OfferList } from './OfferList';
 const strings = planStrings.contact;
 
 /** For a build without store billing: the operator's contact replaces the prices. */
-export function ContactOffers({ catalogue }: { catalogue: BillingCatalogue }): ReactNode {
+export function ContactOffers({ catalog }: { catalog: BillingCatalog }): ReactNode {
   const { linking } = useDependencies();
   const showSnackbar = useSnackbar();
-  const { contact } = catalogue;
+  const { contact } = catalog;
 
   function openUrl(url: string): void {
     linking.openUrl(url).catch(() => showSnackbar({ message: strings.failed }));
@@ -36,7 +36,7 @@ export function ContactOffers({ catalogue }: { catalogue: BillingCatalogue }): R
           <Button label={strings.action} onPress={() => openUrl(getContactUrl(contact))} />
         )}
       </Card>
-      <OfferList catalogue={catalogue} />
+      <OfferList catalog={catalog} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { BillingCatalogue } from '@platemark/core/api/billing';
+import type { BillingCatalog } from '@platemark/core/api/billing';
 import { describePlan, PLAN_LABELS } from '@platemark/core/billing/plans';
 import Check from 'lucide-react-native/icons/check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 export type BuyButtonProps = Pick<ButtonProps, 'label' | 'aria-label' | 'variant'>;
 
 interface OfferListProps {
-  catalogue: BillingCatalogue;
+  catalog: BillingCatalog;
   /** An offer that is not among these has no price and no button. */
   products?: StoreProduct[];
   renderButton?(productId: string, props: BuyButtonProps): ReactNode;
@@ -34,10 +34,10 @@ export function OfferList(props: OfferListProps): ReactNode {
   );
 }
 
-function PackRows({ catalogue, products, renderButton }: OfferListProps): ReactNode {
+function PackRows({ catalog, products, renderButton }: OfferListProps): ReactNode {
   return (
     <RowGroup>
-      {catalogue.creditPacks.map(({ productId, creditCount }) => {
+      {catalog.creditPacks.map(({ productId, creditCount }) => {
         const name = strings.creditCount(creditCount);
         const product = products?.find(({ id }) => id === productId);
         const action =
@@ -53,13 +53,13 @@ function PackRows({ catalogue, products, renderButton }: OfferListProps): ReactN
   );
 }
 
-function PlanRows({ catalogue, products, renderButton }: OfferListProps): ReactNode {
+function PlanRows({ catalog, products, renderButton }: OfferListProps): ReactNode {
   const currentPlan = useWorkspace()?.plan;
-  const currentIndex = catalogue.plans.findIndex(({ plan }) => plan === currentPlan);
+  const currentIndex = catalog.plans.findIndex(({ plan }) => plan === currentPlan);
   const currentBadge = <StatusBadge tone="success" icon={Check} label={strings.currentPlan} />;
   return (
     <RowGroup>
-      {catalogue.plans.map((offer, index) => {
+      {catalog.plans.map((offer, index) => {
         const name = PLAN_LABELS[offer.plan];
         const product = products?.find(({ id }) => id === offer.productId);
         const buttonProps = { label: strings.upgrade, 'aria-label': strings.upgradeTo(name) };

@@ -1,4 +1,4 @@
-import { getBillingCatalogue } from '@platemark/core/api/billing';
+import { getBillingCatalog } from '@platemark/core/api/billing';
 import { router } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
@@ -40,7 +40,7 @@ export function PlanScreen(): ReactNode {
 
 function OwnerSections(): ReactNode {
   const { billing } = useDependencies();
-  const { data: catalogue, ...loadState } = useServerQuery(getBillingCatalogue);
+  const { data: catalog, ...loadState } = useServerQuery(getBillingCatalog);
   return (
     <>
       <RowGroup>
@@ -52,8 +52,8 @@ function OwnerSections(): ReactNode {
         />
       </RowGroup>
       <LoadBoundary loadState={loadState}>
-        {catalogue && billing && <StoreOffers catalogue={catalogue} billing={billing} />}
-        {catalogue && !billing && <ContactOffers catalogue={catalogue} />}
+        {catalog && billing && <StoreOffers catalog={catalog} billing={billing} />}
+        {catalog && !billing && <ContactOffers catalog={catalog} />}
       </LoadBoundary>
     </>
   );

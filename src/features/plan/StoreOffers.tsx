@@ -1,4 +1,4 @@
-import type { BillingCatalogue } from '@platemark/core/api/billing';
+import type { BillingCatalog } from '@platemark/core/api/billing';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,17 +17,17 @@ import { OfferList, type BuyButtonProps } from './OfferList';
 import { usePurchases } from './usePurchases';
 
 interface StoreOffersProps {
-  catalogue: BillingCatalogue;
+  catalog: BillingCatalog;
   billing: Billing;
 }
 
-function listProductIds({ plans, creditPacks }: BillingCatalogue): string[] {
+function listProductIds({ plans, creditPacks }: BillingCatalog): string[] {
   return [...plans, ...creditPacks].flatMap(({ productId }) => productId ?? []);
 }
 
-export function StoreOffers({ catalogue, billing }: StoreOffersProps): ReactNode {
+export function StoreOffers({ catalog, billing }: StoreOffersProps): ReactNode {
   const products = useServerQuery(
-    useCallback(() => billing.listProducts(listProductIds(catalogue)), [billing, catalogue]),
+    useCallback(() => billing.listProducts(listProductIds(catalog)), [billing, catalog]),
   );
   const purchases = usePurchases(billing);
 
@@ -59,7 +59,7 @@ export function StoreOffers({ catalogue, billing }: StoreOffersProps): ReactNode
           action={{ label: commonStrings.tryAgain, onPress: products.retry }}
         />
       )}
-      <OfferList catalogue={catalogue} products={products.data} renderButton={renderButton} />
+      <OfferList catalog={catalog} products={products.data} renderButton={renderButton} />
       <Text variant="caption" color="textSecondary">
         {strings.renewalTerms}
       </Text>

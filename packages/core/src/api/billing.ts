@@ -1,15 +1,15 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './records';
 
-export type BillingCatalogue = Schemas['BillingCatalogue'];
+export type BillingCatalog = Schemas['BillingCatalog'];
 export type PlanOffer = Schemas['PlanOffer'];
 export type PurchaseInput = Schemas['PurchaseInput'];
 export type PurchaseStatus = Schemas['PurchaseStatus'];
 export type CreditHistoryPage = Schemas['CreditHistoryPage'];
 export type CreditTransaction = Schemas['CreditTransaction'];
 
-export async function getBillingCatalogue(client: ApiClient): Promise<BillingCatalogue> {
-  return (await client.get<BillingCatalogue>('/billing')).data;
+export async function getBillingCatalog(client: ApiClient): Promise<BillingCatalog> {
+  return (await client.get<BillingCatalog>('/billing')).data;
 }
 
 export async function redeemPurchase(

@@ -1,4 +1,4 @@
-import type { BillingCatalogue } from '@platemark/core/api/billing';
+import type { BillingCatalog } from '@platemark/core/api/billing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -12,7 +12,7 @@ import { createFakeBilling, type PaymentChoice } from '../../../../dev/billing/c
 
 const BUY_PACK = 'Buy 50 credits for €4.99';
 const PURCHASE_ROUTE = /^POST \/billing\/purchases/;
-const CATALOGUE: BillingCatalogue = {
+const CATALOG: BillingCatalog = {
   contact: 'billing@example.com',
   plans: [
     { plan: 'free', inventoryLimit: 2, allowsMembers: false, productId: null },
@@ -30,7 +30,7 @@ async function renderPlan(options: RenderAppOptions = {}) {
     ...options,
   });
   const { server } = app;
-  server.interceptRequests(/^GET \/billing/, () => CATALOGUE);
+  server.interceptRequests(/^GET \/billing/, () => CATALOG);
   server.interceptRequests(PURCHASE_ROUTE, ({ body }) => {
     const grant = body.productId === 'credits_50' ? { credits: 60 } : { plan: 'pro' as const };
     server.workspace = { ...server.workspace, ...grant, version: 2 };

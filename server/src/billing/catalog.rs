@@ -32,7 +32,7 @@ pub fn get_product(product_id: &str) -> ApiResult<Product> {
         None => Err(ApiError::for_field(
             ErrorCode::InvalidReceipt,
             "productId",
-            "is not in the catalogue",
+            "is not in the catalog",
         )),
     }
 }
