@@ -167,3 +167,17 @@ test('a deleted folder leaves its assets at the top level', async ({ page, owner
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Plant A');
   expect(await reloadAsset(owner, asset)).toMatchObject({ folderId: null, deletedAt: null });
 });
+
+for (const kind of ['folder', 'location'] as const) {
+  test(`Undo returns assets to a deleted ${kind}`, async ({ page, owner }) => {
+    const { listPath, ...position } = await createPlant(owner);
+    const asset = await owner.createAsset(position);
+    await openDashboard(page, owner, `${listPath}&${kind}Id=${position[`${kind}Id`]}`);
+    await chooseMenuItem(page, 'Organise', `Delete ${kind}`);
+    await pressDialogButton(page, `Delete ${kind}`);
+
+    await pressButton(page, 'Undo');
+
+    await expect.poll(() => reloadAsset(owner, asset)).toMatchObject(position);
+  });
+}

@@ -1,11 +1,13 @@
-import { listAllAssets } from '@platemark/core/api/assets';
+import { getAsset, listAllAssets } from '@platemark/core/api/assets';
+import type { Asset } from '@platemark/core/api/records';
 import { deleteRecord, restoreRecord } from '@platemark/core/api/recordWrites';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 
 import { apiClient } from '../../data/apiClient';
 import { useAssetCount } from '../../data/assets';
+import { changeAsset, writeInBulk } from '../../data/bulkWrites';
 import { refreshLiveQueries } from '../../data/queryClient';
 import { useWrite } from '../../data/useWrite';
 import { useWorkspace } from '../../data/workspace';
@@ -16,29 +18,52 @@ import { FormDialog } from '../../ui/FormDialog';
 import { useSnackbar } from '../../ui/Snackbar';
 import { QueryBoundary } from '../../ui/StateViews';
 import { buildUrl } from '../../ui/useUrlParameters';
-import { getScopeFilter, SCOPE_COLLECTIONS, type ScopeDialogProps } from './scope';
+import { getScopeFilter, SCOPE_COLLECTIONS, type Scope, type ScopeDialogProps } from './scope';
 
 export function DeleteScopeDialog(props: ScopeDialogProps): ReactNode {
-  return props.scope.kind === 'folder' ? (
-    <FolderDeletion {...props} />
-  ) : (
-    <PlainDeletion {...props} />
-  );
+  switch (props.scope.kind) {
+    case 'inventory':
+      return <InventoryDeletion {...props} />;
+    case 'folder':
+      return <FolderDeletion {...props} />;
+    case 'location':
+      return <LocationDeletion {...props} />;
+  }
 }
 
-function PlainDeletion({ scope, onClose }: ScopeDialogProps): ReactNode {
-  const parentName = useWorkspace().getFullPathNames(scope.position).at(-2) ?? '';
+/** Reads the assets once, so that one added while the dialog is open is not deleted unseen. */
+function useScopeAssets(scope: Scope): UseQueryResult<Asset[]> {
+  return useQuery({
+    queryKey: ['scopeAssets', scope.record.id],
+    queryFn: () => listAllAssets(apiClient, getScopeFilter(scope)),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+function InventoryDeletion({ scope, onClose }: ScopeDialogProps): ReactNode {
   const countQuery = useAssetCount(getScopeFilter(scope));
   return (
     <Confirmation scope={scope} isReady={countQuery.data !== undefined} onClose={onClose}>
       <QueryBoundary query={countQuery} placeholderHeights={[40]}>
-        {(count) => (
-          <p>
-            {scope.kind === 'inventory'
-              ? strings.deleteInventoryMessage(count)
-              : strings.deleteLocationMessage(count, parentName)}
-          </p>
-        )}
+        {(count) => <p>{strings.deleteInventoryMessage(count)}</p>}
+      </QueryBoundary>
+    </Confirmation>
+  );
+}
+
+function LocationDeletion({ scope, onClose }: ScopeDialogProps): ReactNode {
+  const parentName = useWorkspace().getFullPathNames(scope.position).at(-2) ?? '';
+  const assetsQuery = useScopeAssets(scope);
+  return (
+    <Confirmation
+      scope={scope}
+      isReady={assetsQuery.isSuccess}
+      keptAssets={assetsQuery.data}
+      onClose={onClose}
+    >
+      <QueryBoundary query={assetsQuery} placeholderHeights={[40]}>
+        {(assets) => <p>{strings.deleteLocationMessage(assets.length, parentName)}</p>}
       </QueryBoundary>
     </Confirmation>
   );
@@ -48,24 +73,18 @@ function FolderDeletion({ scope, onClose }: ScopeDialogProps): ReactNode {
   const texts = strings.deleteFolder;
   const [inventoryName = ''] = useWorkspace().getFullPathNames(scope.position);
   const [choice, setChoice] = useState<'keep' | 'delete'>('keep');
-  // Read once, so that an asset added while the dialog is open is not deleted unseen.
-  const idsQuery = useQuery({
-    queryKey: ['folderAssetIds', scope.record.id],
-    queryFn: async () =>
-      (await listAllAssets(apiClient, getScopeFilter(scope))).map(({ id }) => id),
-    staleTime: 'static',
-    gcTime: 0,
-  });
+  const assetsQuery = useScopeAssets(scope);
 
   return (
     <Confirmation
       scope={scope}
-      isReady={idsQuery.isSuccess}
-      deleteAssetIds={choice === 'delete' ? idsQuery.data : undefined}
+      isReady={assetsQuery.isSuccess}
+      keptAssets={choice === 'keep' ? assetsQuery.data : undefined}
+      deleteAssetIds={choice === 'delete' ? assetsQuery.data?.map(({ id }) => id) : undefined}
       onClose={onClose}
     >
       <p>{texts.messageWithNodes}</p>
-      <QueryBoundary query={idsQuery} placeholderHeights={[96]}>
+      <QueryBoundary query={assetsQuery} placeholderHeights={[96]}>
         {({ length: count }) =>
           count > 0 && (
             <OptionGroup
@@ -92,9 +111,16 @@ function FolderDeletion({ scope, onClose }: ScopeDialogProps): ReactNode {
   );
 }
 
+async function restoreAssetPosition({ id, folderId, locationId }: Asset): Promise<Asset> {
+  const asset = await getAsset(apiClient, id);
+  return asset.deletedAt ? asset : changeAsset(asset, { folderId, locationId });
+}
+
 interface ConfirmationProps extends ScopeDialogProps {
   /** Whether `children` already state the effect. */
   isReady: boolean;
+  /** The assets that the deletion moves out of `scope`. */
+  keptAssets?: Asset[];
   deleteAssetIds?: string[];
   children: ReactNode;
 }
@@ -102,6 +128,7 @@ interface ConfirmationProps extends ScopeDialogProps {
 function Confirmation({
   scope: { kind, record, position },
   isReady,
+  keptAssets = [],
   deleteAssetIds,
   ...dialogProps
 }: ConfirmationProps): ReactNode {
@@ -114,7 +141,12 @@ function Confirmation({
     const deletedRecord = await deleteRecord(apiClient, collection, record, { deleteAssetIds });
     showSnackbar({
       message: assetStrings.deleted(subject),
-      onUndo: () => restoreRecord(apiClient, collection, deletedRecord).then(refreshLiveQueries),
+      async onUndo() {
+        await restoreRecord(apiClient, collection, deletedRecord);
+        const { error } = await writeInBulk(keptAssets, restoreAssetPosition);
+        await refreshLiveQueries();
+        if (error) throw error;
+      },
     });
     const inventoryUrl = buildUrl('/assets', { inventoryId: position.inventoryId });
     await navigate(kind === 'inventory' ? '/' : inventoryUrl, { replace: true });
