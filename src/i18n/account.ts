@@ -51,7 +51,6 @@ export const accountStrings = {
     opened: (name: string): string => `You are now in ${name}.`,
     decline: 'Decline',
     declineNamed: (name: string): string => `Decline invitation to ${name}`,
-    invitationCount: (count: number): string => formatCount(count, 'invitation'),
     invitedTo: (names: string[]): string => `You are invited to ${names.join(', ')}.`,
     viewInvitation: 'View invitation',
   },

@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from '@platemark/core/format/counts';
+import { sharedConflictStrings } from '@platemark/core/i18n/conflict';
 
 export const syncStrings = {
   badge: {
@@ -128,20 +129,16 @@ export const syncStrings = {
     dismissMessage: 'The values and photos are removed from this phone. This can’t be undone.',
   },
   conflict: {
-    title: 'Choose what to keep',
+    ...sharedConflictStrings,
     editedOnBoth: 'Also changed in the workspace before your change was uploaded.',
     deletedOnServer: 'Deleted in the workspace before your change was uploaded.',
     deletedOnPhone: 'You deleted this, but it has since been changed in the workspace.',
-    changedInBoth: 'Changed in both',
-    changedOnOneSide: 'Changed on one side',
     sides: { local: 'This phone', server: 'Workspace' },
     origins: { local: 'from this phone', server: 'from the workspace' },
-    save: 'Save these values',
     restore: 'Restore it',
     acceptDeletion: 'Keep deleted',
     keep: 'Keep it',
     deleteAnyway: 'Delete anyway',
-    undecided: (count: number): string => `Choose ${formatCount(count, 'value')} to continue`,
     saved: 'Your choice is saved.',
     remaining: (count: number): string => `${formatNumber(count)} more`,
     none: { title: 'Nothing to choose', message: 'This phone and the workspace agree.' },

@@ -1,4 +1,8 @@
-import { ANALYSIS_POLL_INTERVAL_MS, listAssetAnalyses } from '@platemark/core/api/analyses';
+import {
+  ANALYSIS_POLL_INTERVAL_MS,
+  isUnfinishedAnalysis,
+  listAssetAnalyses,
+} from '@platemark/core/api/analyses';
 import {
   countAssets,
   getAsset,
@@ -56,10 +60,6 @@ export function useAsset(assetId: string, placeholderData?: Asset): UseQueryResu
   });
 }
 
-export function isAnalysisPending(analysis: Analysis | null | undefined): boolean {
-  return analysis?.status === 'queued' || analysis?.status === 'running';
-}
-
 /** The data is the asset's latest analysis, or null if it has none or that one is reviewed. */
 export function useOpenAnalysis(assetId: string): UseQueryResult<Analysis | null> {
   return useQuery<Analysis | null>({
@@ -68,7 +68,8 @@ export function useOpenAnalysis(assetId: string): UseQueryResult<Analysis | null
       const [latest] = await listAssetAnalyses(apiClient, assetId);
       return latest?.reviewedAt === null ? latest : null;
     },
-    refetchInterval: ({ state }) => isAnalysisPending(state.data) && ANALYSIS_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data && isUnfinishedAnalysis(state.data) ? ANALYSIS_POLL_INTERVAL_MS : false,
     gcTime: 0,
   });
 }

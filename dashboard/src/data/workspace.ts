@@ -11,7 +11,7 @@ import type {
 import type { SyncPage } from '@platemark/core/api/sync';
 import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import type { HistoryContext } from '@platemark/core/history/describeChanges';
-import { buildNaturalSortKey, sortByKey } from '@platemark/core/search/sortByKey';
+import { sortByName } from '@platemark/core/search/sortByKey';
 import { buildTree } from '@platemark/core/tree/buildTree';
 import { getPathNames } from '@platemark/core/tree/paths';
 import type { InventoryTree, TreePosition } from '@platemark/core/tree/types';
@@ -46,8 +46,7 @@ export interface WorkspaceData {
 }
 
 function listActiveByName<Item extends SyncedRecord & { name: string }>(records: Item[]): Item[] {
-  const activeRecords = records.filter(({ deletedAt }) => deletedAt === null);
-  return sortByKey(activeRecords, ({ name }) => buildNaturalSortKey(name));
+  return sortByName(records.filter(({ deletedAt }) => deletedAt === null));
 }
 
 function indexById<Item extends SyncedRecord>(records: Item[]): Map<string | undefined, Item> {

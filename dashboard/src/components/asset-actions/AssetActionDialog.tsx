@@ -1,6 +1,6 @@
 import type { Asset, Condition } from '@platemark/core/api/records';
 import { deleteRecord, restoreRecord } from '@platemark/core/api/recordWrites';
-import { CONDITION_LABELS } from '@platemark/core/assets/conditions';
+import { CONDITION_LABELS, CONDITION_OPTIONS } from '@platemark/core/assets/conditions';
 import { formatPath } from '@platemark/core/tree/paths';
 import type { TreePosition } from '@platemark/core/tree/types';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +13,6 @@ import { OptionGroup } from '../../ui/Choices';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { LabelsDialog } from '../labels/LabelsDialog';
 import { LocationList } from '../LocationPicker';
-import { CONDITION_OPTIONS } from '../options';
 import { BulkWriteDialog, type AssetActionProps } from './BulkWriteDialog';
 
 /** Returns the name of a single asset, or the number of several. */

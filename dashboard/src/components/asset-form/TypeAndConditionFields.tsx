@@ -1,10 +1,11 @@
 import type { Asset, Condition } from '@platemark/core/api/records';
+import { CONDITION_OPTIONS } from '@platemark/core/assets/conditions';
 import type { ReactNode } from 'react';
 
 import { useWorkspace } from '../../data/workspace';
 import { assetFormStrings as strings } from '../../i18n/assets';
 import { SelectField } from '../../ui/FormFields';
-import { CONDITION_OPTIONS, listRecordOptions } from '../options';
+import { listRecordOptions } from '../options';
 
 type Values = Pick<Asset, 'typeId' | 'condition'>;
 

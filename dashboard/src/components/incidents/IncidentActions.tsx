@@ -1,6 +1,5 @@
 import type { Incident } from '@platemark/core/api/records';
-import { LIMITS } from '@platemark/core/fields/limits';
-import { createTextSchema } from '@platemark/core/fields/valueSchemas';
+import { incidentNoteSchema } from '@platemark/core/incidents/incidentSchemas';
 import {
   INCIDENT_ACTION_LABELS,
   INCIDENT_STATUS_LABELS,
@@ -21,8 +20,6 @@ import { ErrorAlert } from '../../ui/InlineAlert';
 import layout from '../../ui/layout.module.css';
 import { useSnackbar } from '../../ui/Snackbar';
 
-const noteSchema = createTextSchema(LIMITS.incidentDescription);
-
 function changeIncident(base: Incident, changes: Partial<Incident>): Promise<Incident> {
   return saveRecord('incidents', { base, local: { ...base, ...changes } });
 }
@@ -31,7 +28,7 @@ export function IncidentActions({ incident }: { incident: Incident }): ReactNode
   const showSnackbar = useSnackbar();
   /** Defined while the Resolve dialog is open. */
   const [noteText, setNoteText] = useState<string>();
-  const parsedNote = noteSchema.safeParse(noteText ?? '');
+  const parsedNote = incidentNoteSchema.safeParse({ note: noteText ?? '' });
 
   const change = useWrite(async (changes: Partial<Incident>) => {
     const saved = await changeIncident(incident, changes);
@@ -66,8 +63,7 @@ export function IncidentActions({ incident }: { incident: Incident }): ReactNode
           submission={change}
           isDirty={noteText !== (incident.note ?? '')}
           onSubmit={() =>
-            parsedNote.success &&
-            change.mutate({ status: 'resolved', note: parsedNote.data || null })
+            parsedNote.success && change.mutate({ status: 'resolved', note: parsedNote.data.note })
           }
           onClose={() => setNoteText(undefined)}
         >

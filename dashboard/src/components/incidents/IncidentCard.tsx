@@ -1,10 +1,9 @@
 import type { Incident } from '@platemark/core/api/records';
-import { formatDateTime, formatRelativeTime } from '@platemark/core/format/dates';
-import { joinDetails } from '@platemark/core/format/details';
+import { formatDateTime } from '@platemark/core/format/dates';
 import { findContactLink } from '@platemark/core/incidents/contactLink';
 import { PRIORITY_LABELS, PRIORITY_TONES } from '@platemark/core/incidents/priorities';
 import { formatIncidentReference } from '@platemark/core/incidents/reference';
-import { INCIDENT_SOURCE_LABELS } from '@platemark/core/incidents/sources';
+import { describeIncidentOrigin } from '@platemark/core/incidents/sources';
 import { INCIDENT_STATUS_LABELS, INCIDENT_STATUS_TONES } from '@platemark/core/incidents/statuses';
 import { CircleAlert, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -43,7 +42,7 @@ export function IncidentCard({ incident, assetLink }: IncidentCardProps): ReactN
         <div className={styles.texts}>
           <p className={styles.description}>{incident.description}</p>
           <p title={formatDateTime(createdAt)} className={text.caption}>
-            {joinDetails(INCIDENT_SOURCE_LABELS[incident.source], formatRelativeTime(createdAt))}
+            {describeIncidentOrigin(incident)}
           </p>
           {reporterContact && (
             <p className={text.caption}>

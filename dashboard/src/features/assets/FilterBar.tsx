@@ -1,3 +1,4 @@
+import { CONDITION_OPTIONS } from '@platemark/core/assets/conditions';
 import { formatDate } from '@platemark/core/format/dates';
 import { isValid } from 'date-fns/isValid';
 import { Columns3, X } from 'lucide-react';
@@ -5,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { InventoryFilter } from '../../components/InventoryFilter';
 import { LocationPicker } from '../../components/LocationPicker';
-import { CONDITION_OPTIONS, listRecordOptions } from '../../components/options';
+import { listRecordOptions } from '../../components/options';
 import { useWorkspace } from '../../data/workspace';
 import { assetListStrings as strings } from '../../i18n/assetList';
 import { Button } from '../../ui/Button';

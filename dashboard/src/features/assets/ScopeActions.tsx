@@ -1,4 +1,4 @@
-import { createAsset } from '@platemark/core/assets/newAsset';
+import { createAsset, findDefaultAssetType } from '@platemark/core/assets/newAsset';
 import { canAddFolder } from '@platemark/core/tree/move';
 import {
   Ellipsis,
@@ -125,7 +125,7 @@ function NewAssetDialog({ scope, onClose }: ScopeDialogProps): ReactNode {
   const navigate = useNavigate();
   const [parameters] = useUrlParameters();
   const { assetTypes } = useWorkspace();
-  const defaultType = assetTypes.find(({ icon }) => icon === 'general') ?? assetTypes[0];
+  const defaultType = findDefaultAssetType(assetTypes);
   const [identity] = useState(generateAssetIdentity);
   return (
     <AssetFormDialog

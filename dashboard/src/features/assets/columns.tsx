@@ -1,6 +1,6 @@
 import type { AssetListQuery } from '@platemark/core/api/assets';
 import type { Asset, AssetType, FieldDefinition, Schemas } from '@platemark/core/api/records';
-import { STANDARD_FIELD_LABELS } from '@platemark/core/fields/assetFields';
+import { getCustomValue, STANDARD_FIELD_LABELS } from '@platemark/core/fields/assetFields';
 import { formatFieldValue } from '@platemark/core/fields/formattedValues';
 import { formatDate } from '@platemark/core/format/dates';
 import { getPathNames } from '@platemark/core/tree/paths';
@@ -71,9 +71,9 @@ function createCustomColumn(field: FieldDefinition): Column {
     label: field.label,
     minWidth: 150,
     order: { sort: 'customField', fieldKey: field.key },
-    renderCell({ customFields, typeId }, { getFormatContext }) {
-      const value = customFields[field.key];
-      return value !== undefined && formatFieldValue(value, field, getFormatContext(typeId));
+    renderCell(asset, { getFormatContext }) {
+      const value = getCustomValue(asset, field.key);
+      return value !== undefined && formatFieldValue(value, field, getFormatContext(asset.typeId));
     },
   };
 }

@@ -1,14 +1,15 @@
 import type { ImportPreview } from '@platemark/core/api/imports';
 import type { Schemas } from '@platemark/core/api/records';
-import { CONDITION_LABELS, CONDITION_TONES } from '@platemark/core/assets/conditions';
+import { getCustomValue } from '@platemark/core/fields/assetFields';
 import { formatFieldValue, type FormatOptions } from '@platemark/core/fields/formattedValues';
 import { formatPath } from '@platemark/core/tree/paths';
 import type { ReactNode } from 'react';
 
+import { ConditionBadge } from '../../components/ConditionBadge';
 import { LOCALE } from '../../data/locale';
 import { useWorkspace } from '../../data/workspace';
 import { importStrings as strings } from '../../i18n/import';
-import { StatusBadge, TagBadge } from '../../ui/Badges';
+import { TagBadge } from '../../ui/Badges';
 import { InlineAlert } from '../../ui/InlineAlert';
 import text from '../../ui/text.module.css';
 import type { CustomField } from './columnMapping';
@@ -37,10 +38,7 @@ const STANDARD_COLUMNS: Column[] = [
   { header: targets.barcode, renderCell: ({ barcode }) => barcode },
   {
     header: targets.condition,
-    renderCell: ({ condition }) =>
-      condition && (
-        <StatusBadge label={CONDITION_LABELS[condition]} tone={CONDITION_TONES[condition]} />
-      ),
+    renderCell: ({ condition }) => condition && <ConditionBadge condition={condition} />,
   },
   { header: targets.description, renderCell: ({ description }) => description },
 ];
@@ -48,8 +46,8 @@ const STANDARD_COLUMNS: Column[] = [
 function buildFieldColumn({ key, label, kind }: CustomField, options: FormatOptions): Column {
   return {
     header: label,
-    renderCell({ customFields }) {
-      const value = Object.hasOwn(customFields, label) ? customFields[label] : undefined;
+    renderCell(asset) {
+      const value = getCustomValue(asset, label);
       return value !== undefined && formatFieldValue(value, { key: key ?? '', kind }, options);
     },
   };

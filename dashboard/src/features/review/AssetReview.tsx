@@ -1,8 +1,9 @@
+import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis, Asset } from '@platemark/core/api/records';
 import { ScanText, SearchX } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 
-import { isAnalysisPending, useOpenAnalysis } from '../../data/assets';
+import { useOpenAnalysis } from '../../data/assets';
 import { assetFormStrings } from '../../i18n/assets';
 import { reviewStrings } from '../../i18n/review';
 import { EmptyView, LoadingPlaceholder, QueryBoundary } from '../../ui/StateViews';
@@ -29,7 +30,7 @@ export function AssetReview({ asset, nextAssetId }: AssetReviewProps): ReactNode
   return (
     <QueryBoundary query={query} placeholderHeights={[480]}>
       {(analysis) =>
-        isAnalysisPending(analysis) ? (
+        analysis && isUnfinishedAnalysis(analysis) ? (
           <ReviewFrame photo={<PhotoStage photos={asset.photos} />} nextAssetId={nextAssetId}>
             <EmptyView icon={ScanText} {...reviewStrings.pending} />
             <LoadingPlaceholder />
