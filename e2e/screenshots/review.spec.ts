@@ -10,7 +10,7 @@ test.use({ analyzer: 'real' });
 test('to review and review', async ({ page, owner }) => {
   const inventory = await owner.createInventory();
   const nameplate = await drawNameplate({ ...PUMP_NAMEPLATE, serialNumber: '48B0O-2I91' });
-  async function analyseAsset(values: object, images: Record<string, Buffer>) {
+  async function analyzeAsset(values: object, images: Record<string, Buffer>) {
     const asset = await owner.createAsset({ inventoryId: inventory.id });
     await owner.updateAsset(await owner.setPhotos(asset, images), values);
     await owner.requestAnalysis(asset.id);
@@ -19,10 +19,10 @@ test('to review and review', async ({ page, owner }) => {
   await page.getByRole('tab', { name: 'To review' }).click();
   await takeScreenshots(page, 'to-review-empty');
 
-  await analyseAsset({ name: '' }, { nameplate });
+  await analyzeAsset({ name: '' }, { nameplate });
   const customFields = { voltage: '230 V', power: '5.5 kW' };
-  await analyseAsset({ name: 'Cooling water pump', model: 'CP 40', customFields }, { nameplate });
-  await analyseAsset({}, { equipment: await drawEquipment('motor', '#1f4f7a') });
+  await analyzeAsset({ name: 'Cooling water pump', model: 'CP 40', customFields }, { nameplate });
+  await analyzeAsset({}, { equipment: await drawEquipment('motor', '#1f4f7a') });
   await page.getByText('Unreadable').waitFor({ timeout: 180_000 });
   await takeScreenshots(page, 'to-review');
 

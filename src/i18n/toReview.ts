@@ -3,7 +3,7 @@ import { formatCount, formatNumber } from '@platemark/core/format/counts';
 export const toReviewStrings = {
   title: 'To review',
   summary: (count: number): string => formatCount(count, 'capture'),
-  sections: { ready: 'Ready', notAnalysed: 'Not analysed', waiting: 'Waiting' },
+  sections: { ready: 'Ready', notAnalyzed: 'Not analysed', waiting: 'Waiting' },
   status: {
     ready: 'Ready',
     flagged: (count: number): string => `${count} to check`,
@@ -18,7 +18,7 @@ export const toReviewStrings = {
   selectAll: 'Select all',
   selectNone: 'Select none',
   reviewAll: (count: number): string => `Review ${formatCount(count, 'capture')}`,
-  analyseSelected: (count: number): string => `Analyse selected · ${formatCount(count, 'credit')}`,
+  analyzeSelected: (count: number): string => `Analyse selected · ${formatCount(count, 'credit')}`,
   tooFewCredits: (count: number): string =>
     count === 0
       ? 'No credits left'

@@ -11,7 +11,7 @@ export const reviewStrings = {
   pickLine: (fieldLabel: string): string =>
     `Click the ${fieldLabel.toLowerCase()}, or use the arrow keys and Enter`,
   enterHint: 'Enter confirms',
-  analyse: 'Analyse · 1 credit',
+  analyze: 'Analyse · 1 credit',
   enterManually: 'Enter manually',
   needsPhoto: 'Add an equipment or nameplate photo',
   noCredits: 'No credits left',

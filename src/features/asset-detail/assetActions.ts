@@ -1,5 +1,5 @@
 import { duplicateAsset } from '@platemark/core/assets/newAsset';
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import { formatError } from '@platemark/core/errors/describeError';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -36,10 +36,10 @@ export function getFooterActions(
   primary: ButtonProps;
   secondary: ButtonProps;
 } {
-  const analysisAction = hasAnalysablePhoto(asset.photos)
+  const analysisAction = hasAnalyzablePhoto(asset.photos)
     ? {
         icon: Sparkles,
-        label: strings.reanalyse,
+        label: strings.reanalyze,
         onPress: () => router.navigate(`/asset/${asset.id}/review`),
       }
     : {

@@ -1,4 +1,4 @@
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
@@ -29,7 +29,7 @@ export function OutdatedAnalysisAlert({ asset, photos }: OutdatedAnalysisAlertPr
       tone="warning"
       icon={Sparkles}
       title={strings.title}
-      message={hasAnalysablePhoto(photos) ? strings.replaced : strings.discarded}
+      message={hasAnalyzablePhoto(photos) ? strings.replaced : strings.discarded}
     />
   );
 }

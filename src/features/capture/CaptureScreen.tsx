@@ -55,7 +55,7 @@ function CaptureSteps({ target }: { target: CaptureTarget }): ReactNode {
     <ManualEntryStep
       key={draft.asset.id}
       draft={draft}
-      onAnalyseInstead={() => setIsManual(false)}
+      onAnalyzeInstead={() => setIsManual(false)}
     />
   ) : (
     <PhotoStep draft={draft} onEnterManually={() => setIsManual(true)} />

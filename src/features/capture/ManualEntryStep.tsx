@@ -25,10 +25,10 @@ import { useDraftForm } from './useDraftForm';
 
 interface ManualEntryStepProps {
   draft: CaptureDraftEditor;
-  onAnalyseInstead(): void;
+  onAnalyzeInstead(): void;
 }
 
-export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProps): ReactNode {
+export function ManualEntryStep({ draft, onAnalyzeInstead }: ManualEntryStepProps): ReactNode {
   const { photoEditor } = draft;
   const showSnackbar = useSnackbar();
   const hasCredit = useAvailableCredits() > 0;
@@ -40,32 +40,32 @@ export function ManualEntryStep({ draft, onAnalyseInstead }: ManualEntryStepProp
   });
 
   async function saveAndOpen(values: Asset): Promise<void> {
-    const asset = await draft.saveDraft(values, { shouldAnalyse: false });
+    const asset = await draft.saveDraft(values, { shouldAnalyze: false });
     allowExit();
     router.replace(`/asset/${asset.id}`);
   }
 
   async function saveAndContinue(values: Asset): Promise<void> {
-    await draft.saveDraft(values, { shouldAnalyse: false });
+    await draft.saveDraft(values, { shouldAnalyze: false });
     await draft.startNextDraft();
     showSnackbar({ message: strings.saved });
     if (hasPhoto) await photoEditor.openCamera('equipment');
   }
 
   const save = useAsyncAction(form.submitValues);
-  const analyseButton = hasCredit && !form.isDirty && (
+  const analyzeButton = hasCredit && !form.isDirty && (
     <Button
-      label={strings.analyseInstead}
+      label={strings.analyzeInstead}
       icon={Sparkles}
       variant="text"
       isCompact
-      onPress={onAnalyseInstead}
+      onPress={onAnalyzeInstead}
     />
   );
 
   return (
     <ScrollScreen
-      header={<ModalHeader title={strings.title} accessory={analyseButton} />}
+      header={<ModalHeader title={strings.title} accessory={analyzeButton} />}
       footer={
         <ActionBar
           primary={{

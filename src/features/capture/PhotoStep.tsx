@@ -1,4 +1,4 @@
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import { joinDetails } from '@platemark/core/format/details';
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
@@ -32,7 +32,7 @@ interface PhotoStepProps {
 
 function getDisabledReason(draft: CaptureDraftEditor, hasCredit: boolean): string | undefined {
   if (!draft.hasInventory) return strings.needsInventory;
-  return hasCredit && !hasAnalysablePhoto(draft.photoEditor.photos)
+  return hasCredit && !hasAnalyzablePhoto(draft.photoEditor.photos)
     ? strings.needsPhoto
     : undefined;
 }
@@ -61,7 +61,7 @@ export function PhotoStep({ draft, onEnterManually }: PhotoStepProps): ReactNode
   });
 
   const save = useAsyncAction(async (nextStep: 'review' | 'camera') => {
-    const asset = await draft.saveDraft(draft.asset, { shouldAnalyse: true });
+    const asset = await draft.saveDraft(draft.asset, { shouldAnalyze: true });
     if (nextStep === 'review') {
       allowExit();
       router.replace(`/asset/${asset.id}/review`);
@@ -73,8 +73,8 @@ export function PhotoStep({ draft, onEnterManually }: PhotoStepProps): ReactNode
   });
 
   const isLoading = save.isPending;
-  const analyseButton = {
-    label: strings.analyse,
+  const analyzeButton = {
+    label: strings.analyze,
     icon: Sparkles,
     isLoading,
     onPress: () => save.run('review'),
@@ -92,7 +92,7 @@ export function PhotoStep({ draft, onEnterManually }: PhotoStepProps): ReactNode
       header={<ModalHeader title={strings.title} accessory={<CreditsBadge />} />}
       footer={
         <ActionBar
-          primary={hasCredit ? analyseButton : manualButton}
+          primary={hasCredit ? analyzeButton : manualButton}
           secondary={hasCredit ? manualButton : nextButton}
           disabledReason={getDisabledReason(draft, hasCredit)}
         >

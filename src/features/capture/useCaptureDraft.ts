@@ -1,6 +1,6 @@
 import type { Asset } from '@platemark/core/api/records';
 import { createAsset } from '@platemark/core/assets/newAsset';
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import type { FieldTexts } from '@platemark/core/fields/fieldTexts';
 import { useRef, useState } from 'react';
 
@@ -23,7 +23,7 @@ import { getPickerRequest } from '@/store/pickerRequest';
 import { getInitialSettings, type CaptureTarget } from './initialSettings';
 
 interface SaveOptions {
-  shouldAnalyse: boolean;
+  shouldAnalyze: boolean;
 }
 
 export interface CaptureDraftEditor {
@@ -97,7 +97,7 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     updateSettings(readSettings());
   }
 
-  async function saveDraft(values: Asset, { shouldAnalyse }: SaveOptions): Promise<LocalAsset> {
+  async function saveDraft(values: Asset, { shouldAnalyze }: SaveOptions): Promise<LocalAsset> {
     const nextDraft: CaptureDraft = {
       settings: assetSettings,
       photos: [],
@@ -107,7 +107,7 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     const asset = await photoEditor.commitPhotos((photos) => {
       const capturedAt = getCaptureDraft(store)?.capturedAt ?? store.getTimestamp();
       return saveAsset(store, { ...values, photos, capturedAt }, null, {
-        requestAnalysis: shouldAnalyse && hasAnalysablePhoto(photos),
+        requestAnalysis: shouldAnalyze && hasAnalyzablePhoto(photos),
         labelToken,
         localValues: { [CAPTURE_DRAFT_KEY]: nextDraft },
       });

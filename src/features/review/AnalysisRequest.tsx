@@ -1,5 +1,5 @@
 import type { Analysis } from '@platemark/core/api/records';
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
@@ -57,8 +57,8 @@ export function AnalysisRequest({
     icon: Camera,
     onPress: () => photoEditor.openCamera('nameplate'),
   };
-  const analyseButton = {
-    label: captureStrings.analyse,
+  const analyzeButton = {
+    label: captureStrings.analyze,
     icon: Sparkles,
     isLoading: save.isPending,
     onPress: () => save.run('analysis'),
@@ -72,7 +72,7 @@ export function AnalysisRequest({
   function getDisabledReason(): string | undefined {
     if (needsRetake) return undefined;
     if (!hasCredit) return captureStrings.noCredits.title;
-    return hasAnalysablePhoto(photoEditor.photos) ? undefined : captureStrings.needsPhoto;
+    return hasAnalyzablePhoto(photoEditor.photos) ? undefined : captureStrings.needsPhoto;
   }
 
   return (
@@ -80,7 +80,7 @@ export function AnalysisRequest({
       header={<ModalHeader title={strings.title} accessory={<CreditsBadge />} />}
       footer={
         <ActionBar
-          primary={needsRetake ? retakeButton : analyseButton}
+          primary={needsRetake ? retakeButton : analyzeButton}
           secondary={analysis && manualButton}
           disabledReason={getDisabledReason()}
         >

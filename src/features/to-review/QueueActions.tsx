@@ -43,7 +43,7 @@ export function QueueActions({
   return (
     <ActionBar
       primary={{
-        label: strings.analyseSelected(selectedAssets.length),
+        label: strings.analyzeSelected(selectedAssets.length),
         icon: Sparkles,
         isLoading: request.isPending,
         onPress: request.run,

@@ -1,4 +1,4 @@
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import { joinDetails } from '@platemark/core/format/details';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -33,9 +33,9 @@ export function ToReviewScreen(): ReactNode {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const items = useMemo(() => createQueueItems(openAnalyses), [openAnalyses]);
   const readyEntries = filterBySection(openAnalyses, 'ready');
-  const selectableAssets = filterBySection(openAnalyses, 'notAnalysed')
+  const selectableAssets = filterBySection(openAnalyses, 'notAnalyzed')
     .map(({ asset }) => asset)
-    .filter(({ photos }) => hasAnalysablePhoto(photos));
+    .filter(({ photos }) => hasAnalyzablePhoto(photos));
   const selectedAssets = selectableAssets.filter(({ id }) => selectedIds.has(id));
   const hasSelection = selectedAssets.length > 0;
 
@@ -63,7 +63,7 @@ export function ToReviewScreen(): ReactNode {
           isInList
           title={strings.sections[item.section]}
           count={item.count}
-          action={item.section === 'notAnalysed' && selectAllButton}
+          action={item.section === 'notAnalyzed' && selectAllButton}
         />
       );
     }

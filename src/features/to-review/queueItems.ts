@@ -2,7 +2,7 @@ import type { AnalysisStatus } from '@platemark/core/api/records';
 
 import type { OpenAnalysis } from '@/store/queries/analyses';
 
-const SECTIONS = ['ready', 'notAnalysed', 'waiting'] as const;
+const SECTIONS = ['ready', 'notAnalyzed', 'waiting'] as const;
 
 export type QueueSection = (typeof SECTIONS)[number];
 
@@ -12,8 +12,8 @@ export type QueueItem =
 
 const SECTIONS_BY_STATUS: Record<AnalysisStatus, QueueSection> = {
   done: 'ready',
-  failed: 'notAnalysed',
-  no_credit: 'notAnalysed',
+  failed: 'notAnalyzed',
+  no_credit: 'notAnalyzed',
   queued: 'waiting',
   running: 'waiting',
 };

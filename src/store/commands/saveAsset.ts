@@ -1,4 +1,4 @@
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 
 import type { LocalAsset, RecordValues } from '../localRecords';
 import type { SideEffect } from '../outbox/operation';
@@ -66,7 +66,7 @@ export async function saveAsset(
       : [];
     const asset = enqueueSave(store, transaction, 'assets', { values, base }, sideEffects);
     const needsAnalysis = outdatedAnalysis
-      ? hasAnalysablePhoto(asset.photos)
+      ? hasAnalyzablePhoto(asset.photos)
       : requestAnalysis && (isNew || !hasUnfinishedAnalysis(store, asset.id));
     if (needsAnalysis) {
       enqueueAnalysis(store, transaction, asset);

@@ -87,7 +87,7 @@ function Actions({ asset, onAction }: AssetDetailsProps): ReactNode {
         />
         <MenuItem
           icon={Sparkles}
-          label={strings.reanalyse}
+          label={strings.reanalyze}
           onSelect={() => navigate(`/review/${asset.id}`)}
         />
         <MenuSeparator />

@@ -1,6 +1,6 @@
 import { createAnalysis } from '@platemark/core/api/analyses';
 import type { Analysis, Asset, Photo } from '@platemark/core/api/records';
-import { hasAnalysablePhoto } from '@platemark/core/assets/photos';
+import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import { Pencil, Sparkles } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 
@@ -69,7 +69,7 @@ export function AnalysisRequest({
   function getDisabledReason(): string | undefined {
     if (isUploading) return assetFormStrings.uploading;
     if (credits < 1) return strings.noCredits;
-    return hasAnalysablePhoto(photos) ? undefined : strings.needsPhoto;
+    return hasAnalyzablePhoto(photos) ? undefined : strings.needsPhoto;
   }
 
   return (
@@ -79,7 +79,7 @@ export function AnalysisRequest({
       alert={<ErrorAlert error={save.error ?? request.error} />}
       submitButton={
         <SubmitButton
-          label={strings.analyse}
+          label={strings.analyze}
           icon={Sparkles}
           isLoading={save.isPending || request.isPending}
           disabledReason={getDisabledReason()}

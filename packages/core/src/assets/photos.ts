@@ -50,6 +50,6 @@ export function findEmptySlot(photos: readonly SlottedPhoto[]): PhotoSlot | unde
   return PHOTO_SLOTS.find((slot) => !findPhoto(photos, slot));
 }
 
-export function hasAnalysablePhoto(photos: readonly SlottedPhoto[]): boolean {
+export function hasAnalyzablePhoto(photos: readonly SlottedPhoto[]): boolean {
   return photos.some(({ slot }) => slot === 'equipment' || slot === 'nameplate');
 }

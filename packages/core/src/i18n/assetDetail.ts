@@ -1,7 +1,7 @@
 import type { ChangeDescription } from '../history/describeChanges';
 
 export const sharedAssetDetailStrings = {
-  reanalyse: 'Reanalyse',
+  reanalyze: 'Reanalyse',
   delete: 'Delete asset',
   noDetails: 'No brand, model or serial number yet.',
   analysis: {

@@ -34,9 +34,9 @@ export function useReviewForm<Values extends AssetValues>(
 ): ReviewForm<Values> {
   const [lineProposals, setLineProposals] = useState<Proposal[]>([]);
   const [confirmations, setConfirmations] = useState<Confirmations>({});
-  const analysedFields = createReviewFields(analysis.proposals, context);
+  const analyzedFields = createReviewFields(analysis.proposals, context);
   const reviewFields = createReviewFields([...analysis.proposals, ...lineProposals], context);
-  const form = useAssetForm(context, getInitialReviewTexts(analysedFields, context));
+  const form = useAssetForm(context, getInitialReviewTexts(analyzedFields, context));
 
   function confirmField(field: AssetField): void {
     setConfirmations({ ...confirmations, [field.id]: getTrimmedText(form.texts, field) });
@@ -51,7 +51,7 @@ export function useReviewForm<Values extends AssetValues>(
   return {
     form,
     reviewFields,
-    sections: groupReviewFields(analysedFields),
+    sections: groupReviewFields(analyzedFields),
     unconfirmedFields: reviewFields.filter((reviewField) =>
       needsConfirmation(reviewField, form.texts, confirmations),
     ),

@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import tagExamples from '../../../examples/tags.json';
 import { getAssetDisplayName } from '../displayName';
 import { createAsset, duplicateAsset } from '../newAsset';
-import { findEmptySlot, getCoverPhoto, hasAnalysablePhoto, setPhoto } from '../photos';
+import { findEmptySlot, getCoverPhoto, hasAnalyzablePhoto, setPhoto } from '../photos';
 import { findPossibleDuplicates } from '../possibleDuplicates';
 import { deriveTag, encodeQrToken } from '../qrToken';
 
@@ -89,7 +89,7 @@ describe('photo slots', () => {
   });
 
   it('cannot analyse a detail photo alone', () => {
-    expect(hasAnalysablePhoto([detail])).toBe(false);
+    expect(hasAnalyzablePhoto([detail])).toBe(false);
   });
 });
 
