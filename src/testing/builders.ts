@@ -20,7 +20,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { LocalAsset, LocalIncident, LocalPhoto } from '@/store/localRecords';
 
 // Builders refer to these by default, so that a test names only the ids that matter to it.
-export const USER_ID = '00000000-0000-4000-8000-000000000001';
+const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const WORKSPACE_ID = '00000000-0000-4000-8000-000000000002';
 export const INVENTORY_ID = '00000000-0000-4000-8000-000000000003';
 export const ASSET_TYPE_ID = '00000000-0000-4000-8000-000000000004';

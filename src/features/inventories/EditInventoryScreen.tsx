@@ -1,27 +1,25 @@
 import type { Inventory } from '@platemark/core/api/records';
 import type { InventoryValues } from '@platemark/core/inventories/inventorySchema';
-import Boxes from 'lucide-react-native/icons/boxes';
 import { useState, type ReactNode } from 'react';
 
-import { useRecord } from '@/hooks/useRecords';
+import { InventoryGate } from '@/components/InventoryGate';
 import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { commonStrings } from '@/i18n/common';
 import { inventoriesStrings } from '@/i18n/inventories';
 import { saveRecord } from '@/store/commands/saveRecords';
-import { EmptyView } from '@/ui/EmptyView';
 import { ModalHeader } from '@/ui/Header';
-import { ScrollScreen } from '@/ui/ScrollScreen';
 import { useSnackbar } from '@/ui/useSnackbar';
 
 import { InventoryForm } from './InventoryForm';
 
 export function EditInventoryScreen({ inventoryId }: { inventoryId: string }): ReactNode {
-  const inventory = useRecord('inventories', inventoryId);
-  if (inventory?.deletedAt === null) return <EditInventoryForm inventory={inventory} />;
   return (
-    <ScrollScreen header={<ModalHeader title={inventoriesStrings.form.editTitle} />}>
-      <EmptyView icon={Boxes} {...inventoriesStrings.missing} />
-    </ScrollScreen>
+    <InventoryGate
+      inventoryId={inventoryId}
+      header={<ModalHeader title={inventoriesStrings.form.editTitle} />}
+    >
+      {(inventory) => <EditInventoryForm inventory={inventory} />}
+    </InventoryGate>
   );
 }
 

@@ -1,6 +1,12 @@
 import { StorageError } from '@platemark/core/errors/storageError';
 
-import { buildAsset, buildFolder, buildLocation, INVENTORY_ID } from '@/testing/builders';
+import {
+  buildAsset,
+  buildFolder,
+  buildInventory,
+  buildLocation,
+  INVENTORY_ID,
+} from '@/testing/builders';
 import { startSyncDevice } from '@/testing/startSyncDevice';
 
 import {
@@ -137,6 +143,15 @@ describe('counts', () => {
     ]);
     expect(device.store.cache.isLoaded('assets')).toBe(false);
   });
+});
+
+it('lists Plant 2 before Plant 10', async () => {
+  const inventories = ['Plant 10', 'Plant 2'].map((name) => buildInventory({ id: name, name }));
+  const { store } = await startSyncDevice({ inventories });
+
+  const names = listInventorySummaries(store).map(({ inventory }) => inventory.name);
+
+  expect(names).toEqual(['Plant 2', 'Plant 10']);
 });
 
 describe('deleting', () => {
