@@ -11,7 +11,7 @@ import { layOutPages } from '@platemark/core/labels/sheetLayout';
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { decodeQrCodes, rasterisePdf, renderPdf } from './support/labels';
+import { decodeQrCodes, rasterizePdf, renderPdf } from './support/labels';
 
 const PIXELS_PER_POINT = 4;
 const POSITION_TOLERANCE = 0.5;
@@ -49,7 +49,7 @@ function readPdfText(pdf: Buffer) {
 
 /** Returns the dark pixels of the first page, in points from the corner of its first label. */
 async function listDarkPoints(pdf: Buffer, preset) {
-  const image = sharp(rasterisePdf(pdf, 72 * PIXELS_PER_POINT));
+  const image = sharp(rasterizePdf(pdf, 72 * PIXELS_PER_POINT));
   const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
   const points = [];
   for (let index = data.indexOf(0); index >= 0; index = data.indexOf(0, index + 1)) {
@@ -85,7 +85,7 @@ test('31 labels fill two Letter pages at the positions of Avery 5160', async ({ 
     { pageNumber: 1, label: labels[29], left: 409.5, top: 684 },
     { pageNumber: 2, label: labels[30], left: 13.5, top: 36 },
   ]) {
-    const codes = await decodeQrCodes(rasterisePdf(pdf, 72 * PIXELS_PER_POINT, pageNumber));
+    const codes = await decodeQrCodes(rasterizePdf(pdf, 72 * PIXELS_PER_POINT, pageNumber));
     const { x, y } = codes.find(({ text }) => text === label.url).position.topLeft;
     const quietZoneWidth = getQuietZoneWidth(label, preset);
     expect(Math.abs(x / PIXELS_PER_POINT - quietZoneWidth - left)).toBeLessThan(POSITION_TOLERANCE);
@@ -100,7 +100,7 @@ for (const preset of Object.values(LABEL_PRESETS)) {
 
       const pdf = await printLabels(page, labels, preset);
 
-      const codes = await decodeQrCodes(rasterisePdf(pdf, 203, 2));
+      const codes = await decodeQrCodes(rasterizePdf(pdf, 203, 2));
       const expectedUrls = labels.slice(labels.length / 2).map(({ url }) => url);
       expect(codes.map(({ text }) => text).sort()).toEqual(expectedUrls.sort());
     });

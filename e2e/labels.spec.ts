@@ -6,10 +6,10 @@ import { pressButton, signIn } from './support/app';
 import { showToCamera } from './support/camera';
 import { openCapture } from './support/capture';
 import { expect, test } from './support/fixtures';
-import { decodeQrCodes, rasterisePdf, readSharedPdf } from './support/labels';
+import { decodeQrCodes, rasterizePdf, readSharedPdf } from './support/labels';
 import {
   attachPhoto,
-  createLabelledAsset,
+  createLabeledAsset,
   getDescriptionField,
   REPORT_TEXT,
 } from './support/publicPage';
@@ -25,12 +25,12 @@ test('a report from a printed label appears as open in the running app', async (
   browser,
   owner,
 }) => {
-  await createLabelledAsset(owner);
+  await createLabeledAsset(owner);
   await signIn(page, owner);
   await pressButton(page, /^Plant A/);
   await pressButton(page, 'Print QR labels');
   await pressButton(page, 'Share PDF');
-  const [{ text: labelUrl }] = await decodeQrCodes(rasterisePdf(await readSharedPdf(page), 203));
+  const [{ text: labelUrl }] = await decodeQrCodes(rasterizePdf(await readSharedPdf(page), 203));
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Incidents' }).click();
@@ -59,7 +59,7 @@ test('a confirmed deletion removes the asset from the list and from its QR page'
   page,
   owner,
 }) => {
-  const { url } = await createLabelledAsset(owner);
+  const { url } = await createLabeledAsset(owner);
   await signIn(page, owner);
   await openAsset(page);
   await pressButton(page, 'More actions');
@@ -79,7 +79,7 @@ test('a label with an earlier base URL opens its asset without the server', asyn
   page,
   owner,
 }) => {
-  const { asset } = await createLabelledAsset(owner);
+  const { asset } = await createLabeledAsset(owner);
   await signIn(page, owner);
   await expect(page.getByRole('button', { name: /^Plant A.*1 asset/ })).toBeVisible();
   await blockApi(page, owner.apiUrl);
@@ -101,7 +101,7 @@ test('a blank label that is scanned during Capture becomes the label of the asse
   await page.getByRole('combobox', { name: 'Label paper' }).click();
   await page.getByRole('radio', { name: 'Label roll' }).click();
   await pressButton(page, 'Share PDF');
-  const labelImage = rasterisePdf(await readSharedPdf(page), 300);
+  const labelImage = rasterizePdf(await readSharedPdf(page), 300);
   const [{ text: labelUrl }] = await decodeQrCodes(labelImage);
   const getPageStatus = async () => (await page.request.get(labelUrl)).status();
   expect(await getPageStatus()).toBe(404);

@@ -6,7 +6,7 @@ import { expectAccessible } from './support/dashboard';
 import { expect, test } from './support/fixtures';
 import {
   attachPhoto,
-  createLabelledAsset,
+  createLabeledAsset,
   createLargePhoto,
   exhaustReportLimit,
   getDescriptionField,
@@ -16,7 +16,7 @@ import {
 const HEIC_FILE = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 
 async function fillReportForm(page: Page, owner) {
-  await page.goto((await createLabelledAsset(owner)).url);
+  await page.goto((await createLabeledAsset(owner)).url);
   await getDescriptionField(page).fill(REPORT_TEXT);
 }
 
@@ -29,7 +29,7 @@ test('the page loads under 50 kB before fonts, all from its own server', async (
   page,
   owner,
 }) => {
-  const { url } = await createLabelledAsset(owner);
+  const { url } = await createLabeledAsset(owner);
   const responses = [];
   page.on('response', (response) => responses.push(response));
 
@@ -90,7 +90,7 @@ test('no state of the page has an accessibility violation', async ({ page, owner
   await pressButton(page, 'Send report');
   await expectAccessibleState(page, 'Your reference');
 
-  const { asset, url } = await createLabelledAsset(owner, { isPublic: false });
+  const { asset, url } = await createLabeledAsset(owner, { isPublic: false });
   await exhaustReportLimit(page, url);
   await page.goto(url);
   await getDescriptionField(page).fill(REPORT_TEXT);

@@ -7,11 +7,11 @@ import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { pressButton, signIn } from '../support/app';
 import { showToCamera } from '../support/camera';
 import { test } from '../support/fixtures';
-import { createLabelledAsset, REPORT_TEXT } from '../support/publicPage';
+import { createLabeledAsset, REPORT_TEXT } from '../support/publicPage';
 import { takeScreenshots } from '../support/screenshots';
 
 test.beforeEach(async ({ page, owner }) => {
-  const { asset, url } = await createLabelledAsset(owner, { brand: 'Veltrona', model: 'M3 160' });
+  const { asset, url } = await createLabeledAsset(owner, { brand: 'Veltrona', model: 'M3 160' });
   const buffer = await drawEquipment('motor', '#2f6f8f');
   await owner.setPhotos(asset, { equipment: buffer });
   const cabinet = await owner.createAsset({

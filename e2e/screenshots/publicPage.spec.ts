@@ -3,7 +3,7 @@ import { pressButton } from '../support/app';
 import { test } from '../support/fixtures';
 import {
   attachPhoto,
-  createLabelledAsset,
+  createLabeledAsset,
   createLargePhoto,
   exhaustReportLimit,
   getDescriptionField,
@@ -17,7 +17,7 @@ const TALL_VIEWPORTS = [
 ];
 
 test('public page', async ({ page, owner }) => {
-  const { asset, url } = await createLabelledAsset(owner);
+  const { asset, url } = await createLabeledAsset(owner);
   await page.goto(url);
   await takeScreenshots(page, 'public-form', TALL_VIEWPORTS);
   await getDescriptionField(page).fill(REPORT_TEXT);
@@ -46,7 +46,7 @@ test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
   test('private asset with a photo that is too large', async ({ page, owner }) => {
-    await page.goto((await createLabelledAsset(owner, { isPublic: false })).url);
+    await page.goto((await createLabeledAsset(owner, { isPublic: false })).url);
     await getDescriptionField(page).fill(REPORT_TEXT);
     await attachPhoto(page, await createLargePhoto());
     await pressButton(page, 'Send report');

@@ -26,7 +26,7 @@ export async function readSharedPdf(page: Page) {
 }
 
 /** Returns one page as a PNG without anti-aliasing, as a thermal printer draws it. */
-export function rasterisePdf(pdf: Buffer, dpi: number, pageNumber = 1) {
+export function rasterizePdf(pdf: Buffer, dpi: number, pageNumber = 1) {
   const options = `-png -aa no -aaVector no -singlefile -r ${dpi} -f ${pageNumber} -`;
   return execFileSync('pdftoppm', options.split(' '), { input: pdf });
 }

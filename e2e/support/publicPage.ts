@@ -8,7 +8,7 @@ import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 export const REPORT_TEXT = 'Oil runs from the output shaft and the housing is too hot to touch.';
 
 /** Creates a public asset, and returns it with the URL of its label. */
-export async function createLabelledAsset(owner: WorkspaceClient, overrides = {}) {
+export async function createLabeledAsset(owner: WorkspaceClient, overrides = {}) {
   const { id: inventoryId } = await owner.createInventory();
   const { id: locationId } = await owner.createLocation({ inventoryId, name: 'Line 1' });
   const asset = await owner.createAsset({ inventoryId, locationId, isPublic: true, ...overrides });
