@@ -1,5 +1,4 @@
 import { formatCount } from '@platemark/core/format/counts';
-import { formatDate } from '@platemark/core/format/dates';
 import { sharedAuditStrings } from '@platemark/core/i18n/audits';
 
 export const auditStrings = {
@@ -21,7 +20,7 @@ export const auditStrings = {
     },
     scope: 'What to audit',
     name: 'Name',
-    defaultName: (scopeName: string): string => `${scopeName} audit, ${formatDate(Date.now())}`,
+    defaultName: (scopeName: string): string => `${scopeName} audit`,
     expected: (count: number): string => `${formatCount(count, 'asset')} to find`,
     listIsFixed:
       'The list is fixed when you start. Colleagues can join once your phone and theirs have synced.',

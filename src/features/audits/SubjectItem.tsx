@@ -12,7 +12,7 @@ import { layoutStyles } from '@/ui/layout';
 import { ListItem, type ListItemProps } from '@/ui/ListItem';
 import { StatusBadge } from '@/ui/StatusBadge';
 import { TagBadge } from '@/ui/TagBadge';
-import { sizes, spacing } from '@/ui/theme';
+import { sizes, spacing, useIsNarrow } from '@/ui/theme';
 
 import type { Subject } from './useSubject';
 
@@ -65,15 +65,17 @@ export function SubjectItem({ subject, badges, ...itemProps }: SubjectItemProps)
   );
 }
 
-/** Buttons under a SubjectItem, aligned with its text. */
+/** Buttons under a SubjectItem, aligned with its text if there is room. */
 export function SubjectActions({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[layoutStyles.wrappingRow, styles.actions]}>{children}</View>;
+  const isNarrow = useIsNarrow();
+  return (
+    <View style={[layoutStyles.wrappingRow, styles.actions, !isNarrow && styles.indented]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    paddingLeft: sizes.thumbnail + 2 * spacing.md,
-    paddingRight: spacing.md,
-    paddingBottom: spacing.md,
-  },
+  actions: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  indented: { marginLeft: sizes.thumbnail + spacing.md },
 });

@@ -118,6 +118,18 @@ describe('Audit', () => {
     expect(await screen.findByRole('radio', { name: '1 missing' })).toBeOnTheScreen();
   });
 
+  it('deletes an audit after a confirmation', async () => {
+    const { server } = await renderAudit({ isOnline: true });
+    await pressButton('More actions');
+    await pressButton('Delete audit');
+    await screen.findByText('Delete this audit?');
+
+    await pressButton('Delete audit');
+    await advanceTime();
+
+    expect(server.getRecord('audits', AUDIT_ID).deletedAt).not.toBeNull();
+  });
+
   it('gives a viewer no control that changes anything', async () => {
     await renderAudit({ role: 'viewer' });
 
@@ -158,11 +170,23 @@ describe('Scanner', () => {
   it('says that a label scanned again is already counted', async () => {
     await renderScanner();
     await scanLabel(pump);
+    await scanLabel(crane);
     await advanceTime(3_000);
 
     await scanLabel(pump);
 
     expect(await screen.findByText('Already counted')).toBeOnTheScreen();
+  });
+
+  it('can undo a scan after the camera has read its label again', async () => {
+    await renderScanner();
+    await scanLabel(pump);
+    await advanceTime(3_000);
+    await scanLabel(pump);
+
+    await pressButton('Undo scan');
+
+    expect(await screen.findByText('0 of 2 seen')).toBeOnTheScreen();
   });
 
   it('adds a warning vibration for a misplaced asset', async () => {

@@ -1,6 +1,7 @@
 import type { Audit } from '@platemark/core/api/records';
 import type { NodePath } from '@platemark/core/audits/nodePaths';
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 
 import { useDependencies } from '@/hooks/useDependencies';
@@ -82,8 +83,7 @@ function TickButton({ audit, subject: { key, name }, nodePath }: TickButtonProps
 
   return (
     <IconButton
-      variant="outlined"
-      icon={Check}
+      icon={Square}
       label={strings.tick(name)}
       onPress={() => tickAsset().catch(showFailure)}
     />

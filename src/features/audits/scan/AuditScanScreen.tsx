@@ -2,6 +2,7 @@ import type { Audit } from '@platemark/core/api/records';
 import { countSeenAssets } from '@platemark/core/audits/evaluateAudit';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CameraPermissionGate } from '@/components/camera/CameraPermissionGate';
 import { CodeScanner } from '@/components/camera/CodeScanner';
@@ -68,7 +69,9 @@ function AuditScanner({ audit }: { audit: Audit }): ReactNode {
       onScan={session.handleScan}
       onClose={goBack}
     >
-      <Snackbar />
+      <View style={styles.snackbarArea}>
+        <Snackbar />
+      </View>
       <ScanResultView audit={audit} session={session} />
       <Button
         variant="overlay"
@@ -80,3 +83,7 @@ function AuditScanner({ audit }: { audit: Audit }): ReactNode {
     </CodeScanner>
   );
 }
+
+const styles = StyleSheet.create({
+  snackbarArea: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
+});

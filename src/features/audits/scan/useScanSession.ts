@@ -43,7 +43,11 @@ export function useScanSession(audit: Audit, nodePath: NodePath): ScanSession {
     });
     const outcome = getAuditEvaluation(store, audit).observedResults.get(subjectKey)?.outcome;
     if (outcome !== 'found') haptics.playFeedback('warning');
-    setLastResult({ kind: 'observed', subjectKey, observation });
+    setLastResult((previous) => {
+      // A label that comes back into view must not replace its own card, which has its undo.
+      const isShown = previous?.kind === 'observed' && previous.subjectKey === subjectKey;
+      return isShown && !observation ? previous : { kind: 'observed', subjectKey, observation };
+    });
   }
 
   async function handleScan(text: string): Promise<void> {
