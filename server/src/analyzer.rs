@@ -42,6 +42,6 @@ impl NameplateAnalyzer {
 impl Analyzer for NameplateAnalyzer {
     async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         let reader = Arc::clone(&self.reader).lock_owned().await;
-        Ok(tokio::task::spawn_blocking(move || reader.analyse(&input)).await??)
+        Ok(tokio::task::spawn_blocking(move || reader.analyze(&input)).await??)
     }
 }

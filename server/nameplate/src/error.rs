@@ -13,7 +13,7 @@ pub enum LoadError {
         source: std::io::Error,
     },
     #[error(
-        "the key file {path} defines {key_class_count} classes, but the recogniser has {model_class_count}"
+        "the key file {path} defines {key_class_count} classes, but the recognizer has {model_class_count}"
     )]
     ClassCount {
         path: PathBuf,

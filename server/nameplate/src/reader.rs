@@ -2,7 +2,7 @@ use std::path::Path;
 
 use crate::error::{AnalysisError, LoadError};
 use crate::extraction::{extract_fields, find_identifier_lines};
-use crate::recognition::{RecognisedPhoto, RecognitionEngine};
+use crate::recognition::{RecognitionEngine, RecognizedPhoto};
 use crate::types::{AnalysisInput, AnalysisOutput};
 
 /// The loaded models and their thread pool.
@@ -11,8 +11,8 @@ pub struct NameplateReader {
 }
 
 impl NameplateReader {
-    /// Loads the detector, the recogniser and the key file from `model_directory`, and checks that
-    /// both models run and that the key file matches the recogniser's class count.
+    /// Loads the detector, the recognizer and the key file from `model_directory`, and checks that
+    /// both models run and that the key file matches the recognizer's class count.
     pub fn load(model_directory: &Path, thread_count: usize) -> Result<Self, LoadError> {
         Ok(Self {
             engine: RecognitionEngine::load(model_directory, thread_count)?,
@@ -20,28 +20,28 @@ impl NameplateReader {
     }
 
     /// Proposes field values from all photos of `input`. Blocks for seconds per photo.
-    pub fn analyse(&self, input: &AnalysisInput) -> Result<AnalysisOutput, AnalysisError> {
-        self.propose_fields(input, &mut self.recognise_photos(input)?)
+    pub fn analyze(&self, input: &AnalysisInput) -> Result<AnalysisOutput, AnalysisError> {
+        self.propose_fields(input, &mut self.recognize_photos(input)?)
     }
 
-    /// The first stage of `analyse`, which takes nearly all of its time.
-    pub fn recognise_photos(
+    /// The first stage of `analyze`, which takes nearly all of its time.
+    pub fn recognize_photos(
         &self,
         input: &AnalysisInput,
-    ) -> Result<Vec<RecognisedPhoto>, AnalysisError> {
+    ) -> Result<Vec<RecognizedPhoto>, AnalysisError> {
         input
             .photos
             .iter()
-            .map(|photo| self.engine.recognise_photo(photo))
+            .map(|photo| self.engine.recognize_photo(photo))
             .collect()
     }
 
-    /// The second stage of `analyse`. `photos` is the result of `recognise_photos` for `input`,
+    /// The second stage of `analyze`. `photos` is the result of `recognize_photos` for `input`,
     /// and receives the verified readings of the lines that hold an identifier.
     pub fn propose_fields(
         &self,
         input: &AnalysisInput,
-        photos: &mut [RecognisedPhoto],
+        photos: &mut [RecognizedPhoto],
     ) -> Result<AnalysisOutput, AnalysisError> {
         // A verified reading can make another line the best candidate.
         while self.verify_identifier_lines(input, photos)? > 0 {}
@@ -56,13 +56,13 @@ impl NameplateReader {
     fn verify_identifier_lines(
         &self,
         input: &AnalysisInput,
-        photos: &mut [RecognisedPhoto],
+        photos: &mut [RecognizedPhoto],
     ) -> Result<usize, AnalysisError> {
         let identifier_lines = find_identifier_lines(photos, &input.field_definitions);
         let mut line_count = 0;
-        for (photo_index, (photo, recognised)) in input.photos.iter().zip(photos).enumerate() {
+        for (photo_index, (photo, recognized)) in input.photos.iter().zip(photos).enumerate() {
             let lines: Vec<_> = (0..)
-                .zip(&mut recognised.lines)
+                .zip(&mut recognized.lines)
                 .filter(|(line_index, line)| {
                     !line.is_verified && identifier_lines.contains(&(photo_index, *line_index))
                 })

@@ -223,7 +223,7 @@ fn follows_digit(glyphs: &[Glyph], index: usize) -> bool {
     index > 0 && glyphs[index - 1].value.is_ascii_digit() && glyphs[index].value.is_alphabetic()
 }
 
-/// Whether `found` is recognisable without a space before it, as "SER." is in "KX200SER.48".
+/// Whether `found` is recognizable without a space before it, as "SER." is in "KX200SER.48".
 fn is_punctuated<T>(found: &TermMatch<T>) -> bool {
     found.is_exact
         && found.span.glyphs().len() > 2

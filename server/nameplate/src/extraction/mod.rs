@@ -1,4 +1,4 @@
-//! Turns recognised text and barcodes into proposals.
+//! Turns recognized text and barcodes into proposals.
 
 mod brand;
 mod captions;
@@ -28,14 +28,14 @@ use self::reading::find_low_confidence_indexes;
 use self::summary::{Summary, find_equipment_name};
 use self::text::{Line, build_lines, join_glyphs};
 use crate::keys;
-use crate::recognition::RecognisedPhoto;
+use crate::recognition::RecognizedPhoto;
 use crate::types::{AnalysisOutput, FieldDefinition, Proposal, TextLine};
 
 const MODEL_NAME: &str = "PP-OCRv4";
 
-/// Proposes values for the standard fields and for `fields` from the recognised `photos`.
+/// Proposes values for the standard fields and for `fields` from the recognized `photos`.
 pub fn extract_fields(
-    photos: &[RecognisedPhoto],
+    photos: &[RecognizedPhoto],
     asset_type_name: &str,
     fields: &[FieldDefinition],
 ) -> AnalysisOutput {
@@ -50,7 +50,7 @@ pub fn extract_fields(
 
 /// Returns `(photo_index, line_index)` of the lines that hold the serial number and the model.
 pub fn find_identifier_lines(
-    photos: &[RecognisedPhoto],
+    photos: &[RecognizedPhoto],
     fields: &[FieldDefinition],
 ) -> Vec<(usize, usize)> {
     let lines = build_lines(photos);
@@ -64,7 +64,7 @@ pub fn find_identifier_lines(
 
 fn build_proposals(
     plate: &Plate,
-    photos: &[RecognisedPhoto],
+    photos: &[RecognizedPhoto],
     asset_type_name: &str,
     fields: &[FieldDefinition],
 ) -> Vec<Proposal> {

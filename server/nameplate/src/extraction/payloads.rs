@@ -4,7 +4,7 @@ use super::patterns::define_pattern;
 use super::reading::{MAX_CONFIDENCE, Reading};
 use super::text::Line;
 use crate::folding::{count_digits, fold_text};
-use crate::recognition::{BarcodeKind, RecognisedBarcode, RecognisedPhoto};
+use crate::recognition::{BarcodeKind, RecognizedBarcode, RecognizedPhoto};
 use crate::types::ProposalSource;
 
 const MIN_FIELD_LENGTH: usize = 4;
@@ -37,7 +37,7 @@ pub enum FieldRole {
     Part,
 }
 
-pub fn find_payload_fields(photos: &[RecognisedPhoto]) -> Vec<PayloadField> {
+pub fn find_payload_fields(photos: &[RecognizedPhoto]) -> Vec<PayloadField> {
     let mut fields = Vec::new();
     for photo in photos {
         for barcode in photo
@@ -93,11 +93,11 @@ fn split_payload(payload: &str) -> Vec<(&str, FieldRole)> {
 
 /// Proposes the barcode that identifies the asset best: the one with its serial number, if any.
 pub fn read_barcode(
-    photos: &[RecognisedPhoto],
+    photos: &[RecognizedPhoto],
     lines: &[Line],
     serial_number: Option<&Reading>,
 ) -> Option<Reading> {
-    let has_serial_number = |barcode: &RecognisedBarcode| {
+    let has_serial_number = |barcode: &RecognizedBarcode| {
         serial_number
             .is_some_and(|reading| fold_text(&barcode.payload).contains(&fold_text(&reading.value)))
     };

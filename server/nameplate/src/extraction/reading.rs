@@ -46,7 +46,7 @@ impl Reading {
         }
     }
 
-    /// A `value` that is the checked and normalised form of the text of `span`.
+    /// A `value` that is the checked and normalized form of the text of `span`.
     pub fn from_checked_value(value: String, span: Span, score: f32) -> Self {
         Self {
             value,

@@ -1,12 +1,12 @@
-//! Recognised lines as text that keeps the probability and the position of each character.
+//! Recognized lines as text that keeps the probability and the position of each character.
 
 use regex::Regex;
 
 use crate::geometry::RotatedBox;
-use crate::recognition::{RecognisedLine, RecognisedPhoto};
+use crate::recognition::{RecognizedLine, RecognizedPhoto};
 use crate::types::ProposalSource;
 
-/// The recogniser omits most spaces, so even this probability marks a word boundary.
+/// The recognizer omits most spaces, so even this probability marks a word boundary.
 const MIN_BOUNDARY_PROBABILITY: f32 = 0.08;
 /// A word boundary is shown to the user as a space from this probability.
 const MIN_SPACE_PROBABILITY: f32 = 0.3;
@@ -24,7 +24,7 @@ pub struct Glyph {
 }
 
 pub struct Line<'a> {
-    pub photo: &'a RecognisedPhoto,
+    pub photo: &'a RecognizedPhoto,
     pub photo_index: usize,
     pub line_index: usize,
     pub bounds: RotatedBox,
@@ -35,7 +35,7 @@ pub struct Line<'a> {
     positions: Vec<f32>,
 }
 
-pub fn build_lines(photos: &[RecognisedPhoto]) -> Vec<Line<'_>> {
+pub fn build_lines(photos: &[RecognizedPhoto]) -> Vec<Line<'_>> {
     let mut lines = Vec::new();
     for (photo_index, photo) in photos.iter().enumerate() {
         for (line_index, line) in photo.lines.iter().enumerate() {
@@ -54,7 +54,7 @@ pub fn build_lines(photos: &[RecognisedPhoto]) -> Vec<Line<'_>> {
     lines
 }
 
-fn insert_spaces(line: &RecognisedLine) -> Vec<(Glyph, f32)> {
+fn insert_spaces(line: &RecognizedLine) -> Vec<(Glyph, f32)> {
     let mut pitches: Vec<_> = line
         .characters
         .windows(2)

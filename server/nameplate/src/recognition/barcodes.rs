@@ -4,7 +4,7 @@ use image::{RgbImage, imageops};
 use rxing::helpers::detect_multiple_in_luma_with_hints;
 use rxing::{BarcodeFormat, DecodeHints, RXingResult};
 
-use super::result::{BarcodeKind, RecognisedBarcode};
+use super::result::{BarcodeKind, RecognizedBarcode};
 use crate::geometry::RotatedBox;
 
 const FORMATS: [(BarcodeFormat, BarcodeKind); 7] = [
@@ -21,7 +21,7 @@ const FORMATS: [(BarcodeFormat, BarcodeKind); 7] = [
 const MARGIN_RATIO: f32 = 0.1;
 
 /// Decodes the barcodes in `crop`, which shows `region` of the photo.
-pub fn decode_barcodes(crop: &RgbImage, region: RotatedBox) -> Vec<RecognisedBarcode> {
+pub fn decode_barcodes(crop: &RgbImage, region: RotatedBox) -> Vec<RecognizedBarcode> {
     let mut hints = DecodeHints {
         PossibleFormats: Some(FORMATS.iter().map(|(format, _)| *format).collect()),
         TryHarder: Some(true),
@@ -36,7 +36,7 @@ pub fn decode_barcodes(crop: &RgbImage, region: RotatedBox) -> Vec<RecognisedBar
         .collect()
 }
 
-fn convert_result(result: &RXingResult, region: RotatedBox) -> Option<RecognisedBarcode> {
+fn convert_result(result: &RXingResult, region: RotatedBox) -> Option<RecognizedBarcode> {
     let (_, kind) = FORMATS
         .iter()
         .find(|(format, _)| format == result.getBarcodeFormat())?;
@@ -49,7 +49,7 @@ fn convert_result(result: &RXingResult, region: RotatedBox) -> Option<Recognised
             region.to_image_box(bounds.add_margin(margin, margin))
         }
     };
-    Some(RecognisedBarcode {
+    Some(RecognizedBarcode {
         payload: result.getText().to_owned(),
         kind: *kind,
         bounds,

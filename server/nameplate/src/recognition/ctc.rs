@@ -1,13 +1,13 @@
-//! Greedy CTC decoding of the recogniser's output.
+//! Greedy CTC decoding of the recognizer's output.
 
 use unicode_normalization::UnicodeNormalization;
 
-use super::result::RecognisedCharacter;
+use super::result::RecognizedCharacter;
 
 const BLANK_CLASS: usize = 0;
 const UNIT_SYMBOLS: &str = "℃ΩΔΦφμ№";
 
-/// The recogniser's classes: the blank, then the lines of the key file, then the space.
+/// The recognizer's classes: the blank, then the lines of the key file, then the space.
 pub struct Alphabet {
     /// The classes that decoding may choose: Latin-1 characters and unit symbols.
     allowed_classes: Vec<(usize, char)>,
@@ -30,8 +30,8 @@ impl Alphabet {
 
     /// Decodes `probabilities`, which holds `class_count` values for each time step. `step_width`
     /// is the fraction of the line's width that one time step covers.
-    pub fn decode_steps(&self, probabilities: &[f32], step_width: f32) -> Vec<RecognisedCharacter> {
-        let mut characters: Vec<RecognisedCharacter> = Vec::new();
+    pub fn decode_steps(&self, probabilities: &[f32], step_width: f32) -> Vec<RecognizedCharacter> {
+        let mut characters: Vec<RecognizedCharacter> = Vec::new();
         let mut previous_value = None;
         let mut space_probability = 0.0_f32;
         for (step_index, step) in probabilities.chunks_exact(self.class_count).enumerate() {
@@ -43,7 +43,7 @@ impl Alphabet {
                     Some(last) if best_value == previous_value => {
                         last.probability = last.probability.max(probability);
                     }
-                    _ => characters.push(RecognisedCharacter {
+                    _ => characters.push(RecognizedCharacter {
                         value,
                         probability,
                         position: ((step_index as f32 + 0.5) * step_width).min(1.0),

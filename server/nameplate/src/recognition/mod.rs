@@ -6,7 +6,7 @@ mod detector;
 mod inference;
 mod orientation;
 mod pixels;
-mod recogniser;
+mod recognizer;
 mod regions;
 mod result;
 mod verification;
@@ -23,7 +23,7 @@ use self::detector::Detector;
 use self::inference::ThreadPool;
 use self::orientation::{find_text_angle, score_legibility};
 use self::pixels::{crop_region, load_photo};
-use self::recogniser::Recogniser;
+use self::recognizer::Recognizer;
 use self::regions::{DETECTION_LONG_SIDE, DetectionRegion, find_small_plate, find_text_region};
 pub use self::result::*;
 pub use self::verification::merge_readings;
@@ -41,7 +41,7 @@ const MAX_LINE_COUNT: usize = 300;
 
 pub struct RecognitionEngine {
     detector: Detector,
-    recogniser: Recogniser,
+    recognizer: Recognizer,
     thread_pool: Arc<ThreadPool>,
 }
 
@@ -50,12 +50,12 @@ impl RecognitionEngine {
         let thread_pool = Arc::new(ThreadPool::with_num_threads(thread_count));
         Ok(Self {
             detector: Detector::load(model_directory, thread_pool.clone())?,
-            recogniser: Recogniser::load(model_directory, thread_pool.clone())?,
+            recognizer: Recognizer::load(model_directory, thread_pool.clone())?,
             thread_pool,
         })
     }
 
-    pub fn recognise_photo(&self, photo: &Photo) -> Result<RecognisedPhoto, AnalysisError> {
+    pub fn recognize_photo(&self, photo: &Photo) -> Result<RecognizedPhoto, AnalysisError> {
         self.thread_pool.run(|| {
             let image = load_photo(&photo.bytes)?;
             let region = self.locate_text(&image)?;
@@ -64,7 +64,7 @@ impl RecognitionEngine {
                 || self.read_lines(&image, &self.detect_lines(&image, &crop, region)?),
                 || decode_barcodes(&crop, region.bounds),
             );
-            Ok(RecognisedPhoto {
+            Ok(RecognizedPhoto {
                 slot: photo.slot,
                 width: image.width(),
                 height: image.height(),
@@ -74,17 +74,17 @@ impl RecognitionEngine {
         })
     }
 
-    /// Replaces each of `lines`, which were recognised in `photo`, by the consensus of several
+    /// Replaces each of `lines`, which were recognized in `photo`, by the consensus of several
     /// readings.
     pub fn verify_lines(
         &self,
         photo: &Photo,
-        lines: Vec<&mut RecognisedLine>,
+        lines: Vec<&mut RecognizedLine>,
     ) -> Result<(), AnalysisError> {
         let image = load_photo(&photo.bytes)?;
         self.thread_pool.run(|| {
             lines.into_par_iter().try_for_each(|line| {
-                *line = verify_line(&self.recogniser, &image, line)?;
+                *line = verify_line(&self.recognizer, &image, line)?;
                 Ok(())
             })
         })
@@ -96,7 +96,7 @@ impl RecognitionEngine {
         if boxes.is_empty() {
             boxes = self.detector.detect_boxes(image, DETECTION_LONG_SIDE)?;
         }
-        let angle = find_text_angle(&self.recogniser, image, &boxes)?;
+        let angle = find_text_angle(&self.recognizer, image, &boxes)?;
         let photo = RotatedBox::from_image_size(image.width(), image.height());
         Ok(find_text_region(&boxes, photo, angle))
     }
@@ -138,7 +138,7 @@ impl RecognitionEngine {
         &self,
         image: &RgbImage,
         boxes: &[RotatedBox],
-    ) -> Result<Vec<RecognisedLine>, AnalysisError> {
+    ) -> Result<Vec<RecognizedLine>, AnalysisError> {
         let readings = boxes.par_iter().map(|bounds| self.read_box(image, *bounds));
         let mut lines: Vec<_> = readings.collect::<Result<_, _>>()?;
         lines.retain(|line| line.mean_probability() >= MIN_LINE_PROBABILITY);
@@ -149,12 +149,12 @@ impl RecognitionEngine {
         &self,
         image: &RgbImage,
         bounds: RotatedBox,
-    ) -> Result<RecognisedLine, AnalysisError> {
+    ) -> Result<RecognizedLine, AnalysisError> {
         if bounds.height < VERTICAL_ASPECT_RATIO * bounds.width {
-            return self.recogniser.read_line(image, bounds);
+            return self.recognizer.read_line(image, bounds);
         }
-        let downward = self.recogniser.read_line(image, bounds.rotate_axes(1))?;
-        let upward = self.recogniser.read_line(image, bounds.rotate_axes(-1))?;
+        let downward = self.recognizer.read_line(image, bounds.rotate_axes(1))?;
+        let upward = self.recognizer.read_line(image, bounds.rotate_axes(-1))?;
         Ok(if score_legibility(&downward) > score_legibility(&upward) {
             downward
         } else {

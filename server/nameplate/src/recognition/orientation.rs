@@ -4,8 +4,8 @@ use std::f32::consts::{FRAC_PI_2, PI};
 
 use image::RgbImage;
 
-use super::recogniser::Recogniser;
-use super::result::RecognisedLine;
+use super::recognizer::Recognizer;
+use super::result::RecognizedLine;
 use crate::error::AnalysisError;
 use crate::geometry::RotatedBox;
 
@@ -18,7 +18,7 @@ const DECISIVE_SCORE_MARGIN: f32 = 6.0;
 
 /// Returns the reading direction of most of `boxes`, in radians clockwise from the x axis.
 pub fn find_text_angle(
-    recogniser: &Recogniser,
+    recognizer: &Recognizer,
     photo: &RgbImage,
     boxes: &[RotatedBox],
 ) -> Result<f32, AnalysisError> {
@@ -37,8 +37,8 @@ pub fn find_text_angle(
     for bounds in samples {
         let sample = build_sample(*bounds, axis_angle);
         let (forward, backward) = rayon::join(
-            || recogniser.read_line(photo, sample),
-            || recogniser.read_line(photo, sample.rotate_axes(2)),
+            || recognizer.read_line(photo, sample),
+            || recognizer.read_line(photo, sample.rotate_axes(2)),
         );
         forward_margin += score_legibility(&forward?) - score_legibility(&backward?);
         if forward_margin.abs() >= DECISIVE_SCORE_MARGIN {
@@ -53,7 +53,7 @@ pub fn find_text_angle(
 }
 
 /// Approximates the number of characters that were read with certainty.
-pub fn score_legibility(line: &RecognisedLine) -> f32 {
+pub fn score_legibility(line: &RecognizedLine) -> f32 {
     line.characters
         .iter()
         .map(|character| character.probability.powi(4))

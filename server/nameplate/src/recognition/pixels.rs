@@ -61,8 +61,8 @@ pub fn crop_region(image: &RgbImage, region: RotatedBox, interpolation: Interpol
 pub fn build_tensor(image: &RgbImage, mean: [f32; 3], deviation: [f32; 3]) -> NdTensor<f32, 4> {
     let mut values = Vec::with_capacity(image.len());
     for channel in 0..3 {
-        let normalise = |value: u8| (f32::from(value) / 255.0 - mean[channel]) / deviation[channel];
-        values.extend(image.pixels().map(|pixel| normalise(pixel[2 - channel])));
+        let normalize = |value: u8| (f32::from(value) / 255.0 - mean[channel]) / deviation[channel];
+        values.extend(image.pixels().map(|pixel| normalize(pixel[2 - channel])));
     }
     NdTensor::from_data(
         [1, 3, image.height() as usize, image.width() as usize],

@@ -7,7 +7,7 @@ use crate::types::{PhotoSlot, ProposalSource};
 
 /// A character other than a space.
 #[derive(Clone, Copy, Debug, Deserialize, Serialize)]
-pub struct RecognisedCharacter {
+pub struct RecognizedCharacter {
     pub value: char,
     pub probability: f32,
     /// The character's center, as a fraction of the line's width.
@@ -17,14 +17,14 @@ pub struct RecognisedCharacter {
 }
 
 #[derive(Clone, Debug, Deserialize, Serialize)]
-pub struct RecognisedLine {
-    pub characters: Vec<RecognisedCharacter>,
+pub struct RecognizedLine {
+    pub characters: Vec<RecognizedCharacter>,
     pub bounds: RotatedBox,
     /// Whether `characters` is the consensus of several readings.
     pub is_verified: bool,
 }
 
-impl RecognisedLine {
+impl RecognizedLine {
     pub(crate) fn mean_probability(&self) -> f32 {
         let sum: f32 = self
             .characters
@@ -46,7 +46,7 @@ pub enum BarcodeKind {
 }
 
 #[derive(Clone, Debug, Deserialize, Serialize)]
-pub struct RecognisedBarcode {
+pub struct RecognizedBarcode {
     pub payload: String,
     pub kind: BarcodeKind,
     pub bounds: RotatedBox,
@@ -54,16 +54,16 @@ pub struct RecognisedBarcode {
 
 /// All boxes are in the pixel coordinates of the photo after its EXIF orientation is applied.
 #[derive(Clone, Debug, Deserialize, Serialize)]
-pub struct RecognisedPhoto {
+pub struct RecognizedPhoto {
     pub slot: PhotoSlot,
     pub width: u32,
     pub height: u32,
     /// In reading order.
-    pub lines: Vec<RecognisedLine>,
-    pub barcodes: Vec<RecognisedBarcode>,
+    pub lines: Vec<RecognizedLine>,
+    pub barcodes: Vec<RecognizedBarcode>,
 }
 
-impl RecognisedPhoto {
+impl RecognizedPhoto {
     pub(crate) fn to_source(&self, bounds: RotatedBox) -> ProposalSource {
         let to_fraction = |coordinate: f32, side: u32| (coordinate / side as f32).clamp(0.0, 1.0);
         let bounding_polygon = bounds

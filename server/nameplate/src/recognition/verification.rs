@@ -4,8 +4,8 @@
 use image::RgbImage;
 use rayon::prelude::*;
 
-use super::recogniser::Recogniser;
-use super::result::{RecognisedCharacter, RecognisedLine};
+use super::recognizer::Recognizer;
+use super::result::{RecognizedCharacter, RecognizedLine};
 use crate::error::AnalysisError;
 use crate::folding::count_edits;
 
@@ -36,17 +36,17 @@ const VARIATIONS: [Variation; 3] = [
 
 /// Reads `line` again from each of `VARIATIONS`, and merges all readings.
 pub fn verify_line(
-    recogniser: &Recogniser,
+    recognizer: &Recognizer,
     photo: &RgbImage,
-    line: &RecognisedLine,
-) -> Result<RecognisedLine, AnalysisError> {
+    line: &RecognizedLine,
+) -> Result<RecognizedLine, AnalysisError> {
     let height = line.bounds.height;
     let read_variation = |variation: &Variation| {
         let bounds = line.bounds.add_margin(
             variation.horizontal_margin * height,
             variation.vertical_margin * height,
         );
-        recogniser.read_stretched_line(photo, bounds, variation.width_scale)
+        recognizer.read_stretched_line(photo, bounds, variation.width_scale)
     };
     let readings = VARIATIONS
         .par_iter()
@@ -61,9 +61,9 @@ pub fn verify_line(
 /// The probability of each of its characters is the mean over all readings, with 0 for a reading
 /// that disagrees.
 pub fn merge_readings(
-    first_reading: &RecognisedLine,
-    other_readings: Vec<RecognisedLine>,
-) -> RecognisedLine {
+    first_reading: &RecognizedLine,
+    other_readings: Vec<RecognizedLine>,
+) -> RecognizedLine {
     let mut readings = other_readings;
     readings.push(first_reading.clone());
 
@@ -77,22 +77,22 @@ pub fn merge_readings(
         character.probability =
             supports.iter().map(|support| support[index]).sum::<f32>() / supports.len() as f32;
     }
-    RecognisedLine {
+    RecognizedLine {
         characters,
         bounds: consensus.bounds,
         is_verified: true,
     }
 }
 
-fn select_consensus(readings: &[RecognisedLine]) -> Option<&RecognisedLine> {
-    let to_text = |reading: &RecognisedLine| -> String {
+fn select_consensus(readings: &[RecognizedLine]) -> Option<&RecognizedLine> {
+    let to_text = |reading: &RecognizedLine| -> String {
         reading
             .characters
             .iter()
             .map(|character| character.value.to_ascii_uppercase())
             .collect()
     };
-    let compute_cost = |reading: &RecognisedLine| {
+    let compute_cost = |reading: &RecognizedLine| {
         let edit_count: usize = readings
             .iter()
             .map(|other| count_edits(&to_text(reading), &to_text(other)))
@@ -106,7 +106,7 @@ fn select_consensus(readings: &[RecognisedLine]) -> Option<&RecognisedLine> {
 }
 
 /// Returns the probability that `reading` gives to each character of `consensus`.
-fn measure_support(consensus: &[RecognisedCharacter], reading: &[RecognisedCharacter]) -> Vec<f32> {
+fn measure_support(consensus: &[RecognizedCharacter], reading: &[RecognizedCharacter]) -> Vec<f32> {
     let alignment = align_characters(consensus, reading);
     let is_inserted = |index: usize| {
         reading.get(index).is_some_and(|character| {
@@ -130,7 +130,7 @@ fn measure_support(consensus: &[RecognisedCharacter], reading: &[RecognisedChara
 
     let mut support = vec![0.0; consensus.len()];
     for &(consensus_index, index) in &alignment {
-        // A character that only `reading` has is charged to its neighbours in the same word.
+        // A character that only `reading` has is charged to its neighbors in the same word.
         let follows_insertion = !starts_word(index)
             && is_inserted(index - 1)
             && consensus_index.checked_sub(1).is_none_or(is_matched);
@@ -145,8 +145,8 @@ fn measure_support(consensus: &[RecognisedCharacter], reading: &[RecognisedChara
 
 /// Returns the index pairs of the longest common subsequence.
 fn align_characters(
-    first: &[RecognisedCharacter],
-    second: &[RecognisedCharacter],
+    first: &[RecognizedCharacter],
+    second: &[RecognizedCharacter],
 ) -> Vec<(usize, usize)> {
     let is_equal =
         |row: usize, column: usize| first[row].value.eq_ignore_ascii_case(&second[column].value);

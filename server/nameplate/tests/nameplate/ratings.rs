@@ -136,7 +136,7 @@ fn ignores_a_unit_letter_inside_a_code() {
 }
 
 #[test]
-fn normalises_a_refrigerant() {
+fn normalizes_a_refrigerant() {
     assert_values(
         REFRIGERANT,
         &[
@@ -149,7 +149,7 @@ fn normalises_a_refrigerant() {
 }
 
 #[test]
-fn normalises_an_ip_rating() {
+fn normalizes_an_ip_rating() {
     assert_values(
         IP_RATING,
         &[

@@ -11,7 +11,7 @@ use tempfile::TempDir;
 use crate::support::find_proposal;
 
 const DETECTOR_FILE: &str = "ch_PP-OCRv4_det_infer.onnx";
-const RECOGNISER_FILE: &str = "ch_PP-OCRv4_rec_infer.onnx";
+const RECOGNIZER_FILE: &str = "ch_PP-OCRv4_rec_infer.onnx";
 const KEY_FILE: &str = "ppocr_keys_v1.txt";
 
 static READER: LazyLock<NameplateReader> =
@@ -25,7 +25,7 @@ fn get_model_directory() -> PathBuf {
 
 fn copy_model_directory() -> TempDir {
     let directory = TempDir::new().unwrap();
-    for file_name in [DETECTOR_FILE, RECOGNISER_FILE, KEY_FILE] {
+    for file_name in [DETECTOR_FILE, RECOGNIZER_FILE, KEY_FILE] {
         fs::copy(
             get_model_directory().join(file_name),
             directory.path().join(file_name),
@@ -35,8 +35,8 @@ fn copy_model_directory() -> TempDir {
     directory
 }
 
-fn analyse_photo(bytes: &[u8]) -> Result<AnalysisOutput, AnalysisError> {
-    READER.analyse(&AnalysisInput {
+fn analyze_photo(bytes: &[u8]) -> Result<AnalysisOutput, AnalysisError> {
+    READER.analyze(&AnalysisInput {
         photos: vec![Photo {
             slot: PhotoSlot::Nameplate,
             bytes: bytes.to_vec(),
@@ -48,14 +48,14 @@ fn analyse_photo(bytes: &[u8]) -> Result<AnalysisOutput, AnalysisError> {
 
 /// Asserts that the serial number is read, and returns where.
 fn locate_serial_number(bytes: &[u8]) -> BoundingPolygon {
-    let proposal = find_proposal(&analyse_photo(bytes).unwrap(), SERIAL_NUMBER).unwrap();
+    let proposal = find_proposal(&analyze_photo(bytes).unwrap(), SERIAL_NUMBER).unwrap();
     assert_eq!(proposal.value, "K4827395");
     proposal.source.unwrap().bounding_polygon
 }
 
 #[test]
 fn reads_a_clear_plate_and_its_barcode_with_confidence() {
-    let output = analyse_photo(include_bytes!("fixtures/barcode.jpg")).unwrap();
+    let output = analyze_photo(include_bytes!("fixtures/barcode.jpg")).unwrap();
 
     let proposals =
         [BRAND, MODEL, SERIAL_NUMBER, BARCODE].map(|key| find_proposal(&output, key).unwrap());
@@ -104,7 +104,7 @@ fn reads_a_tilted_plate_that_is_small_in_the_frame() {
 #[test]
 fn photo_without_text_gives_no_proposal() {
     assert_eq!(
-        analyse_photo(include_bytes!("fixtures/blank.jpg"))
+        analyze_photo(include_bytes!("fixtures/blank.jpg"))
             .unwrap()
             .proposals,
         []
@@ -114,7 +114,7 @@ fn photo_without_text_gives_no_proposal() {
 #[test]
 fn file_that_is_not_an_image_is_an_error() {
     assert!(matches!(
-        analyse_photo(b"not an image"),
+        analyze_photo(b"not an image"),
         Err(AnalysisError::Decode(_))
     ));
 }
@@ -146,10 +146,10 @@ fn load_rejects_a_key_file_of_another_model() {
 }
 
 #[test]
-fn load_rejects_a_recogniser_under_the_name_of_the_detector() {
+fn load_rejects_a_recognizer_under_the_name_of_the_detector() {
     let directory = copy_model_directory();
     fs::copy(
-        directory.path().join(RECOGNISER_FILE),
+        directory.path().join(RECOGNIZER_FILE),
         directory.path().join(DETECTOR_FILE),
     )
     .unwrap();

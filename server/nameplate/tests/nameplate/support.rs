@@ -9,7 +9,7 @@ const ROW_HEIGHT: f32 = 30.0;
 const MARGIN: f32 = 100.0;
 
 pub struct TestPlate {
-    pub photo: RecognisedPhoto,
+    pub photo: RecognizedPhoto,
     fields: Vec<FieldDefinition>,
 }
 
@@ -27,7 +27,7 @@ impl TestPlate {
                 ));
             }
         }
-        let photo = RecognisedPhoto {
+        let photo = RecognizedPhoto {
             slot: PhotoSlot::Nameplate,
             width: 2000,
             height: 1000,
@@ -47,7 +47,7 @@ impl TestPlate {
             height: 60.0,
             angle: 0.0,
         };
-        self.photo.barcodes.push(RecognisedBarcode {
+        self.photo.barcodes.push(RecognizedBarcode {
             payload: payload.to_owned(),
             kind,
             bounds,
@@ -125,9 +125,9 @@ pub fn assert_values(key: &str, cases: &[(&str, &str)]) {
     assert!(mismatches.is_empty(), "{}", mismatches.join("\n"));
 }
 
-fn build_line(text: &str, column_index: usize, row_index: usize) -> RecognisedLine {
+fn build_line(text: &str, column_index: usize, row_index: usize) -> RecognizedLine {
     let values: Vec<_> = text.chars().collect();
-    let build_character = |index: usize| RecognisedCharacter {
+    let build_character = |index: usize| RecognizedCharacter {
         value: values[index],
         probability: 1.0,
         position: (index as f32 + 0.5) / values.len() as f32,
@@ -142,7 +142,7 @@ fn build_line(text: &str, column_index: usize, row_index: usize) -> RecognisedLi
         MARGIN + column_index as f32 * CHARACTER_WIDTH + width / 2.0,
         MARGIN + row_index as f32 * ROW_HEIGHT,
     ];
-    RecognisedLine {
+    RecognizedLine {
         characters,
         bounds: RotatedBox {
             center,

@@ -1,26 +1,26 @@
-use platemark_nameplate::{RecognisedLine, merge_readings};
+use platemark_nameplate::{RecognizedLine, merge_readings};
 
 use crate::support::TestPlate;
 
-fn build_reading(text: &str) -> RecognisedLine {
+fn build_reading(text: &str) -> RecognizedLine {
     TestPlate::new(&[text]).photo.lines.remove(0)
 }
 
-fn merge_texts(first_text: &str, other_texts: [&str; 3]) -> RecognisedLine {
+fn merge_texts(first_text: &str, other_texts: [&str; 3]) -> RecognizedLine {
     merge_readings(
         &build_reading(first_text),
         other_texts.map(build_reading).to_vec(),
     )
 }
 
-fn get_text(line: &RecognisedLine) -> String {
+fn get_text(line: &RecognizedLine) -> String {
     line.characters
         .iter()
         .map(|character| character.value)
         .collect()
 }
 
-fn get_probabilities(line: &RecognisedLine) -> Vec<f32> {
+fn get_probabilities(line: &RecognizedLine) -> Vec<f32> {
     line.characters
         .iter()
         .map(|character| character.probability)
@@ -50,7 +50,7 @@ fn reading_with_another_character_counts_as_zero_for_that_character() {
 }
 
 #[test]
-fn character_in_only_one_reading_lowers_the_probability_of_its_neighbours() {
+fn character_in_only_one_reading_lowers_the_probability_of_its_neighbors() {
     let line = merge_texts("4821", ["4821", "48721", "4821"]);
 
     assert_eq!(get_probabilities(&line), [1.0, 0.75, 0.75, 1.0]);
@@ -66,7 +66,7 @@ fn separate_word_in_one_reading_does_not_lower_a_probability() {
 #[test]
 fn empty_readings_lower_the_probabilities_without_removing_the_text() {
     let first_reading = build_reading("4821");
-    let empty_reading = RecognisedLine {
+    let empty_reading = RecognizedLine {
         characters: Vec::new(),
         ..first_reading
     };

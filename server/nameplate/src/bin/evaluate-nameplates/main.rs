@@ -51,8 +51,8 @@ fn main() -> Result<()> {
             .cache_directory
             .as_ref()
             .map(|directory| directory.join(format!("{}.json", label.file)));
-        let (output, duration) = analyse_photo(&reader, &photo_path, cache_path.as_deref())
-            .with_context(|| format!("cannot analyse {}", photo_path.display()))?;
+        let (output, duration) = analyze_photo(&reader, &photo_path, cache_path.as_deref())
+            .with_context(|| format!("cannot analyze {}", photo_path.display()))?;
         if arguments.verbose {
             for proposal in &output.proposals {
                 println!(
@@ -75,7 +75,7 @@ fn main() -> Result<()> {
 }
 
 /// Returns the output, and its duration unless recognition came from the cache.
-fn analyse_photo(
+fn analyze_photo(
     reader: &NameplateReader,
     photo_path: &Path,
     cache_path: Option<&Path>,
@@ -85,7 +85,7 @@ fn analyse_photo(
     let start_time = Instant::now();
     let mut photos = match existing_cache_path {
         Some(path) => serde_json::from_slice(&fs::read(path)?)?,
-        None => reader.recognise_photos(&input)?,
+        None => reader.recognize_photos(&input)?,
     };
     let output = reader.propose_fields(&input, &mut photos)?;
     let duration = existing_cache_path.is_none().then(|| start_time.elapsed());

@@ -88,7 +88,7 @@ fn format_share(count: usize, total_count: usize) -> String {
     )
 }
 
-/// `durations` holds the time of each photo that was analysed without the cache.
+/// `durations` holds the time of each photo that was analyzed without the cache.
 pub fn print_resource_usage(mut durations: Vec<Duration>) {
     if durations.is_empty() {
         println!("Time and memory: not measured, because every photo was in the cache");

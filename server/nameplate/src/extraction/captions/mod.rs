@@ -58,7 +58,7 @@ pub static CAPTIONS: LazyLock<Lexicon<Meaning>> = LazyLock::new(|| {
     }))
 });
 
-/// Returns the captions of `line` from left to right. `lines` holds its neighbours.
+/// Returns the captions of `line` from left to right. `lines` holds its neighbors.
 pub fn find_captions<'a>(
     line: &'a Line,
     lines: &'a [Line],

@@ -1,4 +1,4 @@
-//! Glyphs that the recogniser confuses while it reports a high probability.
+//! Glyphs that the recognizer confuses while it reports a high probability.
 
 use super::IdentifierKind;
 use crate::extraction::text::{Glyph, join_glyphs};
@@ -17,7 +17,7 @@ pub fn resolve_confusable_glyphs(glyphs: &mut [Glyph], kind: IdentifierKind) {
     restore_upper_case(glyphs);
     for segment in glyphs.split_mut(|glyph| !glyph.value.is_alphanumeric()) {
         let has_digit = segment.iter().any(|glyph| glyph.value.is_ascii_digit());
-        // The letters of a model often form a word, which the recogniser reads reliably.
+        // The letters of a model often form a word, which the recognizer reads reliably.
         if has_digit || kind == IdentifierKind::SerialNumber {
             for index in 0..segment.len() {
                 resolve_glyph(segment, index, has_digit, kind);
@@ -31,9 +31,9 @@ fn resolve_glyph(segment: &mut [Glyph], index: usize, has_digit: bool, kind: Ide
         .checked_sub(1)
         .map(|previous_index| segment[previous_index].value);
     let next = segment.get(index + 1).map(|glyph| glyph.value);
-    let neighbours = || previous.into_iter().chain(next);
-    let touches_digit = neighbours().any(|value| value.is_ascii_digit());
-    let touches_letter = neighbours().any(char::is_alphabetic);
+    let neighbors = || previous.into_iter().chain(next);
+    let touches_digit = neighbors().any(|value| value.is_ascii_digit());
+    let touches_letter = neighbors().any(char::is_alphabetic);
     let starts_word = index == 0
         && segment
             .get(1..3)

@@ -1,4 +1,4 @@
-//! The structure of the recognised text: captions, value cells and which belongs to which.
+//! The structure of the recognized text: captions, value cells and which belongs to which.
 
 mod pairing;
 mod shared_cells;

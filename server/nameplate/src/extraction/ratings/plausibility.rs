@@ -22,7 +22,7 @@ pub fn score_plausibility(number_text: &str, unit: Unit) -> f32 {
         .fold(1.0, f32::min)
 }
 
-/// Whether `number_text` is, like "230/400", recognisable as a voltage even without its unit.
+/// Whether `number_text` is, like "230/400", recognizable as a voltage even without its unit.
 pub fn is_mains_voltage_list(number_text: &str) -> bool {
     let is_mains_voltage = |text: &str| {
         text.parse()

@@ -1,7 +1,7 @@
 //! Assigns numbers to units, wherever a plate prints the unit: "460 V", "VOLTS 460" or a table.
 
 use super::plausibility::{is_mains_voltage_list, score_plausibility};
-use super::tokens::{Token, TokenKind, Unit, normalise_number, split_tokens};
+use super::tokens::{Token, TokenKind, Unit, normalize_number, split_tokens};
 use crate::extraction::layout::{Direction, measure_link};
 use crate::extraction::patterns::define_pattern;
 use crate::extraction::plate::Plate;
@@ -111,7 +111,7 @@ pub fn find_quantities<'a>(plate: &Plate<'a>, identifier_spans: &[Span]) -> Vec<
 
 fn build_unitless_voltage<'a>(token: &Token<'a>) -> Option<Quantity<'a>> {
     let is_voltage =
-        token.kind == TokenKind::Number && is_mains_voltage_list(&normalise_number(token.span));
+        token.kind == TokenKind::Number && is_mains_voltage_list(&normalize_number(token.span));
     is_voltage.then_some(Quantity {
         number: token.span,
         unit: VOLT,
@@ -128,7 +128,7 @@ fn build_quantity<'a>(
     let (TokenKind::Number, TokenKind::Unit(unit)) = (number.kind, unit_token.kind) else {
         return None;
     };
-    let score = weight * score_plausibility(&normalise_number(number.span), unit);
+    let score = weight * score_plausibility(&normalize_number(number.span), unit);
     Some(Quantity {
         number: number.span,
         unit,

@@ -3,7 +3,7 @@
 use std::collections::HashSet;
 
 use super::quantities::Quantity;
-use super::tokens::normalise_number;
+use super::tokens::normalize_number;
 use crate::extraction::captions::OTHER_TOPIC;
 use crate::extraction::plate::Plate;
 use crate::extraction::reading::{DOUBTFUL_CONFIDENCE, Reading, select_best};
@@ -40,20 +40,20 @@ pub fn read_quantity(plate: &Plate, all_quantities: &[Quantity], key: &str) -> O
 
     let values: HashSet<_> = quantities
         .iter()
-        .map(|quantity| normalise_number(quantity.number))
+        .map(|quantity| normalize_number(quantity.number))
         .collect();
     let score = if values.len() > MAX_CONFIDENT_VALUE_COUNT {
         score.min(DOUBTFUL_CONFIDENCE)
     } else {
         score
     };
-    let value = format!("{} {}", normalise_number(best.number), best.unit.symbol);
+    let value = format!("{} {}", normalize_number(best.number), best.unit.symbol);
     Some(Reading::from_checked_value(value, best.number, score))
 }
 
 fn is_partial_power(quantity: &Quantity, quantities: &[&Quantity]) -> bool {
     let parse_value = |quantity: &Quantity| {
-        normalise_number(quantity.number)
+        normalize_number(quantity.number)
             .replace(',', ".")
             .parse::<f32>()
             .ok()
@@ -86,7 +86,7 @@ fn score_frequency(quantity: &Quantity, all_quantities: &[Quantity]) -> f32 {
         all_quantities.iter().filter(|other| {
             other.unit.key == keys::FREQUENCY
                 && other.number.line.photo_index == quantity.number.line.photo_index
-                && ["50", "60"].contains(&normalise_number(other.number).as_str())
+                && ["50", "60"].contains(&normalize_number(other.number).as_str())
         })
     };
     let first = frequencies()
@@ -94,7 +94,7 @@ fn score_frequency(quantity: &Quantity, all_quantities: &[Quantity]) -> f32 {
     let own = frequencies().find(|frequency| frequency.number.is_in_line_of(quantity.number));
     let is_alternative = first.zip(own).is_some_and(|(first, own)| {
         !first.number.is_in_line_of(own.number)
-            && normalise_number(first.number) != normalise_number(own.number)
+            && normalize_number(first.number) != normalize_number(own.number)
     });
     if is_alternative {
         OTHER_FREQUENCY_FACTOR

@@ -132,7 +132,7 @@ fn fold_unit(text: &str) -> String {
 }
 
 /// Returns the text of a number token without spaces and inner units, and with 0 for a misread O.
-pub fn normalise_number(span: Span) -> String {
+pub fn normalize_number(span: Span) -> String {
     UNIT_OR_SPACE
         .replace_all(&span.text(), "")
         .replace('O', "0")

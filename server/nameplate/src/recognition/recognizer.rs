@@ -12,7 +12,7 @@ use rten_tensor::prelude::*;
 use super::ctc::Alphabet;
 use super::inference::{OnnxModel, ThreadPool};
 use super::pixels::{build_tensor, crop_region, resize_image, to_pixel_count};
-use super::result::RecognisedLine;
+use super::result::RecognizedLine;
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;
 
@@ -25,12 +25,12 @@ const PADDING_WIDTH: u32 = 8;
 const PADDING_COLOR: Rgb<u8> = Rgb([128; 3]);
 const PIXELS_PER_STEP: f32 = 8.0;
 
-pub struct Recogniser {
+pub struct Recognizer {
     model: OnnxModel,
     alphabet: Alphabet,
 }
 
-impl Recogniser {
+impl Recognizer {
     pub fn load(model_directory: &Path, thread_pool: Arc<ThreadPool>) -> Result<Self, LoadError> {
         let model_path = model_directory.join(MODEL_FILE_NAME);
         let model = OnnxModel::load(&model_path, thread_pool)?;
@@ -39,19 +39,19 @@ impl Recogniser {
             path: key_path.clone(),
             source,
         })?;
-        let recogniser = Self {
+        let recognizer = Self {
             model,
             alphabet: Alphabet::parse(&key_file),
         };
 
-        let [_, _, model_class_count] = recogniser
+        let [_, _, model_class_count] = recognizer
             .compute_probabilities(&RgbImage::new(MIN_INPUT_WIDTH, INPUT_HEIGHT))
             .map_err(|error| LoadError::Incompatible {
                 path: model_path,
                 source: error.into(),
             })?
             .shape();
-        let key_class_count = recogniser.alphabet.class_count;
+        let key_class_count = recognizer.alphabet.class_count;
         if model_class_count != key_class_count {
             return Err(LoadError::ClassCount {
                 path: key_path,
@@ -59,14 +59,14 @@ impl Recogniser {
                 model_class_count,
             });
         }
-        Ok(recogniser)
+        Ok(recognizer)
     }
 
     pub fn read_line(
         &self,
         photo: &RgbImage,
         bounds: RotatedBox,
-    ) -> Result<RecognisedLine, AnalysisError> {
+    ) -> Result<RecognizedLine, AnalysisError> {
         self.read_stretched_line(photo, bounds, 1.0)
     }
 
@@ -76,7 +76,7 @@ impl Recogniser {
         photo: &RgbImage,
         bounds: RotatedBox,
         width_scale: f32,
-    ) -> Result<RecognisedLine, AnalysisError> {
+    ) -> Result<RecognizedLine, AnalysisError> {
         let natural_width = INPUT_HEIGHT as f32 * bounds.width / bounds.height;
         let width =
             to_pixel_count(natural_width * width_scale).clamp(MIN_INPUT_WIDTH, MAX_INPUT_WIDTH);
@@ -87,7 +87,7 @@ impl Recogniser {
         let characters = self
             .alphabet
             .decode_steps(&probabilities.into_data(), step_width);
-        Ok(RecognisedLine {
+        Ok(RecognizedLine {
             characters,
             bounds,
             is_verified: false,
