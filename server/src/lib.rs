@@ -3,6 +3,7 @@
 // Infrastructure, which imports no feature.
 pub mod access;
 pub mod analyzer;
+pub mod change_publisher;
 pub mod credits;
 pub mod database;
 pub mod error;
@@ -54,6 +55,10 @@ use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{jobs::JobRegistry, state::AppState};
+
+/// glibc's allocator fragments during a long report, to several times the memory in use.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 
 /// The schemas that no request or response body refers to.
 #[derive(OpenApi)]

@@ -23,7 +23,7 @@ pub enum Channel {
 impl Channel {
     const ALL: [Self; 3] = [Self::RecordsChanged, Self::AccessChanged, Self::JobEnqueued];
 
-    fn as_str(self) -> &'static str {
+    pub fn as_str(self) -> &'static str {
         match self {
             Self::RecordsChanged => "records_changed",
             Self::AccessChanged => "access_changed",

@@ -17,7 +17,7 @@ use crate::{
     notifications::Notifications,
     session_token::TokenKeys,
     settings::Settings,
-    write_transaction::{WorkspaceLocks, WriteTransaction},
+    write_transaction::{WriteCoordinator, WriteTransaction},
 };
 
 /// A store without an entry accepts no purchases.
@@ -44,7 +44,7 @@ pub struct AppState {
     pub notifications: Arc<Notifications>,
     /// Cancelling it stops the server gracefully.
     pub shutdown: CancellationToken,
-    workspace_locks: Arc<WorkspaceLocks>,
+    write_coordinator: Arc<WriteCoordinator>,
 }
 
 impl AppState {
@@ -63,13 +63,13 @@ impl AppState {
             receipt_verifiers: Arc::new(services.receipt_verifiers),
             notifications: Arc::default(),
             shutdown: CancellationToken::new(),
-            workspace_locks: Arc::default(),
+            write_coordinator: Arc::default(),
         })
     }
 
     /// Opens a write that no member makes, and so checks no access. A member's request uses
     /// `WriteRequest::begin`, and a job uses `JobContext::begin_write`.
     pub async fn begin_write(&self, workspace_id: Uuid) -> ApiResult<WriteTransaction> {
-        WriteTransaction::begin(&self.database, &self.workspace_locks, workspace_id).await
+        WriteTransaction::begin(&self.database, &self.write_coordinator, workspace_id).await
     }
 }

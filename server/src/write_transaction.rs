@@ -4,6 +4,8 @@
 //! order of `updated_at` is the order of commits and a sync cursor never skips a record. Do no
 //! media or network I/O while it is open, and commit bulk work every [`BATCH_SIZE`] records.
 
+use std::sync::Arc;
+
 use async_trait::async_trait;
 use chrono::{DateTime, TimeDelta, Utc};
 use platemark_entity::{SyncedRecord, workspace};
@@ -17,9 +19,9 @@ use tokio::sync::{Mutex, OwnedMutexGuard};
 use uuid::Uuid;
 
 use crate::{
+    change_publisher::ChangePublisher,
     database::{LOCK_TIMEOUT, build_statement},
     error::{ApiError, ApiResult},
-    notifications::{Channel, send_notification},
     problem::ErrorCode,
     workspace_map::WorkspaceMap,
 };
@@ -33,9 +35,14 @@ const LOCK_WORKSPACE_SQL: &str = "
     WHERE id = $1
     RETURNING *";
 
-/// Writers queue here before they take a connection, so that one busy workspace cannot occupy the
-/// whole pool.
-pub type WorkspaceLocks = WorkspaceMap<Mutex<()>>;
+/// What the writes of one process share.
+#[derive(Default)]
+pub struct WriteCoordinator {
+    /// Writers queue here before they take a connection, so that one busy workspace cannot occupy
+    /// the whole pool.
+    workspace_locks: WorkspaceMap<Mutex<()>>,
+    publisher: Arc<ChangePublisher>,
+}
 
 /// Dropping it without `commit` rolls it back.
 pub struct WriteTransaction {
@@ -44,15 +51,19 @@ pub struct WriteTransaction {
     workspace: workspace::Model,
     change_count: i64,
     lock_guard: Option<OwnedMutexGuard<()>>,
+    publisher: Arc<ChangePublisher>,
 }
 
 impl WriteTransaction {
     pub async fn begin(
         database: &DatabaseConnection,
-        locks: &WorkspaceLocks,
+        coordinator: &WriteCoordinator,
         workspace_id: Uuid,
     ) -> ApiResult<Self> {
-        let lock = locks.get_or_create(workspace_id).lock_owned();
+        let lock = coordinator
+            .workspace_locks
+            .get_or_create(workspace_id)
+            .lock_owned();
         let Ok(lock_guard) = tokio::time::timeout(LOCK_TIMEOUT, lock).await else {
             let detail = format!("workspace {workspace_id} is busy with other writes");
             return Err(ApiError::new(ErrorCode::ServiceUnavailable, detail));
@@ -69,6 +80,7 @@ impl WriteTransaction {
             workspace,
             change_count: 0,
             lock_guard: Some(lock_guard),
+            publisher: coordinator.publisher.clone(),
         })
     }
 
@@ -87,6 +99,7 @@ impl WriteTransaction {
             workspace,
             change_count: 0,
             lock_guard: None,
+            publisher: Arc::default(),
         })
     }
 
@@ -176,8 +189,10 @@ impl WriteTransaction {
         self.transaction.commit().await?;
         drop(self.lock_guard);
         if self.change_count > 0
-            && let Err(error) =
-                send_notification(&self.database, Channel::RecordsChanged, self.workspace.id).await
+            && let Err(error) = self
+                .publisher
+                .publish_change(&self.database, self.workspace.id)
+                .await
         {
             tracing::warn!(%error, "cannot send the change notification");
         }

@@ -22,8 +22,8 @@ CREATE TABLE search_entries (
 );
 
 -- Every search reads the whole pending list, which holds 4 MB by default.
-CREATE INDEX ON search_entries USING gin (search_text gin_trgm_ops)
-    WITH (gin_pending_list_limit = 512);
+CREATE INDEX search_text_index ON search_entries USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 1024);
 CREATE INDEX ON search_entries (node_id, created_at, asset_id);
 CREATE INDEX ON search_entries (inventory_id, created_at, asset_id);
 CREATE INDEX ON search_entries (workspace_id, created_at, asset_id);

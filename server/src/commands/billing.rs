@@ -7,7 +7,7 @@ use platemark_server::{
     billing::set_plan,
     credits::{CreditCause, change_credit_balance},
     validation::normalize_email,
-    write_transaction::{WorkspaceLocks, WriteTransaction},
+    write_transaction::{WriteCoordinator, WriteTransaction},
 };
 use sea_orm::{ActiveEnum, DatabaseConnection};
 use uuid::Uuid;
@@ -73,7 +73,7 @@ impl WorkspaceArguments {
             Ok(id) => id,
             Err(_) => get_owned_workspace_id(&database, &normalize_email(&self.workspace)).await?,
         };
-        Ok(WriteTransaction::begin(&database, &WorkspaceLocks::default(), workspace_id).await?)
+        Ok(WriteTransaction::begin(&database, &WriteCoordinator::default(), workspace_id).await?)
     }
 }
 

@@ -184,8 +184,10 @@ impl Importer {
         }
     }
 
-    /// A resumed import recognises the assets that it created by these ids.
+    /// A resumed import recognises the assets that it created by these ids. They ascend with the
+    /// row number, so that a batch touches few index pages.
     fn derive_asset_id(&self, record: &Record) -> Uuid {
-        Uuid::new_v5(&self.import.id, &record.row_number.to_be_bytes())
+        let first_id = Uuid::new_v5(&self.import.id, b"assets").as_u128() >> u32::BITS << u32::BITS;
+        Uuid::from_u128(first_id + u128::from(record.row_number))
     }
 }

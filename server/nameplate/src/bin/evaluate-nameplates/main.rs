@@ -16,6 +16,10 @@ use platemark_nameplate::{
 
 use crate::scoring::{RATINGS, score_photo};
 
+/// The server's allocator, so that time and memory are measured as they are there.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 /// Measures the accuracy, the time and the memory of the analysis on labelled photos.
 #[derive(Parser)]
 struct Arguments {
