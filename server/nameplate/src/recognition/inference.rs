@@ -16,10 +16,13 @@ pub struct OnnxModel {
 
 impl OnnxModel {
     pub fn load(path: &Path, thread_pool: Arc<ThreadPool>) -> Result<Self, LoadError> {
-        let model = rten::Model::load_file(path).map_err(|error| LoadError::Model {
-            path: path.to_owned(),
-            source: error.into(),
-        })?;
+        let model = rten::ModelOptions::with_all_ops()
+            .prepack_weights(true)
+            .load_file(path)
+            .map_err(|error| LoadError::Model {
+                path: path.to_owned(),
+                source: error.into(),
+            })?;
         Ok(Self { model, thread_pool })
     }
 

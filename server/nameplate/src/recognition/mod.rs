@@ -139,7 +139,11 @@ impl RecognitionEngine {
         image: &RgbImage,
         boxes: &[RotatedBox],
     ) -> Result<Vec<RecognizedLine>, AnalysisError> {
-        let readings = boxes.par_iter().map(|bounds| self.read_box(image, *bounds));
+        // Lines differ widely in length, so each is a task of its own.
+        let readings = boxes
+            .par_iter()
+            .with_max_len(1)
+            .map(|bounds| self.read_box(image, *bounds));
         let mut lines: Vec<_> = readings.collect::<Result<_, _>>()?;
         lines.retain(|line| line.mean_probability() >= MIN_LINE_PROBABILITY);
         Ok(lines)

@@ -115,3 +115,8 @@ fn keeps_the_letter_o_of_a_word() {
         &[("Model ECO200", "ECO200"), ("Model X5PRO", "X5PRO")],
     );
 }
+
+#[test]
+fn misread_country_of_origin_is_not_a_model_caption() {
+    assert_values(MODEL, &[("Mode in Italy B200\nType KX-200", "KX-200")]);
+}
