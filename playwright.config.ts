@@ -11,6 +11,7 @@ const appUrl = process.env.E2E_APP_URL;
 export default defineConfig({
   testDir: 'e2e',
   forbidOnly: true,
+  workers: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },

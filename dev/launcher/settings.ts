@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { env } from 'node:process';
 import { parseArgs } from 'node:util';
 
 import { probePort } from '../server/ports';
@@ -25,7 +26,7 @@ function findLanAddress(): string {
 }
 
 async function readFreePort(variableName: string, defaultPort: number): Promise<number> {
-  const { [variableName]: value = String(defaultPort) } = process.env;
+  const value = env[variableName] ?? String(defaultPort);
   try {
     return await probePort(Number(value));
   } catch (cause) {
