@@ -56,7 +56,7 @@ use utoipa_axum::router::OpenApiRouter;
 
 use crate::{jobs::JobRegistry, state::AppState};
 
-/// glibc's allocator fragments during a long report, to several times the memory in use.
+/// Needs less memory than glibc's allocator during a long report.
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 

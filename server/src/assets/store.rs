@@ -94,8 +94,12 @@ pub async fn store_asset_changes(
 
     transaction.save_records(&mut assets).await?;
     transaction.save_records(&mut labels).await?;
-    update_search_entries(transaction, &assets).await?;
-    record_history(transaction, user_id, &changes).await?;
+    // The search entries are computed while the database stores the history.
+    let (history_result, search_result) = tokio::join!(
+        record_history(transaction, user_id, &changes),
+        update_search_entries(transaction, &assets),
+    );
+    history_result.and(search_result)?;
     claim_uploads(transaction, storage_keys).await?;
     cancel_asset_analyses(transaction, deleted_asset_ids).await?;
     for change in &changes {
