@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import type { components } from '@platemark/core/api/schema';
+import type { Asset } from '@platemark/core/api/records';
 
 import type { WorkspaceClient } from '../server/WorkspaceClient';
 import { drawEquipment } from './drawEquipment';
@@ -14,7 +14,6 @@ import {
   UNREVIEWED_PRODUCTS,
 } from './sites';
 
-type Asset = components['schemas']['Asset'];
 type Position = Pick<Asset, 'inventoryId' | 'folderId' | 'locationId'>;
 
 const DAY_MS = 24 * 60 * 60 * 1000;

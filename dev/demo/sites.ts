@@ -1,8 +1,6 @@
-import type { components } from '@platemark/core/api/schema';
+import type { Schemas } from '@platemark/core/api/records';
 
 import type { ProductKey } from './products';
-
-type Schemas = components['schemas'];
 
 export type DemoAsset = [name: string, product: ProductKey, condition: Schemas['Condition']];
 

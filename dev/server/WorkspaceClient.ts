@@ -1,11 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { components } from '@platemark/core/api/schema';
+import type { Schemas } from '@platemark/core/api/records';
 import { type AxiosInstance, create as createAxios } from 'axios';
 
 import { createSession, generateEmail, type SignInOptions } from './signIn';
-
-type Schemas = components['schemas'];
 
 /** The fields of a new record: `RequiredKey` must be given, and the rest have defaults. */
 type NewRecord<Input, RequiredKey extends keyof Input> = Pick<Input, RequiredKey> & Partial<Input>;
