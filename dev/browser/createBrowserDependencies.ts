@@ -54,7 +54,7 @@ export async function createBrowserDependencies(defaultApiUrl: string): Promise<
     openStorage: createAsyncStorage,
     secureStore,
     files,
-    photos: createPhotoService(files, browserTemporaryFiles, deviceRandom),
+    photos: createPhotoService(files, browserTemporaryFiles),
     imagePicker: deviceImagePicker,
     connectivity,
     appState: deviceAppState,

@@ -41,7 +41,7 @@ export function createAppDependencies(
       removeItem: SecureStore.deleteItemAsync,
     },
     files: deviceFiles,
-    photos: createPhotoService(deviceFiles, deviceTemporaryFiles, deviceRandom),
+    photos: createPhotoService(deviceFiles, deviceTemporaryFiles),
     imagePicker: deviceImagePicker,
     connectivity: createConnectivityService(apiUrl, deviceAppState),
     appState: deviceAppState,

@@ -89,19 +89,17 @@ export interface FileService {
 /** Selects the pixel and byte budget. */
 export type PhotoPurpose = 'equipment' | 'nameplate' | 'detail' | 'incident';
 
-export interface StoredPhoto {
-  /** Relative to the document directory. */
-  path: string;
+export interface PixelSize {
   width: number;
   height: number;
 }
 
 export interface PhotoService {
   /**
-   * Stores a camera or library image as an upright JPEG without metadata, within its budget, and
-   * deletes the temporary file `sourceUri`.
+   * Stores a camera or library image at `path` as an upright JPEG without metadata, within its
+   * budget, and deletes the temporary file `sourceUri`.
    */
-  storePhoto(sourceUri: string, purpose: PhotoPurpose): Promise<StoredPhoto>;
+  storePhoto(sourceUri: string, purpose: PhotoPurpose, path: string): Promise<PixelSize>;
 }
 
 /** Each method resolves to a temporary URI, or to null when the user cancels. */

@@ -11,7 +11,7 @@ import {
   type ImageResult,
 } from 'expo-image-manipulator';
 
-import type { FileService, PhotoService, RandomService } from './dependencies';
+import type { FileService, PhotoService } from './dependencies';
 
 /** Access to source images and the encoder's output, which lie outside the document directory. */
 export interface TemporaryFiles {
@@ -71,10 +71,9 @@ async function encodeWithinBudget(
 export function createPhotoService(
   files: FileService,
   temporaryFiles: TemporaryFiles,
-  random: RandomService,
 ): PhotoService {
   return {
-    async storePhoto(sourceUri, purpose) {
+    async storePhoto(sourceUri, purpose, path) {
       const original = await renderImage(sourceUri);
       try {
         const { uri, width, height } = await encodeWithinBudget(
@@ -82,11 +81,10 @@ export function createPhotoService(
           getPhotoBudget(purpose),
           temporaryFiles,
         );
-        const path = `photos/${random.generateUuid()}.jpg`;
         await files.importFile(uri, path);
         // A day's full-resolution shots would otherwise fill gigabytes of the cache directory.
         temporaryFiles.deleteFile(sourceUri);
-        return { path, width, height };
+        return { width, height };
       } finally {
         original.release();
       }

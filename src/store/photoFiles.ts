@@ -3,6 +3,18 @@ import type { FileService } from '@/services/dependencies';
 import type { PhotoReference } from './localRecords';
 import { getStorageName, type WorkspaceStore } from './workspaceStore';
 
+/** Originals taken by version 0.1.0 are directly in `photos/`, which all partitions share. */
+export function getOriginalDirectory(store: WorkspaceStore): string {
+  return `photos/${getStorageName(store)}`;
+}
+
+/** Returns the path for a new original, which is no orphan until the store opens again. */
+export function allocateOriginalPath(store: WorkspaceStore): string {
+  const path = `${getOriginalDirectory(store)}/${store.generateUuid()}.jpg`;
+  store.newPhotoPaths.add(path);
+  return path;
+}
+
 export function getThumbnailDirectory(store: WorkspaceStore): string {
   return `thumbnails/${getStorageName(store)}`;
 }

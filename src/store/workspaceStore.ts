@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '@/services/dependencies';
 import { Cache } from './cache/cache';
 import { type ChangeNotifier, createChangeNotifier } from './changeNotifier';
 import { COLLECTION_CONFIGS, COLLECTIONS } from './collections';
+import { listFormDrafts } from './formDrafts';
 import type { LocalRecord } from './localRecords';
 import { FORMAT_VERSION, INITIAL_METADATA, type Metadata } from './metadata';
 import type { Operation } from './outbox/operation';
@@ -77,8 +78,10 @@ export interface WorkspaceStore extends Omit<WorkspaceStoreOptions, 'storage'> {
   releasedPhotos: StoredMap<ReleasedPhoto>;
   /** Drafts and preferences, which are not synced. */
   localValues: StoredMap<unknown>;
-  /** By record id, in memory: it serves the forms that are open during an upload. */
+  /** By record id, for the forms that are open during an upload. Only a draft stores its own. */
   acknowledgements: Map<string, Acknowledgement>;
+  /** The originals taken since the store opened. A form may hold one that nothing stored names. */
+  newPhotoPaths: Set<string>;
   setUploadingOperationId(operationId: string | null): void;
   getMetadata(): Metadata;
   updateMetadata(transaction: Transaction, changes: Partial<Metadata>): void;
@@ -125,6 +128,7 @@ export async function openWorkspaceStore({
     releasedPhotos: await loadStoredMap(storage, 'releasedPhotos'),
     localValues: await loadStoredMap(storage, 'localValues'),
     acknowledgements: new Map(),
+    newPhotoPaths: new Set(),
     uploadingOperationId: null,
     setUploadingOperationId(operationId) {
       store.uploadingOperationId = operationId;
@@ -149,6 +153,11 @@ export async function openWorkspaceStore({
     },
   };
 
+  for (const { base, acknowledgement } of listFormDrafts(store)) {
+    if (acknowledgement) {
+      store.acknowledgements.set(base.id, acknowledgement);
+    }
+  }
   const eagerCollections = COLLECTIONS.filter((each) => !COLLECTION_CONFIGS[each].isLazy);
   await Promise.all(eagerCollections.map((collection) => store.cache.loadRecords(collection)));
   return store;

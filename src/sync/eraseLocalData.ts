@@ -1,10 +1,9 @@
-import { getCaptureDraft } from '@/store/captureDraft';
 import { EXPORT_DIRECTORY } from '@/store/exportFiles';
 import { listWorkspaceIds, removePartition } from '@/store/partitions';
-import { getThumbnailDirectory } from '@/store/photoFiles';
+import { getOriginalDirectory, getThumbnailDirectory } from '@/store/photoFiles';
+import { listReferencedPaths } from '@/store/photoReferences';
 import { getStorageName, openWorkspaceStore, type Partition } from '@/store/workspaceStore';
 
-import { listRetainedPhotos } from './photoCleanup';
 import type { SyncDependencies } from './syncContext';
 
 /** Deletes a partition's records, unsent work and files. Its sync engine must be stopped. */
@@ -20,13 +19,9 @@ export async function eraseWorkspaceData(
     generateUuid: random.generateUuid,
     getTimestamp: () => new Date().toISOString(),
   });
-  const photos = [
-    ...listRetainedPhotos(store),
-    ...store.releasedPhotos.entries.values(),
-    ...(getCaptureDraft(store)?.photos ?? []),
-  ];
   const paths = [
-    ...photos.flatMap(({ localPath }) => localPath ?? []),
+    ...listReferencedPaths(store),
+    ...files.listFiles(getOriginalDirectory(store)),
     ...files.listFiles(getThumbnailDirectory(store)),
     ...files.listFiles(EXPORT_DIRECTORY),
   ];

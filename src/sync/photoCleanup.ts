@@ -1,8 +1,9 @@
 import { isServerReachable } from '@platemark/core/api/health';
 
-import { getThumbnailDirectory, getThumbnailPath } from '@/store/photoFiles';
+import { getOriginalDirectory, getThumbnailDirectory, getThumbnailPath } from '@/store/photoFiles';
+import { listReferencedPaths, listRetainedPhotos } from '@/store/photoReferences';
 import { getOpenAnalysis, listInventoryIdsWithOpenAnalyses } from '@/store/queries/analyses';
-import { listRecordPhotos, type RecordPhoto } from '@/store/recordPhotos';
+import { listRecordPhotos } from '@/store/recordPhotos';
 import type { ReleasedPhoto, WorkspaceStore } from '@/store/workspaceStore';
 
 import type { SyncContext } from './syncContext';
@@ -10,14 +11,6 @@ import { downloadThumbnail } from './thumbnails';
 
 /** For this long after its upload, a photo can be viewed offline at full size. */
 const ORIGINAL_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
-
-/** Returns the photos of the unsent and the discarded changes. */
-export function listRetainedPhotos(store: WorkspaceStore): RecordPhoto[] {
-  const discarded = [...store.discardedChanges.entries.values()].map(({ operation }) => operation);
-  return [...store.outbox.listOperations(), ...discarded].flatMap(({ record }) =>
-    listRecordPhotos(record),
-  );
-}
 
 function listUnusedOriginals(store: WorkspaceStore): [key: string, photo: ReleasedPhoto][] {
   const usedReferences = new Set(
@@ -33,6 +26,32 @@ async function deleteOriginal(context: SyncContext, key: string, path: string): 
   await dependencies.files.deleteFile(path);
   await store.runTransaction((transaction) =>
     store.releasedPhotos.setValue(transaction, key, undefined),
+  );
+}
+
+/**
+ * Deletes those of the originals at `paths` that nothing in the store refers to. It never rejects:
+ * a file that remains is an orphan at the next launch.
+ */
+export async function deleteUnreferencedFiles(
+  { dependencies: { files }, store }: SyncContext,
+  paths: readonly string[],
+): Promise<void> {
+  if (paths.length === 0) {
+    return;
+  }
+  const referencedPaths = new Set(listReferencedPaths(store));
+  const unreferencedPaths = paths.filter((path) => !referencedPaths.has(path));
+  await Promise.allSettled(unreferencedPaths.map((path) => files.deleteFile(path)));
+}
+
+/** Deletes the originals that an earlier launch left in this partition without a reference. */
+export async function deleteOrphanedOriginals(context: SyncContext): Promise<void> {
+  const { dependencies, store } = context;
+  const paths = dependencies.files.listFiles(getOriginalDirectory(store));
+  await deleteUnreferencedFiles(
+    context,
+    paths.filter((path) => !store.newPhotoPaths.has(path)),
   );
 }
 

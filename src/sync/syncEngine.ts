@@ -2,7 +2,7 @@ import { isOfflineError } from '@platemark/core/api/apiError';
 import { subscribeToChanges } from '@platemark/core/api/live';
 
 import { type ConnectionMonitor, createConnectionMonitor } from './connectionMonitor';
-import { deleteExpiredOriginals } from './photoCleanup';
+import { deleteExpiredOriginals, deleteOrphanedOriginals } from './photoCleanup';
 import { pullChanges } from './pull/pullChanges';
 import { PushQueue } from './push/pushQueue';
 import { RetrySchedule } from './retrySchedule';
@@ -12,6 +12,8 @@ import type { SyncContext } from './syncContext';
 const PULL_INTERVAL_MS = 5 * 60_000;
 /** Each uploaded record causes a change notice, so during an upload they share one pull. */
 const NOTICE_BATCH_MS = 2_000;
+/** Listing a week's photos blocks the thread, so it waits until the launch is over. */
+const ORPHAN_CLEANUP_DELAY_MS = 30_000;
 
 /** Decides when to push and pull. None of its methods rejects: failures go to the sync status. */
 export class SyncEngine {
@@ -39,8 +41,14 @@ export class SyncEngine {
     const { dependencies, status, store } = this.context;
     this.connection.start();
     const pullTimer = setInterval(() => void this.pullChanges(), PULL_INTERVAL_MS);
+    // A failed clean-up is repeated by the next launch.
+    const cleanupTimer = setTimeout(
+      () => void deleteOrphanedOriginals(this.context).catch(() => {}),
+      ORPHAN_CLEANUP_DELAY_MS,
+    );
     this.stopTriggers = [
       () => clearInterval(pullTimer),
+      () => clearTimeout(cleanupTimer),
       store.state.subscribe(() => void this.pushQueue.pushOperations()),
       dependencies.appState.subscribe((isForeground) => isForeground && this.reconnect()),
       status.subscribe(

@@ -75,10 +75,9 @@ export function createFakeDependencies(overrides: Partial<AppDependencies> = {})
     secureStore: createMemoryStorage(),
     files,
     photos: {
-      async storePhoto(sourceUri) {
-        const path = `photos/${randomUUID()}.jpg`;
+      async storePhoto(sourceUri, _purpose, path) {
         await files.importFile(sourceUri, path);
-        return { path, width: 1600, height: 1200 };
+        return { width: 1600, height: 1200 };
       },
     },
     imagePicker: {

@@ -90,9 +90,9 @@ async function launchApp(
     getPathname: view.getPathname,
     getSearchParams: view.getSearchParams,
     /** Keeps only what is in storage, and resolves to the new launch. */
-    restartApp() {
+    restartApp(restartUrl = '/') {
       view.unmount();
-      return launchApp(device, routes, '/');
+      return launchApp(device, routes, restartUrl);
     },
   };
 }

@@ -7,7 +7,9 @@ import { useRecord } from '@/hooks/useRecords';
 export function useFieldFormContext<Values extends AssetValues>(
   asset: Values,
   typeId: string,
+  restoredInput?: Pick<FieldFormContext, 'decimalSeparator'>,
 ): FieldFormContext<Values> {
-  const { decimalSeparator } = useDependencies().getLocale();
+  const locale = useDependencies().getLocale();
+  const { decimalSeparator } = restoredInput ?? locale;
   return { asset, fields: getAssetFields(useRecord('assetTypes', typeId)), decimalSeparator };
 }

@@ -1,11 +1,16 @@
 import type { PhotoSlot } from '@platemark/core/api/records';
-import { removePhoto, setPhoto } from '@platemark/core/assets/photos';
+import { findPhoto, PHOTO_SLOTS, removePhoto, setPhoto } from '@platemark/core/assets/photos';
+import { isSamePhoto } from '@platemark/core/conflicts/mergeFields';
 import { StorageError } from '@platemark/core/errors/storageError';
 import { useRef, useState } from 'react';
 
 import { useDependencies } from '@/hooks/useDependencies';
+import { useOpenWorkspace } from '@/hooks/useWorkspaceStore';
 import { photoStrings } from '@/i18n/photos';
 import type { LocalPhoto } from '@/store/localRecords';
+import { allocateOriginalPath } from '@/store/photoFiles';
+import { listLocalPaths } from '@/store/photoReferences';
+import { deleteUnreferencedFiles } from '@/sync/photoCleanup';
 
 import type { SlotPhoto } from './AssetPhoto';
 
@@ -24,6 +29,8 @@ export interface PhotoQueueOptions {
 export interface PhotoQueue {
   /** Includes the shots that are still being stored. */
   photos: SlotPhoto[];
+  /** Without those shots. */
+  storedPhotos: LocalPhoto[];
   hasChanges: boolean;
   errorMessage: string | undefined;
   /** Queues at once, so that a save which follows the shutter includes the shot. */
@@ -43,7 +50,8 @@ export function usePhotoQueue({
   draftPhotos,
   onChange,
 }: PhotoQueueOptions): PhotoQueue {
-  const { files, haptics, photos: photoService } = useDependencies();
+  const workspace = useOpenWorkspace();
+  const { haptics, photos: photoService } = useDependencies();
   const [storedPhotos, setStoredPhotos] = useState(draftPhotos ?? savedPhotos);
   const [previews, setPreviews] = useState<SlotPhoto[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -59,9 +67,11 @@ export function usePhotoQueue({
   }
 
   async function replacePhotos(photos: LocalPhoto[]): Promise<void> {
-    const unusedPaths = photosRef.current
-      .filter((photo) => !photos.includes(photo) && !savedPhotosRef.current.includes(photo))
-      .flatMap(({ localPath }) => localPath ?? []);
+    const unusedPaths = listLocalPaths(
+      photosRef.current.filter(
+        (photo) => !photos.includes(photo) && !savedPhotosRef.current.includes(photo),
+      ),
+    );
     photosRef.current = photos;
     setStoredPhotos(photos);
     try {
@@ -71,15 +81,16 @@ export function usePhotoQueue({
       setErrorMessage(photoStrings.draftFailed);
       return;
     }
-    await Promise.allSettled(unusedPaths.map((path) => files.deleteFile(path)));
+    await deleteUnreferencedFiles(workspace, unusedPaths);
   }
 
   async function storeShot(slot: PhotoSlot, pendingUri: PendingUri): Promise<void> {
     const previewUri = await pendingUri;
     if (previewUri === null) return;
     try {
-      const { path, width, height } = await photoService.storePhoto(previewUri, slot);
-      await replacePhotos(setPhoto(photosRef.current, { slot, localPath: path, width, height }));
+      const localPath = allocateOriginalPath(workspace.store);
+      const size = await photoService.storePhoto(previewUri, slot, localPath);
+      await replacePhotos(setPhoto(photosRef.current, { slot, localPath, ...size }));
     } finally {
       setPreviews((current) => current.filter((preview) => preview.previewUri !== previewUri));
     }
@@ -116,8 +127,10 @@ export function usePhotoQueue({
   const photos = previews.reduce<SlotPhoto[]>(setPhoto, storedPhotos);
   return {
     photos,
-    hasChanges:
-      photos.length !== savedPhotos.length || savedPhotos.some((photo) => !photos.includes(photo)),
+    storedPhotos,
+    hasChanges: PHOTO_SLOTS.some(
+      (slot) => !isSamePhoto(findPhoto(photos, slot), findPhoto(savedPhotos, slot)),
+    ),
     errorMessage,
     addShot,
     addPickedPhoto: (slot, pendingUri) =>

@@ -1,11 +1,12 @@
 import { useAssetForm } from '@platemark/core/fields/useAssetForm';
 import { useState, type ReactNode } from 'react';
 
-import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
 import { AssetFields } from '@/components/asset-form/AssetFields';
 import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
 import { TypeAndConditionFields } from '@/components/asset-form/TypeAndConditionFields';
 import { useFieldFormContext } from '@/components/asset-form/useFieldFormContext';
+import { AssetFormGate, type AssetFormProps } from '@/components/form-drafts/AssetFormGate';
+import { useFormDraft, useOpenedForm } from '@/components/form-drafts/useFormDraft';
 import { PhotoSlots } from '@/components/photos/PhotoSlots';
 import { usePhotoEditor } from '@/components/photos/usePhotoEditor';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -20,44 +21,56 @@ import { ModalHeader } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { goBack } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 import { OutdatedAnalysisAlert } from './OutdatedAnalysisAlert';
 
 const HEADER = <ModalHeader title={assetFormStrings.editTitle} />;
+const FORMS = ['edit'] as const;
 
 export function EditAssetScreen({ assetId }: { assetId: string }): ReactNode {
   return (
-    <ActiveAssetGate assetId={assetId} header={HEADER}>
-      {(asset) => <EditAssetForm asset={asset} />}
-    </ActiveAssetGate>
+    <AssetFormGate assetId={assetId} forms={FORMS} header={HEADER}>
+      {(props) => <EditAssetForm {...props} />}
+    </AssetFormGate>
   );
 }
 
-function EditAssetForm({ asset }: { asset: LocalAsset }): ReactNode {
+function EditAssetForm(props: AssetFormProps): ReactNode {
   const store = useWorkspaceStore();
   const { haptics } = useDependencies();
-  // A pull must not advance the base, or this edit would overwrite changes that the user never saw.
-  const [base] = useState(asset);
-  const [typeAndCondition, setTypeAndCondition] = useState({
-    typeId: base.typeId,
-    condition: base.condition,
+  const openedForm = useOpenedForm('edit', props);
+  const { base } = openedForm;
+  const restoredInput = openedForm.restoredDraft?.input;
+  const { typeId, condition } = restoredInput ?? base;
+  const [typeAndCondition, setTypeAndCondition] = useState({ typeId, condition });
+  const photoEditor = usePhotoEditor({
+    savedPhotos: base.photos,
+    draftPhotos: restoredInput?.photos,
   });
-  const photoEditor = usePhotoEditor({ savedPhotos: base.photos });
-  const context = useFieldFormContext(base, typeAndCondition.typeId);
-  const form = useAssetForm({ ...context, hasPhoto: photoEditor.photos.length > 0 });
-  const isDirty =
-    form.isDirty ||
-    photoEditor.hasChanges ||
-    typeAndCondition.typeId !== base.typeId ||
-    typeAndCondition.condition !== base.condition;
-  const { discardSheet, allowExit } = useDiscardGuard(isDirty, {
-    onDiscard: photoEditor.clearPhotos,
+  const context = useFieldFormContext(base, typeAndCondition.typeId, restoredInput);
+  const form = useAssetForm(
+    { ...context, hasPhoto: photoEditor.photos.length > 0 },
+    { restoredTexts: restoredInput?.texts },
+  );
+  const { draftAlert, discardSheet, commitDraft, allowExit } = useFormDraft(openedForm, {
+    input: {
+      ...typeAndCondition,
+      texts: form.texts,
+      decimalSeparator: context.decimalSeparator,
+      photos: photoEditor.storedPhotos,
+    },
+    isDirty:
+      form.isDirty ||
+      photoEditor.hasChanges ||
+      typeAndCondition.typeId !== base.typeId ||
+      typeAndCondition.condition !== base.condition,
   });
 
   async function saveChanges(values: LocalAsset): Promise<void> {
     await photoEditor.commitPhotos((photos) =>
-      saveAsset(store, { ...values, ...typeAndCondition, photos }, base),
+      commitDraft((localValues) =>
+        saveAsset(store, { ...values, ...typeAndCondition, photos }, base, { localValues }),
+      ),
     );
     haptics.playFeedback('save');
     allowExit();
@@ -77,6 +90,7 @@ function EditAssetForm({ asset }: { asset: LocalAsset }): ReactNode {
         </ActionBar>
       }
     >
+      {draftAlert}
       <PhotoSlots editor={photoEditor} isCompact />
       <OutdatedAnalysisAlert asset={base} photos={photoEditor.photos} />
       <AssetFields form={form}>

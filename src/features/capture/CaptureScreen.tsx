@@ -3,9 +3,12 @@ import Boxes from 'lucide-react-native/icons/boxes';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
+import { useDraftRevision } from '@/hooks/useDraftRevision';
 import { useRecords } from '@/hooks/useRecords';
 import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
 import { captureStrings } from '@/i18n/capture';
+import { getCaptureDraft, type CaptureDraft } from '@/store/captureDraft';
+import type { WorkspaceStore } from '@/store/workspaceStore';
 import { EmptyView } from '@/ui/EmptyView';
 import { ModalHeader } from '@/ui/Header';
 import { LoadingPlaceholder } from '@/ui/LoadingPlaceholder';
@@ -15,13 +18,17 @@ import type { CaptureTarget } from './initialSettings';
 import { ManualEntryStep } from './ManualEntryStep';
 import { PhotoStep } from './PhotoStep';
 import { useCaptureDraft } from './useCaptureDraft';
-import { useDraftRevision } from './useDraftRevision';
+
+function getDraftContent(store: WorkspaceStore): Pick<CaptureDraft, 'photos' | 'texts'> {
+  const { photos = [], texts = {} } = getCaptureDraft(store) ?? {};
+  return { photos, texts };
+}
 
 export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode {
   const inventories = useRecords('inventories');
   const assetTypes = useRecords('assetTypes');
   const isFirstPullComplete = useIsFirstPullComplete();
-  const draftRevision = useDraftRevision();
+  const draftRevision = useDraftRevision(getDraftContent);
   const header = <ModalHeader title={captureStrings.title} />;
 
   if (inventories.length > 0 && assetTypes.length > 0)

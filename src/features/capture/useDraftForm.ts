@@ -14,7 +14,7 @@ export function useDraftForm(draft: CaptureDraftEditor): AssetForm<Asset> {
   const [restoredTexts] = useState(draft.getStoredTexts);
   const form = useAssetForm(
     { ...context, hasPhoto: draft.photoEditor.photos.length > 0 },
-    { ...defaultTexts, ...restoredTexts },
+    { restoredTexts: { ...defaultTexts, ...restoredTexts } },
   );
   // A restored draft gets a new identity, so the generated tag must not be stored.
   const typedEntries = Object.entries(form.texts).filter(

@@ -5,16 +5,16 @@ import {
 } from '@platemark/core/incidents/incidentSchemas';
 import { PRIORITIES, PRIORITY_LABELS } from '@platemark/core/incidents/priorities';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
-import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
+import { AssetFormGate, type AssetFormProps } from '@/components/form-drafts/AssetFormGate';
+import { useFormDraft, useOpenedForm } from '@/components/form-drafts/useFormDraft';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { incidentStrings } from '@/i18n/incidents';
-import { reportIncident } from '@/store/commands/incidents';
-import type { LocalAsset } from '@/store/localRecords';
+import { reportIncident, type IncidentReport } from '@/store/commands/incidents';
 import { ActionBar } from '@/ui/ActionBar';
 import { ControlledTextField } from '@/ui/ControlledTextField';
 import { FormField } from '@/ui/FormField';
@@ -24,7 +24,6 @@ import { goBack } from '@/ui/navigation';
 import { RowGroup } from '@/ui/RowGroup';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { useSnackbar } from '@/ui/useSnackbar';
 
 import { IncidentAssetRow } from './IncidentAssetRow';
@@ -33,36 +32,44 @@ import { useReportPhoto } from './useReportPhoto';
 
 const strings = incidentStrings.report;
 
+const FORMS = ['report'] as const;
+const EMPTY_REPORT: IncidentReport = { description: '', priority: 'medium' };
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }));
 
 export function ReportIncidentScreen({ assetId }: { assetId: string }): ReactNode {
   return (
-    <ActiveAssetGate assetId={assetId} header={<ModalHeader title={strings.title} />}>
-      {(asset) => <ReportForm asset={asset} />}
-    </ActiveAssetGate>
+    <AssetFormGate assetId={assetId} forms={FORMS} header={<ModalHeader title={strings.title} />}>
+      {(props) => <ReportForm {...props} />}
+    </AssetFormGate>
   );
 }
 
-function ReportForm({ asset }: { asset: LocalAsset }): ReactNode {
+function ReportForm(props: AssetFormProps): ReactNode {
+  const { asset } = props;
   const store = useWorkspaceStore();
   const { haptics } = useDependencies();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
-  const photo = useReportPhoto();
-  const { control, handleSubmit, formState } = useForm<IncidentReportValues>({
-    defaultValues: { description: '', priority: 'medium' },
+  const openedForm = useOpenedForm('report', props);
+  const { photoLocalPath, ...defaultValues } = openedForm.restoredDraft?.input ?? EMPTY_REPORT;
+  const photo = useReportPhoto(photoLocalPath);
+  const { control, handleSubmit } = useForm<IncidentReportValues>({
+    defaultValues,
     resolver: zodResolver(incidentReportSchema),
   });
+  const description = useWatch({ control, name: 'description' });
   const { value: priority, onChange: setPriority } = useController({
     control,
     name: 'priority',
   }).field;
-  const { discardSheet, allowExit } = useDiscardGuard(formState.isDirty || !!photo.localPath, {
-    onDiscard: photo.removePhoto,
+  const { draftAlert, discardSheet, commitDraft, allowExit } = useFormDraft(openedForm, {
+    input: { description, priority, photoLocalPath: photo.localPath },
+    isDirty: description !== '' || priority !== EMPTY_REPORT.priority || !!photo.localPath,
   });
 
   const saving = useAsyncAction(async (values: IncidentReportValues) => {
-    await reportIncident(store, asset, { ...values, photoLocalPath: photo.localPath });
+    const report = { ...values, photoLocalPath: photo.localPath };
+    await commitDraft((localValues) => reportIncident(store, asset, report, localValues));
     haptics.playFeedback('save');
     showSnackbar({ message: isOnline ? strings.sent : strings.queued });
     allowExit();
@@ -83,6 +90,7 @@ function ReportForm({ asset }: { asset: LocalAsset }): ReactNode {
         </ActionBar>
       }
     >
+      {draftAlert}
       <RowGroup>
         <IncidentAssetRow asset={asset} isLink={false} />
       </RowGroup>

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { usePhotoPicker, type PickerSource } from '@/components/photos/usePhotoPicker';
 import { useAsyncAction, type AsyncAction } from '@/hooks/useAsyncAction';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
+import { allocateOriginalPath } from '@/store/photoFiles';
 
 export interface ReportPhoto {
   localPath: string | undefined;
@@ -10,24 +12,28 @@ export interface ReportPhoto {
   adding: AsyncAction<[pickImage: () => Promise<string | null>]>;
   /** Opens a system picker, for use as `pickImage`. */
   openPicker(source: PickerSource): Promise<string | null>;
-  /** Deletes the file, so it must not follow a successful save. */
-  removePhoto(): Promise<void>;
+  removePhoto(): void;
 }
 
-export function useReportPhoto(): ReportPhoto {
-  const { files, photos } = useDependencies();
-  const [localPath, setLocalPath] = useState<string>();
+/** The form's draft deletes the file of a removed photo. */
+export function useReportPhoto(restoredPath: string | undefined): ReportPhoto {
+  const store = useWorkspaceStore();
+  const { photos } = useDependencies();
+  const [localPath, setLocalPath] = useState(restoredPath);
 
   const adding = useAsyncAction(async (pickImage: () => Promise<string | null>) => {
     const uri = await pickImage();
-    if (uri) setLocalPath((await photos.storePhoto(uri, 'incident')).path);
+    if (!uri) return;
+    const path = allocateOriginalPath(store);
+    await photos.storePhoto(uri, 'incident', path);
+    setLocalPath(path);
   });
   const pickPhoto = usePhotoPicker((_slot, uri) => adding.run(async () => uri));
 
-  async function removePhoto(): Promise<void> {
-    setLocalPath(undefined);
-    if (localPath) await files.deleteFile(localPath);
-  }
-
-  return { localPath, adding, openPicker: (source) => pickPhoto(source, 'incident'), removePhoto };
+  return {
+    localPath,
+    adding,
+    openPicker: (source) => pickPhoto(source, 'incident'),
+    removePhoto: () => setLocalPath(undefined),
+  };
 }

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UnfinishedFormAlerts } from '@/components/form-drafts/FormDraftAlerts';
 import { InvitationsAlert } from '@/components/InvitationsAlert';
 import { SyncRefreshControl } from '@/components/SyncRefreshControl';
 import { UnfinishedCaptureAlert } from '@/components/UnfinishedCaptureAlert';
@@ -74,6 +75,7 @@ function ListHeader({ summaries, onCreate }: InventoryListProps): ReactNode {
           onPress={() => router.navigate('/search')}
         />
         {onCreate && <UnfinishedCaptureAlert />}
+        {onCreate && <UnfinishedFormAlerts />}
         <ReadyCapturesCard />
       </View>
       <SectionHeading

@@ -2,9 +2,11 @@ import type { Analysis } from '@platemark/core/api/records';
 import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 import Camera from 'lucide-react-native/icons/camera';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CreditsBadge, NoCreditsAlert } from '@/components/Credits';
+import type { AssetFormProps } from '@/components/form-drafts/AssetFormGate';
+import { useFormDraft, useOpenedForm } from '@/components/form-drafts/useFormDraft';
 import { PhotoSlots } from '@/components/photos/PhotoSlots';
 import { usePhotoEditor } from '@/components/photos/usePhotoEditor';
 import { useAvailableCredits } from '@/hooks/useAnalyses';
@@ -13,17 +15,14 @@ import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { captureStrings } from '@/i18n/capture';
 import { reviewStrings } from '@/i18n/review';
 import { saveAsset } from '@/store/commands/saveAsset';
-import type { LocalAsset } from '@/store/localRecords';
 import { ActionBar } from '@/ui/ActionBar';
 import { ModalHeader } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { useDiscardGuard } from '@/ui/useDiscardGuard';
 
 const strings = reviewStrings.request;
 
-interface AnalysisRequestProps {
-  asset: LocalAsset;
+interface AnalysisRequestProps extends AssetFormProps {
   /** The last attempt, if it failed or had no credit. */
   analysis: Analysis | undefined;
   onEnterManually(): void;
@@ -31,22 +30,29 @@ interface AnalysisRequestProps {
 
 /** Lets the user replace photos and spend a credit: to reanalyse, or after a failed attempt. */
 export function AnalysisRequest({
-  asset,
   analysis,
   onEnterManually,
+  ...props
 }: AnalysisRequestProps): ReactNode {
   const store = useWorkspaceStore();
   const hasCredit = useAvailableCredits() > 0;
-  const [base] = useState(asset);
-  const photoEditor = usePhotoEditor({ savedPhotos: base.photos });
-  const { discardSheet } = useDiscardGuard(photoEditor.hasChanges, {
-    onDiscard: photoEditor.clearPhotos,
+  const openedForm = useOpenedForm('retake', props);
+  const { base, restoredDraft } = openedForm;
+  const photoEditor = usePhotoEditor({
+    savedPhotos: base.photos,
+    draftPhotos: restoredDraft?.input.photos,
+  });
+  const { draftAlert, discardSheet, commitDraft } = useFormDraft(openedForm, {
+    input: { photos: photoEditor.storedPhotos },
+    isDirty: photoEditor.hasChanges,
   });
 
   const save = useAsyncAction(async (nextStep: 'analysis' | 'form') => {
     const requestAnalysis = nextStep === 'analysis';
     await photoEditor.commitPhotos((photos) =>
-      saveAsset(store, { ...base, photos }, base, { requestAnalysis }),
+      commitDraft((localValues) =>
+        saveAsset(store, { ...base, photos }, base, { requestAnalysis, localValues }),
+      ),
     );
     if (!requestAnalysis) onEnterManually();
   });
@@ -88,6 +94,7 @@ export function AnalysisRequest({
         </ActionBar>
       }
     >
+      {draftAlert}
       {analysis?.status === 'failed' && (
         <InlineAlert
           tone="warning"

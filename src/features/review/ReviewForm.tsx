@@ -4,7 +4,12 @@ import type { AssetField } from '@platemark/core/fields/assetFields';
 import { useState, type ReactNode } from 'react';
 
 import { DuplicateWarning } from '@/components/asset-form/DuplicateWarning';
-import { TypeAndConditionFields } from '@/components/asset-form/TypeAndConditionFields';
+import {
+  TypeAndConditionFields,
+  type TypeAndCondition,
+} from '@/components/asset-form/TypeAndConditionFields';
+import type { AssetFormProps } from '@/components/form-drafts/AssetFormGate';
+import { useFormDraft, useOpenedForm } from '@/components/form-drafts/useFormDraft';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useRecord } from '@/hooks/useRecords';
@@ -18,7 +23,6 @@ import { ModalHeader } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
-import { useDiscardGuard } from '@/ui/useDiscardGuard';
 import { useSnackbar } from '@/ui/useSnackbar';
 
 import { LinePicker } from './LinePicker';
@@ -27,35 +31,46 @@ import { ReviewPhoto } from './ReviewPhoto';
 import { useReview } from './useReview';
 import { useReviewSteps } from './useReviewSteps';
 
-interface ReviewFormProps {
-  asset: LocalAsset;
+interface ReviewFormProps extends AssetFormProps {
   /** After a failure it has no proposals, and the form serves for manual entry. */
   analysis: Analysis;
   savedCount: number | undefined;
 }
 
-export function ReviewForm({ asset, analysis, savedCount }: ReviewFormProps): ReactNode {
+export function ReviewForm({ analysis, savedCount, ...props }: ReviewFormProps): ReactNode {
   const store = useWorkspaceStore();
   const { haptics } = useDependencies();
   const showSnackbar = useSnackbar();
-  const [base] = useState(asset);
-  const [{ typeId, condition }, setTypeAndCondition] = useState({
-    typeId: base.typeId,
-    condition: base.condition,
-  });
+  const openedForm = useOpenedForm('review', props);
+  const { base } = openedForm;
+  const restoredInput = openedForm.restoredDraft?.input;
+  const [{ typeId, condition }, setTypeAndCondition] = useState<TypeAndCondition>(
+    restoredInput ?? base,
+  );
   const [pickerField, setPickerField] = useState<AssetField | null>(null);
   const assetType = useRecord('assetTypes', typeId);
-  const review = useReview(base, typeId, analysis);
+  const review = useReview(base, typeId, analysis, restoredInput);
   const { form, unconfirmedFields } = review;
   const steps = useReviewSteps(base.id, savedCount);
-  const { discardSheet, allowExit } = useDiscardGuard(
-    form.isDirty || typeId !== base.typeId || condition !== base.condition,
-  );
+  const { draftAlert, discardSheet, commitDraft, allowExit } = useFormDraft(openedForm, {
+    input: {
+      ...review.progress,
+      analysis,
+      typeId,
+      condition,
+      texts: form.texts,
+      decimalSeparator: form.context.decimalSeparator,
+    },
+    isDirty: form.isDirty || typeId !== base.typeId || condition !== base.condition,
+  });
 
   async function saveReview(values: LocalAsset): Promise<void> {
-    await saveAsset(store, { ...values, typeId, condition }, base, {
-      reviewedAnalysisId: analysis.id,
-    });
+    await commitDraft((localValues) =>
+      saveAsset(store, { ...values, typeId, condition }, base, {
+        reviewedAnalysisId: analysis.id,
+        localValues,
+      }),
+    );
     haptics.playFeedback('save');
     if (steps.hasNextAsset) {
       showSnackbar({ message: reviewStrings.saved(getAssetDisplayName(values, assetType)) });
@@ -94,6 +109,7 @@ export function ReviewForm({ asset, analysis, savedCount }: ReviewFormProps): Re
         </ActionBar>
       }
     >
+      {draftAlert}
       <ReviewFields
         review={review}
         onPickLine={analysis.textLines.length > 0 ? setPickerField : undefined}

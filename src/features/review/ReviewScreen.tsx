@@ -1,12 +1,12 @@
 import { isUnfinishedAnalysis } from '@platemark/core/api/analyses';
-import type { Analysis } from '@platemark/core/api/records';
 import { useState, type ReactNode } from 'react';
 
-import { ActiveAssetGate } from '@/components/asset-form/ActiveAssetGate';
+import { AssetFormGate, type AssetFormProps } from '@/components/form-drafts/AssetFormGate';
 import { LoadBoundary } from '@/components/LoadBoundary';
 import { useOpenAnalysis } from '@/hooks/useAnalyses';
+import { useStoreQuery, useWorkspaceStore } from '@/hooks/useWorkspaceStore';
 import { reviewStrings } from '@/i18n/review';
-import type { LocalAsset } from '@/store/localRecords';
+import { getFormDraft } from '@/store/formDrafts';
 import { ModalHeader } from '@/ui/Header';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 
@@ -15,6 +15,7 @@ import { AnalysisRequest } from './AnalysisRequest';
 import { ReviewForm } from './ReviewForm';
 
 const HEADER = <ModalHeader title={reviewStrings.title} />;
+const FORMS = ['review', 'retake'] as const;
 
 interface ReviewScreenProps {
   assetId: string;
@@ -24,23 +25,30 @@ interface ReviewScreenProps {
 
 export function ReviewScreen({ assetId, savedCount }: ReviewScreenProps): ReactNode {
   return (
-    <ActiveAssetGate key={assetId} assetId={assetId} header={HEADER}>
-      {(asset) => <AnalysisStates asset={asset} savedCount={savedCount} />}
-    </ActiveAssetGate>
+    <AssetFormGate key={assetId} assetId={assetId} forms={FORMS} header={HEADER}>
+      {(props) => <AnalysisStates {...props} savedCount={savedCount} />}
+    </AssetFormGate>
   );
 }
 
 function AnalysisStates({
-  asset,
   savedCount,
-}: Pick<ReviewScreenProps, 'savedCount'> & { asset: LocalAsset }): ReactNode {
+  ...props
+}: Pick<ReviewScreenProps, 'savedCount'> & AssetFormProps): ReactNode {
+  const { asset } = props;
+  const store = useWorkspaceStore();
   const { analysis, ...loadState } = useOpenAnalysis(asset);
+  // An analysis that another device requests does not hide the photos that wait to be saved here.
+  const hasRetakenPhotos = useStoreQuery(() => !!getFormDraft(store, 'retake', asset.id));
   // The form keeps its analysis, so that a change from another device does not discard typed text.
-  const [formAnalysis, setFormAnalysis] = useState<Analysis>();
-  if (analysis?.status === 'done' && !formAnalysis) setFormAnalysis(analysis);
+  const [formAnalysis, setFormAnalysis] = useState(
+    () => getFormDraft(store, 'review', asset.id)?.input.analysis,
+  );
+  const isDone = analysis?.status === 'done';
+  if (isDone && !formAnalysis && !hasRetakenPhotos) setFormAnalysis(analysis);
 
   if (formAnalysis) {
-    return <ReviewForm asset={asset} analysis={formAnalysis} savedCount={savedCount} />;
+    return <ReviewForm {...props} analysis={formAnalysis} savedCount={savedCount} />;
   }
   if (loadState.isLoading || loadState.error) {
     return (
@@ -49,13 +57,14 @@ function AnalysisStates({
       </ScrollScreen>
     );
   }
-  if (analysis && isUnfinishedAnalysis(analysis)) {
+  const isUnfinished = analysis !== undefined && isUnfinishedAnalysis(analysis);
+  if (isUnfinished && !hasRetakenPhotos) {
     return <AnalysisPending asset={asset} analysis={analysis} />;
   }
   return (
     <AnalysisRequest
-      asset={asset}
-      analysis={analysis}
+      {...props}
+      analysis={isUnfinished || isDone ? undefined : analysis}
       onEnterManually={() => setFormAnalysis(analysis)}
     />
   );

@@ -3,14 +3,24 @@ import { useReviewForm, type ReviewForm } from '@platemark/core/review/useReview
 
 import { useFieldFormContext } from '@/components/asset-form/useFieldFormContext';
 import { useDependencies } from '@/hooks/useDependencies';
+import type { InputsByForm } from '@/store/formDrafts';
 import type { LocalAsset } from '@/store/localRecords';
 
 export type Review = ReviewForm<LocalAsset>;
 
-export function useReview(base: LocalAsset, typeId: string, analysis: Analysis): Review {
+export function useReview(
+  base: LocalAsset,
+  typeId: string,
+  analysis: Analysis,
+  restoredInput: InputsByForm['review'] | undefined,
+): Review {
   const { haptics } = useDependencies();
-  const context = useFieldFormContext(base, typeId);
-  const review = useReviewForm({ ...context, hasPhoto: base.photos.length > 0 }, analysis);
+  const context = useFieldFormContext(base, typeId, restoredInput);
+  const review = useReviewForm(
+    { ...context, hasPhoto: base.photos.length > 0 },
+    analysis,
+    restoredInput,
+  );
 
   return {
     ...review,

@@ -6,6 +6,7 @@ import { filesByUri } from './sharpImageManipulator';
 jest.mock('expo-image-manipulator', () => jest.requireActual('./sharpImageManipulator'));
 
 const SOURCE_URI = 'file:///library/source';
+const PATH = 'photos/photo.jpg';
 
 function createImage(width, height, noise?) {
   return sharp({ create: { width, height, channels: 3, background: 'grey', noise } });
@@ -28,10 +29,10 @@ async function storePhoto(image, purpose) {
     getByteCount: async (uri) => filesByUri.get(uri).length,
     deleteFile: (uri) => filesByUri.delete(uri),
   };
-  const service = createPhotoService(files, temporaryFiles, { generateUuid: () => 'photo-id' });
+  const service = createPhotoService(files, temporaryFiles);
 
-  const photo = await service.storePhoto(SOURCE_URI, purpose);
-  return { photo, metadata: await sharp(filesByUri.get(photo.path)).metadata() };
+  const photo = await service.storePhoto(SOURCE_URI, purpose, PATH);
+  return { photo, metadata: await sharp(filesByUri.get(PATH)).metadata() };
 }
 
 it('sizes a photo with EXIF orientation 6 by its upright dimensions', async () => {
@@ -74,5 +75,5 @@ it.each([
 it('leaves neither the source nor an oversized attempt behind', async () => {
   await storePhoto(createNoisyImage().jpeg(), 'detail');
 
-  expect([...filesByUri.keys()]).toEqual(['photos/photo-id.jpg']);
+  expect([...filesByUri.keys()]).toEqual([PATH]);
 });

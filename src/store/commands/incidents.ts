@@ -1,13 +1,16 @@
 import type { LocalAsset, LocalIncident } from '../localRecords';
+import { setLocalValues } from '../localValues';
 import type { WorkspaceStore } from '../workspaceStore';
-import { saveRecord } from './saveRecords';
+import { enqueueSave } from './saveRecords';
 
 export type IncidentReport = Pick<LocalIncident, 'priority' | 'description' | 'photoLocalPath'>;
 
+/** `localValues` are stored in the same transaction. */
 export function reportIncident(
   store: WorkspaceStore,
   asset: Pick<LocalAsset, 'id' | 'inventoryId'>,
   report: IncidentReport,
+  localValues: Record<string, unknown> = {},
 ): Promise<LocalIncident> {
   const values = {
     ...report,
@@ -20,5 +23,8 @@ export function reportIncident(
     reporterContact: null,
     note: null,
   } as const;
-  return saveRecord(store, 'incidents', values, null);
+  return store.runTransaction((transaction) => {
+    setLocalValues(store, transaction, localValues);
+    return enqueueSave(store, transaction, 'incidents', { values, base: null });
+  });
 }

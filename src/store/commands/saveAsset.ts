@@ -1,6 +1,7 @@
 import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 
 import type { LocalAsset, RecordValues } from '../localRecords';
+import { setLocalValues } from '../localValues';
 import type { SideEffect } from '../outbox/operation';
 import { findOutdatedAnalysis } from '../queries/analyses';
 import { getRecord } from '../queries/records';
@@ -22,7 +23,7 @@ export interface SaveAssetOptions {
   reviewedAnalysisId?: string;
   /** A blank label to bind to the asset. */
   labelToken?: string;
-  /** Local values to set; undefined removes one, such as the capture draft. */
+  /** Local values to set; undefined removes one, such as a draft. */
   localValues?: Record<string, unknown>;
 }
 
@@ -74,9 +75,7 @@ export async function saveAsset(
     if (labelToken) {
       enqueueBinding(store, transaction, labelToken, asset);
     }
-    for (const [key, value] of Object.entries(localValues)) {
-      store.localValues.setValue(transaction, key, value);
-    }
+    setLocalValues(store, transaction, localValues);
     return getRecord(store, 'assets', asset.id) ?? asset;
   });
 }

@@ -4,6 +4,7 @@ import { COLLECTIONS } from '@/store/collections';
 import { enqueueOperation } from '@/store/commands/enqueue';
 import { rebaseChanges, replaceReviewedAnalysis } from '@/store/commands/rebase';
 import { requeueOperations } from '@/store/commands/retry';
+import { setAcknowledgement } from '@/store/formDrafts';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
 import type { Transaction } from '@/store/storage/transaction';
 import type { WorkspaceStore } from '@/store/workspaceStore';
@@ -35,6 +36,9 @@ export async function startRecovery(store: WorkspaceStore, syncEpoch: string): P
         version: UNCONFIRMED_VERSION,
       }));
     }
+    for (const recordId of [...store.acknowledgements.keys()]) {
+      setAcknowledgement(store, transaction, recordId, undefined);
+    }
     store.updateMetadata(transaction, {
       syncEpoch,
       cursor: null,
@@ -43,7 +47,6 @@ export async function startRecovery(store: WorkspaceStore, syncEpoch: string): P
       isRecovering: true,
     });
   });
-  store.acknowledgements.clear();
 }
 
 function isOfferable(store: WorkspaceStore, { collection, record }: MissingRecord): boolean {

@@ -2,6 +2,7 @@ import { isOfflineError } from '@platemark/core/api/apiError';
 
 import { rebaseChanges, replaceReviewedAnalysis } from '@/store/commands/rebase';
 import { releasePhotos } from '@/store/commands/releasePhotos';
+import { setAcknowledgement } from '@/store/formDrafts';
 import type { LocalRecord } from '@/store/localRecords';
 import type { Operation } from '@/store/outbox/operation';
 import type { Transaction } from '@/store/storage/transaction';
@@ -23,7 +24,7 @@ export function advanceVersion(
 
   const previous = store.acknowledgements.get(record.id);
   const baseVersion = previous?.record.version === oldVersion ? previous.baseVersion : oldVersion;
-  transaction.setEntry(store.acknowledgements, record.id, { baseVersion, record });
+  setAcknowledgement(store, transaction, record.id, { baseVersion, record });
 }
 
 /** Without this pull, the side effects would vanish from the screens until the next one. */

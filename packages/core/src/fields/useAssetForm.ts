@@ -24,12 +24,22 @@ export interface AssetForm<Values extends AssetValues = AssetValues> {
   submitValues(save: (values: Values) => Promise<void>): Promise<void>;
 }
 
+interface InitialTexts {
+  /** What the form shows without an edit. By default, the asset's values. */
+  initialTexts?: FieldTexts;
+  /** The texts of a draft, which count as edits where they differ. */
+  restoredTexts?: FieldTexts;
+}
+
 export function useAssetForm<Values extends AssetValues>(
   context: FieldFormContext<Values> & { hasPhoto: boolean },
-  initialTexts: FieldTexts = getFieldTexts(context.asset, context.decimalSeparator),
+  {
+    initialTexts = getFieldTexts(context.asset, context.decimalSeparator),
+    restoredTexts,
+  }: InitialTexts = {},
 ): AssetForm<Values> {
   const { control, formState, handleSubmit, setValue } = useForm<FieldTexts>({
-    defaultValues: initialTexts,
+    defaultValues: restoredTexts ?? initialTexts,
     resolver: zodResolver(createFieldTextsSchema(context)),
   });
   const texts = useWatch({ control });

@@ -26,6 +26,13 @@ export interface ReviewField {
 /** The text that the user confirmed, by field id. It counts only while the input still holds it. */
 export type Confirmations = FieldTexts;
 
+/** What the user has done in Review, apart from typing. */
+export interface ReviewProgress {
+  /** From the lines that the user chose on the photo. */
+  lineProposals: Proposal[];
+  confirmations: Confirmations;
+}
+
 export function hasLowConfidence({ confidence }: Pick<Proposal, 'confidence'>): boolean {
   return confidence < CONFIDENCE_THRESHOLD;
 }

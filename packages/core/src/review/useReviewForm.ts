@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { Analysis, Proposal, TextLine } from '../api/records';
+import type { Analysis, TextLine } from '../api/records';
 import type { AssetField, AssetValues } from '../fields/assetFields';
-import { getTrimmedText, type FieldFormContext } from '../fields/fieldTexts';
+import { getTrimmedText, type FieldFormContext, type FieldTexts } from '../fields/fieldTexts';
 import { useAssetForm, type AssetForm } from '../fields/useAssetForm';
 import { createLineProposal } from './lineProposal';
 import {
@@ -11,8 +11,8 @@ import {
   getProposedText,
   groupReviewFields,
   needsConfirmation,
-  type Confirmations,
   type ReviewField,
+  type ReviewProgress,
   type ReviewSections,
 } from './reviewFields';
 
@@ -24,6 +24,7 @@ export interface ReviewForm<Values extends AssetValues> {
   sections: ReviewSections;
   /** The flagged fields that keep Save disabled. */
   unconfirmedFields: ReviewField[];
+  progress: ReviewProgress;
   confirmField(field: AssetField): void;
   fillFromLine(field: AssetField, line: TextLine): void;
 }
@@ -31,12 +32,16 @@ export interface ReviewForm<Values extends AssetValues> {
 export function useReviewForm<Values extends AssetValues>(
   context: FieldFormContext<Values> & { hasPhoto: boolean },
   analysis: Analysis,
+  restoredInput?: ReviewProgress & { texts: FieldTexts },
 ): ReviewForm<Values> {
-  const [lineProposals, setLineProposals] = useState<Proposal[]>([]);
-  const [confirmations, setConfirmations] = useState<Confirmations>({});
+  const [lineProposals, setLineProposals] = useState(restoredInput?.lineProposals ?? []);
+  const [confirmations, setConfirmations] = useState(restoredInput?.confirmations ?? {});
   const analyzedFields = createReviewFields(analysis.proposals, context);
   const reviewFields = createReviewFields([...analysis.proposals, ...lineProposals], context);
-  const form = useAssetForm(context, getInitialReviewTexts(analyzedFields, context));
+  const form = useAssetForm(context, {
+    initialTexts: getInitialReviewTexts(analyzedFields, context),
+    restoredTexts: restoredInput?.texts,
+  });
 
   function confirmField(field: AssetField): void {
     setConfirmations({ ...confirmations, [field.id]: getTrimmedText(form.texts, field) });
@@ -55,6 +60,7 @@ export function useReviewForm<Values extends AssetValues>(
     unconfirmedFields: reviewFields.filter((reviewField) =>
       needsConfirmation(reviewField, form.texts, confirmations),
     ),
+    progress: { lineProposals, confirmations },
     confirmField,
     fillFromLine,
   };

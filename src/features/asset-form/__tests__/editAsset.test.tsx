@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { listFormDrafts } from '@/store/formDrafts';
 import {
   buildAnalysis,
   buildAsset,
@@ -13,7 +14,7 @@ import { chooseOption, fillField, pressButton } from '@/testing/userActions';
 
 async function renderEditAsset({ field, asset: assetValues, ...options } = {}) {
   const asset = buildAsset(assetValues);
-  const { server } = await renderApp({
+  const app = await renderApp({
     url: `/asset/${asset.id}/edit`,
     routes: ['asset/[id]/edit'],
     assets: [asset],
@@ -24,9 +25,9 @@ async function renderEditAsset({ field, asset: assetValues, ...options } = {}) {
   async function saveForm() {
     await pressButton('Save');
     await advanceTime();
-    return server.getRecord('assets', asset.id);
+    return app.server.getRecord('assets', asset.id);
   }
-  return { saveForm };
+  return { ...app, asset, saveForm };
 }
 
 it('stores a number typed with a decimal comma', async () => {
@@ -89,6 +90,41 @@ it('asks before it discards an edit', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('an edit that a restart interrupted', () => {
+  async function editAndRestart() {
+    const app = await renderEditAsset({ routes: ['(tabs)/index', 'asset/[id]/edit'] });
+    await fillField('Brand', 'ABB');
+    await pressButton('Library');
+    await pressButton('Nameplate photo');
+    const { getWorkspace } = await app.restartApp();
+    await pressButton('Continue');
+    return { ...app, getWorkspace };
+  }
+
+  it('continues from Inventories with its text and photo', async () => {
+    const { saveForm } = await editAndRestart();
+
+    expect(await saveForm()).toMatchObject({ brand: 'ABB', photos: [{ slot: 'nameplate' }] });
+  });
+
+  it('leaves no draft when it is saved', async () => {
+    const { getWorkspace, saveForm } = await editAndRestart();
+
+    await saveForm();
+
+    expect(listFormDrafts(getWorkspace().store)).toEqual([]);
+  });
+
+  it('returns to the saved values when it is discarded', async () => {
+    await editAndRestart();
+
+    await pressButton('Discard changes');
+    await pressButton('Discard');
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('');
+  });
 });
 
 it('switches between the photos of an asset in the viewer', async () => {

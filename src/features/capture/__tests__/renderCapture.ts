@@ -1,3 +1,4 @@
+import { getOriginalDirectory } from '@/store/photoFiles';
 import { listRecords } from '@/store/queries/records';
 import { renderApp } from '@/testing/renderApp';
 import { pressButton } from '@/testing/userActions';
@@ -12,7 +13,8 @@ export async function renderCapture(options = {}) {
   return {
     ...app,
     listSaved: (collection) => listRecords(app.getWorkspace().store, collection),
-    listPhotoFiles: () => app.dependencies.files.listFiles('photos'),
+    listPhotoFiles: () =>
+      app.dependencies.files.listFiles(getOriginalDirectory(app.getWorkspace().store)),
   };
 }
 

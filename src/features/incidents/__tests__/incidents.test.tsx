@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { getOriginalDirectory } from '@/store/photoFiles';
 import { buildAsset, buildIncident, TIMESTAMP } from '@/testing/builders';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { chooseOption, fillField, pressButton } from '@/testing/userActions';
@@ -153,14 +154,28 @@ describe('Report incident', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Say what is wrong.');
   });
 
+  it('sends the text and photo that it had before a restart', async () => {
+    const { restartApp, server } = await openReportForm();
+    await fillField('What is wrong?', 'It leaks');
+    await pressButton('Take photo');
+    await restartApp(`/asset/${pump.id}/report`);
+
+    await pressButton('Send report');
+    await advanceTime();
+
+    expect(server.listRecords('incidents')).toMatchObject([
+      { description: 'It leaks', photoKey: expect.any(String) },
+    ]);
+  });
+
   it('deletes the photo of a discarded report', async () => {
-    const { dependencies } = await openReportForm({ cameraPermission: 'denied' });
+    const { dependencies, getWorkspace } = await openReportForm({ cameraPermission: 'denied' });
     await pressButton('Library');
 
     await pressButton('Close');
     await pressButton(/^Discard/);
 
-    expect(dependencies.files.listFiles('photos')).toEqual([]);
+    expect(dependencies.files.listFiles(getOriginalDirectory(getWorkspace().store))).toEqual([]);
   });
 });
 

@@ -33,6 +33,7 @@ async function renderReview({ asset: assetValues, analysis, ...options }) {
   return {
     ...app,
     asset,
+    restartInReview: () => app.restartApp(url),
     getStoredAsset: () => app.server.getRecord('assets', asset.id),
     getStoredAnalysis: () => app.server.listRecords('analyses').at(-1),
   };
@@ -129,6 +130,56 @@ describe('a recognised line', () => {
     await fillSerialNumberFromLine({ text: '16352O1', confidence: 0.99, lowConfidenceIndexes: [] });
 
     expect(getSaveButton()).toBeDisabled();
+  });
+});
+
+describe('a review that a restart interrupted', () => {
+  const analysis = { proposals: [DOUBTFUL_SERIAL_NUMBER] };
+
+  it('keeps its typed text and its confirmations', async () => {
+    const { getStoredAsset, restartInReview } = await renderReview({ analysis });
+    await fillField('Brand', 'Crown');
+    await pressButton('Confirm serial number');
+    await restartInReview();
+
+    await pressButton('Save');
+    await advanceTime();
+
+    expect(getStoredAsset()).toMatchObject({ brand: 'Crown', serialNumber: '2W057' });
+  });
+
+  it('still needs a confirmation of a value from a recognised line', async () => {
+    const textLines = [buildTextLine({ text: '16352O1' })];
+    const { restartInReview } = await renderReview({ analysis: { textLines } });
+    await pressButton('Fill serial number from the photo');
+    await pressButton('16352O1');
+
+    await restartInReview();
+
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  it('still needs its confirmation after a newer analysis proposed another value', async () => {
+    const { asset, restartInReview, server } = await renderReview({ analysis });
+    await fillField('Brand', 'Crown');
+    const proposals = [buildProposal({ key: 'serialNumber', value: '2WO57' })];
+    server.setRecord('analyses', buildAnalysis({ assetId: asset.id, proposals }));
+    await advanceTime();
+
+    await restartInReview();
+
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  it('keeps a retaken photo', async () => {
+    const { restartInReview } = await renderReview({
+      analysis: { status: 'failed', failureReason: 'no_text' },
+    });
+    for (const name of ['Retake photo', 'Take photo', 'Done']) await pressButton(name);
+
+    await restartInReview();
+
+    expect(screen.getByRole('button', { name: /^Analyse/ })).toBeEnabled();
   });
 });
 

@@ -1,31 +1,29 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
-import { getCaptureDraft } from '@/store/captureDraft';
+import type { WorkspaceStore } from '@/store/workspaceStore';
+
+import { useWorkspaceStore } from './useWorkspaceStore';
 
 /**
- * Returns a number that increases when a second Capture screen changed the draft's content while
- * this one was covered. Discarding stale photos would delete the files of a saved asset.
+ * Returns a number that increases when a second screen changed the draft while this one was
+ * covered, so that the form can reopen from the store. `getContent` must be a stable function.
  */
-export function useDraftRevision(): number {
+export function useDraftRevision(getContent: (store: WorkspaceStore) => unknown): number {
   const store = useWorkspaceStore();
   const [revision, setRevision] = useState(0);
   const contentAtBlurRef = useRef<string>(null);
 
   useFocusEffect(
     useCallback(() => {
-      const serializeContent = (): string => {
-        const { photos = [], texts = {} } = getCaptureDraft(store) ?? {};
-        return JSON.stringify({ photos, texts });
-      };
+      const serializeContent = (): string => JSON.stringify(getContent(store));
       if (contentAtBlurRef.current !== null && contentAtBlurRef.current !== serializeContent()) {
         setRevision((current) => current + 1);
       }
       return () => {
         contentAtBlurRef.current = serializeContent();
       };
-    }, [store]),
+    }, [getContent, store]),
   );
   return revision;
 }
