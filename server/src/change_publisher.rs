@@ -2,13 +2,11 @@
 
 use std::collections::HashSet;
 
-use sea_orm::{ConnectionTrait, DatabaseConnection, DbErr};
+use sea_orm::{DatabaseConnection, DbErr};
 use tokio::sync::Mutex;
 use uuid::Uuid;
 
-use crate::{database::build_statement, notifications::Channel};
-
-const NOTIFY_SQL: &str = "SELECT pg_notify($1, id::text) FROM unnest($2::uuid[]) AS id";
+use crate::notifications::{Channel, send_notification};
 
 #[derive(Default)]
 pub struct ChangePublisher {
@@ -27,13 +25,7 @@ impl ChangePublisher {
         let workspace_ids: Vec<_> = self.pending_workspace_ids.lock().await.drain().collect();
         // Empty when the previous holder of `send_lock` has announced `workspace_id` too.
         if !workspace_ids.is_empty() {
-            let values = [
-                Channel::RecordsChanged.as_str().into(),
-                workspace_ids.into(),
-            ];
-            database
-                .execute_raw(build_statement(NOTIFY_SQL, values))
-                .await?;
+            send_notification(database, Channel::RecordsChanged, &workspace_ids).await?;
         }
         Ok(())
     }

@@ -9,6 +9,7 @@ use uuid::Uuid;
 
 use crate::{database::build_statement, workspace_map::WorkspaceMap};
 
+const NOTIFY_SQL: &str = "SELECT pg_notify($1, id::text) FROM unnest($2::uuid[]) AS id";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 /// The payload of every notification is a workspace id.
@@ -23,7 +24,7 @@ pub enum Channel {
 impl Channel {
     const ALL: [Self; 3] = [Self::RecordsChanged, Self::AccessChanged, Self::JobEnqueued];
 
-    pub fn as_str(self) -> &'static str {
+    fn as_str(self) -> &'static str {
         match self {
             Self::RecordsChanged => "records_changed",
             Self::AccessChanged => "access_changed",
@@ -32,15 +33,15 @@ impl Channel {
     }
 }
 
-/// Inside a transaction, the notification is delivered on commit.
+/// Notifies each of `workspace_ids`. Inside a transaction, that happens on commit.
 pub async fn send_notification(
     connection: &impl ConnectionTrait,
     channel: Channel,
-    workspace_id: Uuid,
+    workspace_ids: &[Uuid],
 ) -> Result<(), DbErr> {
-    let values = [channel.as_str().into(), workspace_id.to_string().into()];
+    let values = [channel.as_str().into(), workspace_ids.to_vec().into()];
     connection
-        .execute_raw(build_statement("SELECT pg_notify($1, $2)", values))
+        .execute_raw(build_statement(NOTIFY_SQL, values))
         .await?;
     Ok(())
 }

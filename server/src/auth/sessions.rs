@@ -60,7 +60,12 @@ pub async fn end_session(state: &AppState, claims: &SessionClaims) -> ApiResult<
     session::Entity::delete_by_id(claims.session_id)
         .exec(&state.database)
         .await?;
-    Ok(send_notification(&state.database, Channel::AccessChanged, claims.workspace_id).await?)
+    Ok(send_notification(
+        &state.database,
+        Channel::AccessChanged,
+        &[claims.workspace_id],
+    )
+    .await?)
 }
 
 pub fn build_session_cookie(state: &AppState, token: &str) -> anyhow::Result<Cookie<'static>> {

@@ -61,7 +61,7 @@ pub async fn enqueue_job<J: Job>(
     job: &J,
 ) -> ApiResult<()> {
     enqueue_delayed_job(connection, workspace_id, job, Duration::ZERO).await?;
-    Ok(send_notification(connection, Channel::JobEnqueued, workspace_id).await?)
+    Ok(send_notification(connection, Channel::JobEnqueued, &[workspace_id]).await?)
 }
 
 pub async fn enqueue_delayed_job<J: Job>(

@@ -1,25 +1,12 @@
 use super::support::*;
-
-async fn export_inventory(fixture: &ImportFixture) -> bytes::Bytes {
-    let request =
-        json!({ "inventoryId": fixture.inventory["id"], "format": "xlsx", "includePhotos": true });
-    let export = fixture
-        .client
-        .post("/exports", &request)
-        .await
-        .expect_json();
-    fixture.server.wait_for_jobs().await;
-    fixture
-        .client
-        .get(&format!("/exports/{}/file", get_id(&export)))
-        .await
-        .body
-}
+use crate::exports::export_file;
 
 async fn assert_import_of_export_changes_nothing(fixture: &ImportFixture) {
     let before = fixture.client.pull_changes().await;
+    let options = json!({ "includePhotos": true });
+    let file = export_file(&fixture.client, &fixture.inventory, options).await;
 
-    let import = fixture.import_file(export_inventory(fixture).await).await;
+    let import = fixture.import_file(file.body).await;
 
     let after = fixture.client.pull_changes().await;
     assert_eq!(
