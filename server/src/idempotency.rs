@@ -1,8 +1,7 @@
 //! Answers a repeated write with the response of its first attempt.
 
 use axum::{
-    RequestExt,
-    body::{Body, Bytes},
+    body::Body,
     extract::Request,
     http::{StatusCode, header},
     middleware::Next,
@@ -15,6 +14,7 @@ use sha2::{Digest, Sha256};
 
 use crate::{
     error::{ApiError, ApiResult},
+    http::extract::read_json_body,
     problem::ErrorCode,
     session_token::SessionClaims,
 };
@@ -65,7 +65,7 @@ pub async fn attach_idempotency_key(request: Request, next: Next) -> ApiResult<R
         }
     };
     let (mut parts, body) = request.into_parts();
-    let body: Bytes = Request::from_parts(parts.clone(), body).extract().await?;
+    let body = read_json_body(Request::from_parts(parts.clone(), body)).await?;
     let request_hash = Sha256::new()
         .chain_update(format!("{} {}\n", parts.method, parts.uri))
         .chain_update(&body)

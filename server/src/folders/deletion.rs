@@ -8,12 +8,11 @@ use std::collections::HashSet;
 
 use chrono::{DateTime, Utc};
 use platemark_entity::{SyncedRecord, asset, folder};
-use sea_orm::{
-    ColumnTrait, Condition, EntityTrait, QueryFilter, QuerySelect, Select, sea_query::Expr,
-};
+use sea_orm::{ColumnTrait, QueryFilter, sea_query::Expr};
 use uuid::Uuid;
 
 use super::{
+    asset_queue::{AssetQueue, select_node_assets},
     dto::Folder,
     save::{MAX_FOLDER_DEPTH, resolve_folder_id},
     tree::{Subtree, list_path_ids},
@@ -24,32 +23,48 @@ use crate::{
     error::ApiResult,
     inventories::get_editable_record,
     records::check_version,
-    write_transaction::{BATCH_SIZE, WriteTransaction},
+    write_transaction::WriteTransaction,
 };
 
 pub struct FolderDeletion {
-    pub folder_id: Uuid,
-    pub version: i32,
+    folder_id: Uuid,
+    version: i32,
     /// The assets to delete too. One that has left the folder since the user saw it is kept.
-    pub delete_asset_ids: HashSet<Uuid>,
+    delete_asset_ids: HashSet<Uuid>,
+    deleted_at: Option<DateTime<Utc>>,
+    queue: AssetQueue,
 }
 
 impl FolderDeletion {
+    pub fn new(folder_id: Uuid, version: i32, delete_asset_ids: Vec<Uuid>) -> Self {
+        Self {
+            folder_id,
+            version,
+            delete_asset_ids: delete_asset_ids.into_iter().collect(),
+            deleted_at: None,
+            queue: AssetQueue::default(),
+        }
+    }
+
     /// Every record of a deletion gets the same `deleted_at`, which is how a restore finds them. A
-    /// later batch or a repeated request therefore takes it from an asset that is already deleted.
+    /// repeated request therefore takes it from an asset that is already deleted.
     async fn choose_timestamp(
-        &self,
+        &mut self,
         transaction: &mut WriteTransaction,
         node_ids: &[Uuid],
     ) -> ApiResult<DateTime<Utc>> {
-        let deleted_asset = select_asset_batch(node_ids)
+        if let Some(deleted_at) = self.deleted_at {
+            return Ok(deleted_at);
+        }
+        let deleted_asset = select_node_assets(node_ids)
             .filter(asset::Column::Id.eq_any(self.delete_asset_ids.iter().copied()))
             // The two are equal in an asset that was deleted on its own.
             .filter(Expr::cust("deleted_at < updated_at"))
             .one(transaction)
             .await?;
         let deleted_at = deleted_asset.and_then(|asset| asset.deleted_at);
-        Ok(deleted_at.unwrap_or_else(|| transaction.allocate_timestamp()))
+        let deleted_at = deleted_at.unwrap_or_else(|| transaction.allocate_timestamp());
+        Ok(*self.deleted_at.insert(deleted_at))
     }
 
     fn edit_asset(&self, asset: &mut asset::Model, node_ids: &[Uuid], deleted_at: DateTime<Utc>) {
@@ -67,7 +82,7 @@ impl FolderDeletion {
 pub async fn delete_folder_batch(
     transaction: &mut WriteTransaction,
     access: &Access,
-    deletion: &FolderDeletion,
+    deletion: &mut FolderDeletion,
 ) -> ApiResult<Option<folder::Model>> {
     let folder =
         get_editable_record::<folder::Entity>(transaction, access, deletion.folder_id).await?;
@@ -79,18 +94,18 @@ pub async fn delete_folder_batch(
     let subtree = Subtree::load(transaction, &folder).await?;
     let node_ids = subtree.list_node_ids();
     let deleted_at = deletion.choose_timestamp(transaction, &node_ids).await?;
-    let assets = select_asset_batch(&node_ids)
-        .filter(asset::Column::DeletedAt.is_null())
-        .all(transaction)
+    let select = select_node_assets(&node_ids).filter(asset::Column::DeletedAt.is_null());
+    // Deleting first lets a concurrent repetition of the request find `deleted_at`.
+    let is_to_delete = |id: &Uuid| deletion.delete_asset_ids.contains(id);
+    let batch = deletion
+        .queue
+        .take_batch(transaction, select, is_to_delete)
         .await?;
-    let changes = AssetChange::from_edits(assets, |asset| {
+    let changes = AssetChange::from_edits(batch.assets, |asset| {
         deletion.edit_asset(asset, &node_ids, deleted_at)
     });
-    if store_asset_changes(transaction, access.user_id, changes)
-        .await?
-        .len()
-        == BATCH_SIZE
-    {
+    store_asset_changes(transaction, access.user_id, changes).await?;
+    if !batch.is_last {
         return Ok(None);
     }
     store_subtree(transaction, subtree, folder, Some(deleted_at))
@@ -102,6 +117,7 @@ pub async fn restore_folder_batch(
     transaction: &mut WriteTransaction,
     access: &Access,
     id: Uuid,
+    queue: &mut AssetQueue,
 ) -> ApiResult<Option<folder::Model>> {
     let mut folder = get_editable_record::<folder::Entity>(transaction, access, id).await?;
     let Some(deleted_at) = folder.deleted_at else {
@@ -109,16 +125,12 @@ pub async fn restore_folder_batch(
     };
 
     let subtree = Subtree::load(transaction, &folder).await?;
-    let assets = select_asset_batch(&subtree.list_node_ids())
-        .filter(asset::Column::DeletedAt.eq(deleted_at))
-        .all(transaction)
-        .await?;
-    let changes = AssetChange::from_edits(assets, |asset| asset.deleted_at = None);
-    if store_asset_changes(transaction, access.user_id, changes)
-        .await?
-        .len()
-        == BATCH_SIZE
-    {
+    let select = select_node_assets(&subtree.list_node_ids())
+        .filter(asset::Column::DeletedAt.eq(deleted_at));
+    let batch = queue.take_batch(transaction, select, |_| false).await?;
+    let changes = AssetChange::from_edits(batch.assets, |asset| asset.deleted_at = None);
+    store_asset_changes(transaction, access.user_id, changes).await?;
+    if !batch.is_last {
         return Ok(None);
     }
     folder.parent_id = find_restored_parent_id(transaction, access, &folder, &subtree).await?;
@@ -148,15 +160,6 @@ async fn find_restored_parent_id(
     };
     let parent_depth = list_path_ids(transaction, parent_id).await?.len();
     Ok((parent_depth + subtree.count_levels(folder.id) <= MAX_FOLDER_DEPTH).then_some(parent_id))
-}
-
-fn select_asset_batch(node_ids: &[Uuid]) -> Select<asset::Entity> {
-    let refers_to_node = Condition::any()
-        .add(asset::Column::FolderId.eq_any(node_ids.to_vec()))
-        .add(asset::Column::LocationId.eq_any(node_ids.to_vec()));
-    asset::Entity::find()
-        .filter(refers_to_node)
-        .limit(BATCH_SIZE as u64)
 }
 
 /// Stores `root` and the other records of `subtree` with `deleted_at`.

@@ -1,5 +1,6 @@
 //! The folders of an inventory's tree.
 
+mod asset_queue;
 mod deletion;
 pub mod dto;
 mod routes;

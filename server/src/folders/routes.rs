@@ -3,6 +3,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
+    asset_queue::AssetQueue,
     deletion::{FolderDeletion, delete_folder_batch, restore_folder_batch},
     dto::{DeleteFolderInput, Folder, FolderInput},
     save::save_folder,
@@ -48,28 +49,38 @@ async fn delete_folder(
     body: Option<Json<DeleteFolderInput>>,
 ) -> ApiResult<Response> {
     let input = body.map(|Json(input)| input).unwrap_or_default();
-    let deletion = FolderDeletion {
-        folder_id: id,
-        version: query.version,
-        delete_asset_ids: input.delete_asset_ids.into_iter().collect(),
-    };
-    loop {
-        let (mut transaction, access) = request.begin().await?;
-        match delete_folder_batch(&mut transaction, &access, &deletion).await? {
-            Some(folder) => return request.commit(transaction, Folder::from(folder)).await,
-            None => transaction.commit().await?,
+    let mut deletion = FolderDeletion::new(id, query.version, input.delete_asset_ids);
+    run_to_completion(async move {
+        loop {
+            let (mut transaction, access) = request.begin().await?;
+            match delete_folder_batch(&mut transaction, &access, &mut deletion).await? {
+                Some(folder) => return request.commit(transaction, Folder::from(folder)).await,
+                None => transaction.commit().await?,
+            }
         }
-    }
+    })
+    .await
 }
 
 /// Restores a folder and everything that was deleted with it.
 #[utoipa::path(post, path = "/folders/{id}/restore", responses((status = OK, body = Folder)))]
 async fn restore_folder(request: WriteRequest, Path(id): Path<Uuid>) -> ApiResult<Response> {
-    loop {
-        let (mut transaction, access) = request.begin().await?;
-        match restore_folder_batch(&mut transaction, &access, id).await? {
-            Some(folder) => return request.commit(transaction, Folder::from(folder)).await,
-            None => transaction.commit().await?,
+    let mut queue = AssetQueue::default();
+    run_to_completion(async move {
+        loop {
+            let (mut transaction, access) = request.begin().await?;
+            match restore_folder_batch(&mut transaction, &access, id, &mut queue).await? {
+                Some(folder) => return request.commit(transaction, Folder::from(folder)).await,
+                None => transaction.commit().await?,
+            }
         }
-    }
+    })
+    .await
+}
+
+/// A large folder outlasts the client's timeout, and a disconnection would cancel the handler.
+async fn run_to_completion(
+    write: impl Future<Output = ApiResult<Response>> + Send + 'static,
+) -> ApiResult<Response> {
+    tokio::spawn(write).await.map_err(anyhow::Error::from)?
 }

@@ -3,10 +3,8 @@
 
 use axum::{
     body::Bytes,
-    extract::{
-        FromRequest, FromRequestParts, OptionalFromRequest, Request, rejection::BytesRejection,
-    },
-    http::{StatusCode, request::Parts},
+    extract::{DefaultBodyLimit, FromRequest, FromRequestParts, OptionalFromRequest, Request},
+    http::{Method, StatusCode, request::Parts},
     response::{IntoResponse, Response},
 };
 use garde::Validate;
@@ -23,7 +21,9 @@ use crate::{
     validation::{build_nul_error, reject_nul, validate_input},
 };
 
-pub const MAX_JSON_BODY_MEGABYTES: usize = 1;
+const MAX_JSON_BODY_MEGABYTES: usize = 1;
+/// A deletion lists the ids of the records to delete with it. This holds 200,000.
+const MAX_DELETE_BODY_MEGABYTES: usize = 8;
 
 /// A request body that has passed its garde rules, or a response body. `Option<Json<T>>` also
 /// accepts an empty request body.
@@ -44,11 +44,11 @@ impl<T: DeserializeOwned + Validate<Context = ()>, S: Send + Sync> OptionalFromR
 {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, state: &S) -> ApiResult<Option<Self>> {
+    async fn from_request(request: Request, _state: &S) -> ApiResult<Option<Self>> {
         let content_type = request.headers().get(axum::http::header::CONTENT_TYPE);
         let is_json =
             content_type.is_some_and(|value| value.as_bytes().starts_with(b"application/json"));
-        let body = Bytes::from_request(request, state).await?;
+        let body = read_json_body(request).await?;
         if body.is_empty() {
             return Ok(None);
         }
@@ -80,15 +80,21 @@ impl<T: Serialize> IntoResponse for Json<T> {
     }
 }
 
-impl From<BytesRejection> for ApiError {
-    fn from(rejection: BytesRejection) -> Self {
-        if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
-            let detail =
-                format!("the request body exceeds the limit of {MAX_JSON_BODY_MEGABYTES} MB");
-            return Self::new(ErrorCode::PayloadTooLarge, detail);
+/// Reads the body without parsing it. One past the limit for the request's method answers 413.
+pub async fn read_json_body(mut request: Request) -> ApiResult<Bytes> {
+    let max_megabytes = match *request.method() {
+        Method::DELETE => MAX_DELETE_BODY_MEGABYTES,
+        _ => MAX_JSON_BODY_MEGABYTES,
+    };
+    DefaultBodyLimit::max(max_megabytes << 20).apply(&mut request);
+    let result = Bytes::from_request(request, &()).await;
+    result.map_err(|rejection| match rejection.status() {
+        StatusCode::PAYLOAD_TOO_LARGE => {
+            let detail = format!("the request body exceeds the limit of {max_megabytes} MB");
+            ApiError::new(ErrorCode::PayloadTooLarge, detail)
         }
-        Self::new(ErrorCode::MalformedRequest, rejection.body_text())
-    }
+        _ => ApiError::new(ErrorCode::MalformedRequest, rejection.body_text()),
+    })
 }
 
 /// A parameter with an empty value counts as absent.

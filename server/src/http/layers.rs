@@ -1,6 +1,6 @@
 use axum::{
     Router,
-    extract::{DefaultBodyLimit, MatchedPath, Request},
+    extract::{MatchedPath, Request},
     http::{HeaderValue, Method, Uri, header},
     middleware,
 };
@@ -14,7 +14,7 @@ use tower_http::{
     trace::TraceLayer,
 };
 
-use super::{body_drain::drain_body_after_error, extract::MAX_JSON_BODY_MEGABYTES};
+use super::body_drain::drain_body_after_error;
 use crate::{error::ApiError, idempotency::attach_idempotency_key, problem::ErrorCode};
 
 /// Adds the fallbacks and the middleware. A request passes the layers from last to first.
@@ -23,7 +23,6 @@ pub fn apply_layers(router: Router) -> Router {
         .fallback(reject_unknown_path)
         .method_not_allowed_fallback(reject_unknown_method)
         .layer(middleware::from_fn(attach_idempotency_key))
-        .layer(DefaultBodyLimit::max(MAX_JSON_BODY_MEGABYTES << 20))
         .layer(middleware::from_fn(drain_body_after_error))
         .layer(SetResponseHeaderLayer::if_not_present(
             header::CACHE_CONTROL,

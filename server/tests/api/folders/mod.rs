@@ -1,5 +1,7 @@
 mod restore;
 
+use std::time::Duration;
+
 use platemark_server::folders::MAX_FOLDER_DEPTH;
 
 use crate::support::*;
@@ -125,6 +127,49 @@ async fn deletion_with_a_stale_version_moves_no_asset() {
 
     response.assert_problem(StatusCode::CONFLICT, "version_conflict");
     assert_eq!(owner.reload_asset(&asset).await, asset);
+}
+
+#[tokio::test]
+async fn a_deletion_with_an_idempotency_key_can_name_100_000_assets() {
+    let server = TestServer::start().await;
+    let owner = &server.owner;
+    let inventory = owner.create_inventory().await;
+    let folder = owner.create_folder(&inventory, &Value::Null).await;
+    let fields = json!({ "folderId": folder["id"] });
+    let asset = owner.create_asset_in(&inventory, fields).await;
+    let mut asset_ids: Vec<_> = (1..100_000).map(Uuid::from_u128).collect();
+    asset_ids.push(get_id(&asset));
+    let path = format!("/folders/{}?version=1", get_id(&folder));
+    let request = owner
+        .build_request(Method::DELETE, &path)
+        .header("Idempotency-Key", "deletion")
+        .json(&json!({ "deleteAssetIds": asset_ids }));
+
+    send_request(request).await.expect_json();
+
+    assert!(owner.reload_asset(&asset).await["deletedAt"].is_string());
+}
+
+#[tokio::test]
+async fn a_deletion_completes_after_its_client_has_disconnected() {
+    let server = TestServer::start().await;
+    let owner = &server.owner;
+    let inventory = owner.create_inventory().await;
+    let folder = owner.create_folder(&inventory, &Value::Null).await;
+    let blocking_write = server.state.begin_write(owner.workspace_id()).await;
+    let path = format!("/folders/{}?version=1", get_id(&folder));
+    let request = owner.build_request(Method::DELETE, &path);
+
+    let result = request.timeout(Duration::from_millis(500)).send().await;
+    // A round trip, during which the server notices the disconnection.
+    owner.get("/health").await;
+    drop(blocking_write);
+
+    assert!(result.unwrap_err().is_timeout());
+    wait_until("the folder is deleted", async || {
+        server.count_rows("folders WHERE deleted_at IS NULL").await == 0
+    })
+    .await;
 }
 
 #[tokio::test]
