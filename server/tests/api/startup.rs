@@ -62,7 +62,7 @@ fn unreachable_database_gives_one_line_without_the_password() {
 
 #[tokio::test]
 async fn instances_that_start_together_migrate_without_errors() {
-    let database = TestDatabase::create_from_template("template0").await;
+    let database = TestDatabase::acquire_without_tables().await;
     let options = database.get_options();
 
     let results = futures::future::join_all((0..3).map(|_| migrate_database(&options))).await;

@@ -1,7 +1,8 @@
-//! One database for each test, copied from a migrated template.
+//! An empty database that one test has to itself.
 //!
-//! Every name starts with the date, so that a run can remove what earlier days left behind without
-//! touching a run in another checkout.
+//! A later test empties and reuses it, because `DROP DATABASE` forces a checkpoint. Every name
+//! starts with the date, so that a run can remove what earlier days left behind without touching a
+//! run in another checkout.
 
 use std::hash::{DefaultHasher, Hash, Hasher};
 
@@ -9,29 +10,84 @@ use chrono::{Days, NaiveDate, Utc};
 use platemark_server::database::{migrate_database, open_connection};
 use sqlx::{AssertSqlSafe, PgConnection, postgres::PgConnectOptions};
 use tokio::sync::OnceCell;
-use uuid::Uuid;
 
 static TEMPLATE_NAME: OnceCell<String> = OnceCell::const_new();
 
-/// Dropping it removes the database.
+/// Whether a catalogue row is newer than the last migration.
+const IS_SCHEMA_CHANGED_SQL: &str = "
+    SELECT min(age(xmin)) < (SELECT min(age(xmin)) FROM seaql_migrations) FROM (
+        SELECT xmin FROM pg_class UNION ALL SELECT xmin FROM pg_attribute
+        UNION ALL SELECT xmin FROM pg_constraint UNION ALL SELECT xmin FROM pg_trigger
+    ) AS catalog_rows";
+
+/// The locks wait for the transactions that the previous test left open.
+const DELETE_ROWS_SQL: &str = "
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid();
+    DO $$ DECLARE
+        names name[] := ARRAY(
+            SELECT tablename FROM pg_tables
+            WHERE schemaname = 'public' AND tablename NOT IN ('seaql_migrations', 'sync_epoch')
+        );
+    BEGIN
+        EXECUTE 'LOCK ' || array_to_string(names, ', ');
+        EXECUTE 'DELETE FROM ' || array_to_string(names, '; DELETE FROM ');
+    END $$";
+
 pub struct TestDatabase {
     name: String,
+    /// Holds an advisory lock on `name` until it is dropped.
+    lock_connection: PgConnection,
 }
 
 impl TestDatabase {
-    pub async fn create() -> Self {
-        Self::create_from_template(TEMPLATE_NAME.get_or_init(prepare_template).await).await
+    /// Has every table, and no rows.
+    pub async fn acquire() -> Self {
+        let template_name = TEMPLATE_NAME.get_or_init(prepare_template).await;
+        let mut database = Self::lock_free_name(template_name).await;
+        if !database.reset_for_reuse().await {
+            database.copy_template(template_name).await;
+        }
+        database
     }
 
-    pub async fn create_from_template(template_name: &str) -> Self {
-        let name = format!(
-            "{}{}",
-            get_name_prefix(Utc::now().date_naive()),
-            Uuid::new_v4().simple()
-        );
-        let sql = format!("CREATE DATABASE {name} TEMPLATE {template_name}");
-        execute_sql(&mut connect_to_cluster().await, sql).await;
-        Self { name }
+    pub async fn acquire_without_tables() -> Self {
+        let name_prefix = format!("{}unmigrated", get_name_prefix(Utc::now().date_naive()));
+        let mut database = Self::lock_free_name(&name_prefix).await;
+        database.copy_template("template0").await;
+        database
+    }
+
+    async fn lock_free_name(name_prefix: &str) -> Self {
+        let mut lock_connection = connect_to_cluster().await;
+        let mut index = 0;
+        loop {
+            let name = format!("{name_prefix}_{index}");
+            let lock = sqlx::query_scalar("SELECT pg_try_advisory_lock(hashtext($1))").bind(&name);
+            if lock.fetch_one(&mut lock_connection).await.unwrap() {
+                return Self {
+                    name,
+                    lock_connection,
+                };
+            }
+            index += 1;
+        }
+    }
+
+    /// Returns false if the database does not exist, or a test has changed its schema.
+    async fn reset_for_reuse(&self) -> bool {
+        let Ok(mut connection) = open_connection(&self.get_options()).await else {
+            return false;
+        };
+        execute_sql(&mut connection, DELETE_ROWS_SQL.to_owned()).await;
+        let query = sqlx::query_scalar::<_, bool>(IS_SCHEMA_CHANGED_SQL);
+        !query.fetch_one(&mut connection).await.unwrap()
+    }
+
+    async fn copy_template(&mut self, template_name: &str) {
+        drop_database(&mut self.lock_connection, &self.name).await;
+        let sql = format!("CREATE DATABASE {} TEMPLATE {template_name}", self.name);
+        execute_sql(&mut self.lock_connection, sql).await;
     }
 
     pub fn get_url(&self) -> String {
@@ -44,23 +100,6 @@ impl TestDatabase {
         get_cluster_options()
             .database(&self.name)
             .options([("synchronous_commit", "off")])
-    }
-}
-
-impl Drop for TestDatabase {
-    fn drop(&mut self) {
-        let name = self.name.clone();
-        // `drop` cannot await, and the test's own runtime cannot be blocked on.
-        let thread = std::thread::spawn(move || {
-            let runtime = tokio::runtime::Builder::new_current_thread()
-                .enable_all()
-                .build()
-                .unwrap();
-            runtime.block_on(async { drop_database(&mut connect_to_cluster().await, &name).await });
-        });
-        if thread.join().is_err() {
-            eprintln!("cannot drop the test database {}", self.name);
-        }
     }
 }
 

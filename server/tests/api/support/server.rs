@@ -58,7 +58,7 @@ impl TestServer {
             object_store: Arc::new(InMemory::new()),
             receipt_verifiers: build_fake_receipt_verifiers(),
         };
-        let database = Arc::new(TestDatabase::create().await);
+        let database = Arc::new(TestDatabase::acquire().await);
         let mut server = Self::start_instance(database, mailer, services, configure).await;
         server.owner = server.sign_up(OWNER_EMAIL).await;
         server
