@@ -12,6 +12,7 @@ use uuid::Uuid;
 use crate::{
     analyzer::Analyzer,
     error::ApiResult,
+    http::spool::UploadBudget,
     mail::Mailer,
     media::MediaStore,
     notifications::Notifications,
@@ -42,6 +43,7 @@ pub struct AppState {
     pub receipt_verifiers: Arc<ReceiptVerifiers>,
     pub token_keys: Arc<TokenKeys>,
     pub notifications: Arc<Notifications>,
+    pub upload_budget: Arc<UploadBudget>,
     /// Cancelling it stops the server gracefully.
     pub shutdown: CancellationToken,
     write_coordinator: Arc<WriteCoordinator>,
@@ -62,6 +64,7 @@ impl AppState {
             media: MediaStore::new(services.object_store),
             receipt_verifiers: Arc::new(services.receipt_verifiers),
             notifications: Arc::default(),
+            upload_budget: Arc::default(),
             shutdown: CancellationToken::new(),
             write_coordinator: Arc::default(),
         })

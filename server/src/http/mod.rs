@@ -7,5 +7,6 @@ pub mod health;
 mod layers;
 pub mod multipart;
 pub mod openapi;
+pub mod spool;
 
 pub use self::{dashboard::build_dashboard_router, layers::apply_layers};

@@ -31,12 +31,11 @@ pub struct ImportForm {
 
 impl ImportForm {
     pub fn parse(form: &MultipartForm<MAX_REGISTER_MEGABYTES>) -> ApiResult<Self> {
-        let file = form.get_field("file")?;
-        let file_name = file.file_name.as_deref().unwrap_or_default();
+        let file = form.get_file()?;
         Ok(Self {
             inventory_id: form.parse_field("inventoryId")?,
             file: file.content.clone(),
-            file_name: clean_text(truncate_text(file_name, MAX_SHORT_TEXT_LENGTH)),
+            file_name: clean_text(truncate_text(&file.name, MAX_SHORT_TEXT_LENGTH)),
         })
     }
 }

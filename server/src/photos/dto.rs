@@ -23,7 +23,7 @@ impl PhotoForm {
         Ok(Self {
             asset_id: form.parse_field("assetId")?,
             slot: form.parse_field("slot")?,
-            file: form.get_field("file")?.content.clone(),
+            file: form.get_file()?.content.clone(),
         })
     }
 }

@@ -16,6 +16,7 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
+    http::spool::{SpooledFile, UploadBudget},
     problem::ErrorCode,
     validation::{
         MAX_INCIDENT_DESCRIPTION_LENGTH, MAX_SHORT_TEXT_LENGTH, check_not_blank, reject_nul,
@@ -50,30 +51,41 @@ pub struct ReportForm {
 
 impl ReportForm {
     /// Fills the form from `request` and validates it. After an error it holds what was readable.
-    pub async fn read_request(&mut self, mut request: Request) -> ApiResult<()> {
+    pub async fn read_request(
+        &mut self,
+        mut request: Request,
+        budget: &UploadBudget,
+    ) -> ApiResult<()> {
         DefaultBodyLimit::max(MAX_BODY_SIZE).apply(&mut request);
         let multipart = Multipart::from_request(request, &())
             .await
             .map_err(|error| ApiError::new(ErrorCode::MalformedRequest, error.body_text()))?;
-        self.read_fields(multipart)
-            .await
-            .map_err(|error| match error.status() {
-                StatusCode::PAYLOAD_TOO_LARGE => build_photo_size_error(),
-                _ => ApiError::new(ErrorCode::MalformedRequest, error.body_text()),
-            })?;
-        self.check_fields()
+        let photo = self.read_fields(multipart).await?;
+        // A browser sends an empty part when no file is chosen.
+        let photo = photo.filter(|photo| photo.size() > 0);
+        if photo.as_ref().map_or(0, SpooledFile::size) > MAX_PHOTO_SIZE {
+            return Err(build_photo_size_error());
+        }
+        self.check_text_fields()?;
+        if let Some(photo) = photo {
+            self.photo = Some(photo.load_content(budget).await?);
+        }
+        Ok(())
     }
 
-    async fn read_fields(&mut self, mut multipart: Multipart) -> Result<(), MultipartError> {
-        while let Some(field) = multipart.next_field().await? {
+    /// Stores the text fields and returns the photo.
+    async fn read_fields(&mut self, mut multipart: Multipart) -> ApiResult<Option<SpooledFile>> {
+        let mut photo = Ok(None);
+        while let Some(field) = multipart.next_field().await.map_err(convert_error)? {
             let name = field.name().unwrap_or_default().to_owned();
             if name == "photo" {
-                // A browser sends an empty part when no file is chosen.
-                let file = read_bytes(field, MAX_PHOTO_SIZE).await?;
-                self.photo = (!file.is_empty()).then(|| file.into());
+                // An error is returned after the text fields that follow the photo are read.
+                photo = receive_photo(field).await.map(Some);
                 continue;
             }
-            let bytes = read_bytes(field, MAX_TEXT_SIZE).await?;
+            let bytes = read_bytes(field, MAX_TEXT_SIZE)
+                .await
+                .map_err(convert_error)?;
             // A browser counts a line break as one character, and sends it as two.
             let text = String::from_utf8_lossy(&bytes).trim().replace("\r\n", "\n");
             match name.as_str() {
@@ -84,18 +96,26 @@ impl ReportForm {
                 _ => {}
             }
         }
-        Ok(())
+        photo
     }
 
-    fn check_fields(&self) -> ApiResult<()> {
-        if self.photo.as_ref().map_or(0, Bytes::len) > MAX_PHOTO_SIZE {
-            return Err(build_photo_size_error());
-        }
+    fn check_text_fields(&self) -> ApiResult<()> {
         let contact = self.reporter_contact.as_deref().unwrap_or_default();
         reject_nul(&self.description, "description")?;
         reject_nul(contact, "reporterContact")?;
         validate_input(self)
     }
+}
+
+/// Stops at the first chunk past `MAX_PHOTO_SIZE`, which reveals an excess.
+async fn receive_photo(mut field: Field<'_>) -> ApiResult<SpooledFile> {
+    let mut photo = SpooledFile::create()?;
+    while photo.size() <= MAX_PHOTO_SIZE
+        && let Some(chunk) = field.chunk().await.map_err(convert_error)?
+    {
+        photo.append_chunk(&chunk).await?;
+    }
+    Ok(photo)
 }
 
 /// Reads `field` to its end and keeps at most `max_size + 1` bytes, which reveals an excess.
@@ -106,6 +126,13 @@ async fn read_bytes(mut field: Field<'_>, max_size: usize) -> Result<Vec<u8>, Mu
         bytes.extend_from_slice(&chunk[..chunk.len().min(free_size)]);
     }
     Ok(bytes)
+}
+
+fn convert_error(error: MultipartError) -> ApiError {
+    match error.status() {
+        StatusCode::PAYLOAD_TOO_LARGE => build_photo_size_error(),
+        _ => ApiError::new(ErrorCode::MalformedRequest, error.body_text()),
+    }
 }
 
 fn build_photo_size_error() -> ApiError {

@@ -71,7 +71,7 @@ async fn post_public_incident(
     request: Request,
 ) -> Page {
     let mut form = ReportForm::default();
-    let validation = form.read_request(request).await;
+    let validation = form.read_request(request, &state.upload_budget).await;
     let asset = match resolve_token(&state.database, &token).await {
         Ok(LabelTarget::Asset(asset)) => asset,
         Ok(LabelTarget::Deleted) => return render_deleted_page(),

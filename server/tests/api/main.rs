@@ -33,4 +33,5 @@ mod startup;
 mod statistics;
 mod sync;
 mod tree_examples;
+mod upload_budget;
 mod vision;
