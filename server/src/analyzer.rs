@@ -7,6 +7,8 @@ use async_trait::async_trait;
 use platemark_nameplate::{AnalysisInput, AnalysisOutput, NameplateReader};
 use tokio::sync::Mutex;
 
+use crate::low_priority::{run_at_low_priority, spawn_at_low_priority};
+
 #[async_trait]
 pub trait Analyzer: Send + Sync {
     async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput>;
@@ -25,13 +27,15 @@ impl NameplateAnalyzer {
         thread_count: Option<NonZeroUsize>,
     ) -> anyhow::Result<Self> {
         let thread_count = thread_count.map_or_else(std::thread::available_parallelism, Ok)?;
+        // Loading starts the threads that analyse.
         let reader =
-            NameplateReader::load(model_directory, thread_count.get()).with_context(|| {
-                format!(
-                    "cannot load the models in OCR_MODEL_DIRECTORY {}",
-                    model_directory.display()
-                )
-            })?;
+            run_at_low_priority(|| NameplateReader::load(model_directory, thread_count.get()))
+                .with_context(|| {
+                    format!(
+                        "cannot load the models in OCR_MODEL_DIRECTORY {}",
+                        model_directory.display()
+                    )
+                })?;
         Ok(Self {
             reader: Arc::new(Mutex::new(reader)),
         })
@@ -42,6 +46,6 @@ impl NameplateAnalyzer {
 impl Analyzer for NameplateAnalyzer {
     async fn analyze(&self, input: AnalysisInput) -> anyhow::Result<AnalysisOutput> {
         let reader = Arc::clone(&self.reader).lock_owned().await;
-        Ok(tokio::task::spawn_blocking(move || reader.analyze(&input)).await??)
+        Ok(spawn_at_low_priority(move || reader.analyze(&input)).await??)
     }
 }

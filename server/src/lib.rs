@@ -10,6 +10,7 @@ pub mod error;
 pub mod http;
 pub mod idempotency;
 pub mod jobs;
+pub mod low_priority;
 pub mod mail;
 pub mod media;
 pub mod notifications;

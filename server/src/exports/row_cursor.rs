@@ -1,8 +1,10 @@
 //! Reads a query's rows in batches, for a blocking thread.
 
-use std::{sync::Arc, vec};
+use std::{marker::PhantomData, sync::Arc, vec};
 
-use sea_orm::{ConnectionTrait, DatabaseTransaction, DbErr, FromQueryResult, Statement};
+use sea_orm::{
+    ConnectionTrait, DatabaseTransaction, DbErr, FromQueryResult, QueryResult, Statement,
+};
 use tokio::{runtime::Handle, task::JoinHandle};
 use uuid::Uuid;
 
@@ -15,11 +17,13 @@ const FETCH_ROW_COUNT: usize = 1_000;
 pub struct RowCursor<Row> {
     transaction: Arc<DatabaseTransaction>,
     name: String,
-    batch: vec::IntoIter<Row>,
-    next_batch: Option<JoinHandle<Result<Vec<Row>, DbErr>>>,
+    /// Rows are decoded on the caller's thread, which has a lower priority than tokio's.
+    batch: vec::IntoIter<QueryResult>,
+    next_batch: Option<JoinHandle<Result<Vec<QueryResult>, DbErr>>>,
+    row_type: PhantomData<Row>,
 }
 
-impl<Row: FromQueryResult + Send + 'static> RowCursor<Row> {
+impl<Row: FromQueryResult> RowCursor<Row> {
     pub fn open(
         transaction: &Arc<DatabaseTransaction>,
         mut query: Statement,
@@ -32,6 +36,7 @@ impl<Row: FromQueryResult + Send + 'static> RowCursor<Row> {
             name,
             batch: vec::IntoIter::default(),
             next_batch: None,
+            row_type: PhantomData,
         };
         cursor.start_fetch();
         Ok(cursor)
@@ -40,7 +45,7 @@ impl<Row: FromQueryResult + Send + 'static> RowCursor<Row> {
     fn start_fetch(&mut self) {
         let transaction = Arc::clone(&self.transaction);
         let statement = build_statement(format!("FETCH {FETCH_ROW_COUNT} FROM {}", self.name), []);
-        let fetch = async move { Row::find_by_statement(statement).all(&*transaction).await };
+        let fetch = async move { transaction.query_all_raw(statement).await };
         self.next_batch = Some(tokio::spawn(fetch));
     }
 
@@ -53,11 +58,14 @@ impl<Row: FromQueryResult + Send + 'static> RowCursor<Row> {
                 self.start_fetch();
             }
         }
-        Ok(self.batch.next())
+        let row = self.batch.next();
+        Ok(row
+            .map(|row| Row::from_query_result(&row, ""))
+            .transpose()?)
     }
 }
 
-impl<Row: FromQueryResult + Send + 'static> Iterator for RowCursor<Row> {
+impl<Row: FromQueryResult> Iterator for RowCursor<Row> {
     type Item = anyhow::Result<Row>;
 
     fn next(&mut self) -> Option<Self::Item> {

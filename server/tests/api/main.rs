@@ -23,6 +23,7 @@ mod jobs;
 mod labels;
 mod live;
 mod locations;
+mod low_priority;
 mod media_failures;
 mod members;
 mod photos;

@@ -10,7 +10,7 @@ use platemark_reports::{
     pdf::Fonts,
 };
 use sea_orm::ConnectionTrait;
-use tokio::{sync::watch, task::spawn_blocking};
+use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::{observations::load_observation_rows, report::load_report};
@@ -20,6 +20,7 @@ use crate::{
     database::begin_snapshot,
     error::{ApiError, ApiResult},
     exports::output::{FileType, ReportOutput, WrittenReport},
+    low_priority::spawn_at_low_priority,
     state::AppState,
 };
 
@@ -69,11 +70,11 @@ pub async fn write_audit_report(
     let task = match export.format {
         ExportFormat::Pdf => {
             let font_directory = state.settings.font_directory.clone();
-            spawn_blocking(move || write_pdf_file(&report, &font_directory, output))
+            spawn_at_low_priority(move || write_pdf_file(&report, &font_directory, output))
         }
         ExportFormat::Xlsx => {
             let rows = load_observation_rows(&snapshot, export, audit_id, &node_names).await?;
-            spawn_blocking(move || write_workbook_file(&report, &rows, output))
+            spawn_at_low_priority(move || write_workbook_file(&report, &rows, output))
         }
     };
     snapshot.commit().await?;

@@ -28,7 +28,7 @@ pub struct SnapshotSource {
 }
 
 impl SnapshotSource {
-    fn read_rows<Record: FromQueryResult + Send + 'static, Row: 'static>(
+    fn read_rows<Record: FromQueryResult + 'static, Row: 'static>(
         &self,
         sql: &str,
         convert_record: fn(Record, &Self) -> Row,

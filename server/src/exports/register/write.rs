@@ -19,6 +19,7 @@ use crate::{
     database::begin_snapshot,
     error::{ApiError, ApiResult},
     exports::output::{FileType, ReportOutput, WrittenReport},
+    low_priority::spawn_at_low_priority,
     problem::ErrorCode,
     state::AppState,
 };
@@ -67,9 +68,8 @@ pub async fn write_register(
         progress: output.progress,
     };
     let font_directory = state.settings.font_directory.clone();
-    let task = tokio::task::spawn_blocking(move || {
-        write_file(&register, &source, &font_directory, output.file)
-    });
+    let task =
+        spawn_at_low_priority(move || write_file(&register, &source, &font_directory, output.file));
     let file_type = task
         .await
         .map_err(anyhow::Error::from)?
