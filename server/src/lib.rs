@@ -114,6 +114,7 @@ pub fn build_job_registry() -> JobRegistry {
         .register_cleanup(imports::remove_expired_imports)
         .register_cleanup(jobs::remove_expired_rows)
         .register_cleanup(media::uploads::remove_expired_uploads)
+        .register_periodic_task(search::merge_search_index, search::INDEX_MERGE_INTERVAL)
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -10,7 +10,7 @@ use tracing_subscriber::EnvFilter;
 
 use crate::{
     build_job_registry,
-    jobs::{run_cleanups_periodically, run_worker},
+    jobs::{run_tasks_periodically, run_worker},
     state::AppState,
 };
 
@@ -47,7 +47,7 @@ pub async fn run_server(
     tokio::select! {
         (result, ()) = requests_and_jobs => result?,
         () = state.notifications.run_listener(&state.database) => {}
-        () = run_cleanups_periodically(&state, &registry) => {}
+        () = run_tasks_periodically(&state, &registry) => {}
         () = shutdown_deadline => tracing::warn!("requests were still open after {SHUTDOWN_TIMEOUT:?}"),
     }
     Ok(())

@@ -24,7 +24,9 @@ pub struct Model {
     pub serial_number_key: String,
     pub brand_key: String,
     pub model_key: String,
-    /// The sort keys of `barcode`, `capturedAt` and each `customFields.<key>` that has a value.
+    pub barcode_key: String,
+    pub captured_at_key: String,
+    /// The sort key of each `customFields.<key>` that has a value.
     pub unindexed_keys: Json,
 }
 

@@ -21,6 +21,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("0006_imports"),
     include_migration!("0008_purchases"),
     include_migration!("0009_audits"),
+    include_migration!("0010_sort_indexes"),
 ];
 
 #[derive(Clone, Copy, Hash)]

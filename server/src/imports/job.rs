@@ -22,7 +22,6 @@ use crate::{
     inventories::get_active_inventory,
     jobs::{Job, JobContext, enqueue_delayed_job},
     problem::ErrorCode,
-    search::maintain_search_index,
     write_transaction::{BATCH_SIZE, WriteTransaction},
 };
 
@@ -46,10 +45,7 @@ impl Job for ImportJob {
         let Some(import) = self.claim_import(context).await? else {
             return Ok(());
         };
-        let failure_reason = tokio::select! {
-            result = self.import_remaining_rows(context, import) => result?,
-            Err(error) = maintain_search_index(&context.state.database) => return Err(error.into()),
-        };
+        let failure_reason = self.import_remaining_rows(context, import).await?;
         self.finish_import(context, failure_reason).await
     }
 

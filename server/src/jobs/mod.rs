@@ -1,6 +1,7 @@
 //! Background jobs: rows in PostgreSQL that tokio tasks claim under a lease.
 
 mod cleanup;
+mod periodic;
 mod queue;
 mod registry;
 mod worker;
@@ -11,7 +12,8 @@ use uuid::Uuid;
 
 use self::queue::Lease;
 pub use self::{
-    cleanup::{remove_expired_rows, run_cleanups, run_cleanups_periodically},
+    cleanup::remove_expired_rows,
+    periodic::{run_tasks_once, run_tasks_periodically},
     queue::{enqueue_delayed_job, enqueue_job},
     registry::JobRegistry,
     worker::run_worker,

@@ -1,6 +1,6 @@
-//! The job kinds and clean-ups that an instance runs.
+//! The job kinds and periodic tasks that an instance runs.
 
-use std::{collections::HashMap, sync::Arc};
+use std::{collections::HashMap, sync::Arc, time::Duration};
 
 use futures::{FutureExt, future::BoxFuture};
 use serde_json::Value;
@@ -11,7 +11,15 @@ use crate::state::AppState;
 
 pub(super) type JobFunction =
     for<'a> fn(&'a Value, &'a JobContext) -> BoxFuture<'a, anyhow::Result<()>>;
-type Cleanup = Box<dyn Fn(AppState) -> BoxFuture<'static, anyhow::Result<()>> + Send + Sync>;
+type TaskFunction = Box<dyn Fn(AppState) -> BoxFuture<'static, anyhow::Result<()>> + Send + Sync>;
+
+const CLEANUP_INTERVAL: Duration = Duration::from_mins(15);
+
+pub(super) struct PeriodicTask {
+    pub run: TaskFunction,
+    /// The pause before each run.
+    pub interval: Duration,
+}
 
 /// A [`Job`] implementation with its type erased.
 #[derive(Clone)]
@@ -25,7 +33,7 @@ pub(super) struct JobHandler {
 #[derive(Default)]
 pub struct JobRegistry {
     pub(super) handlers: HashMap<&'static str, JobHandler>,
-    pub(super) cleanups: Vec<Cleanup>,
+    pub(super) periodic_tasks: Vec<PeriodicTask>,
 }
 
 impl JobRegistry {
@@ -44,14 +52,22 @@ impl JobRegistry {
         self
     }
 
-    /// Every instance runs `cleanup` periodically, so it must be idempotent.
-    pub fn register_cleanup<F>(mut self, cleanup: fn(AppState) -> F) -> Self
+    /// Every instance runs `task`, so it must be idempotent.
+    pub fn register_periodic_task<F>(mut self, task: fn(AppState) -> F, interval: Duration) -> Self
     where
         F: Future<Output = anyhow::Result<()>> + Send + 'static,
     {
-        self.cleanups
-            .push(Box::new(move |state| cleanup(state).boxed()));
+        let run = Box::new(move |state| task(state).boxed());
+        self.periodic_tasks.push(PeriodicTask { run, interval });
         self
+    }
+
+    /// `register_periodic_task` with `CLEANUP_INTERVAL`.
+    pub fn register_cleanup<F>(self, cleanup: fn(AppState) -> F) -> Self
+    where
+        F: Future<Output = anyhow::Result<()>> + Send + 'static,
+    {
+        self.register_periodic_task(cleanup, CLEANUP_INTERVAL)
     }
 
     pub(super) fn list_kinds_with_capacity(&self) -> Vec<String> {

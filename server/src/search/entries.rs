@@ -14,9 +14,6 @@ use crate::{
     write_transaction::{BATCH_SIZE, WriteTransaction},
 };
 
-pub const BARCODE_KEY_NAME: &str = "barcode";
-pub const CAPTURED_AT_KEY_NAME: &str = "capturedAt";
-
 pub fn format_custom_key_name(field_key: &str) -> String {
     format!("customFields.{field_key}")
 }
@@ -72,6 +69,11 @@ fn build_entry(asset: &asset::Model) -> search_entry::Model {
         serial_number_key: build_key(asset.serial_number.as_deref()),
         brand_key: build_key(asset.brand.as_deref()),
         model_key: build_key(asset.model.as_deref()),
+        barcode_key: build_key(asset.barcode.as_deref()),
+        captured_at_key: asset.captured_at.map_or_else(
+            || BLANK_KEY.to_owned(),
+            |time| time.to_rfc3339_opts(SecondsFormat::Secs, true),
+        ),
         unindexed_keys: build_unindexed_keys(asset),
     }
 }
@@ -95,22 +97,13 @@ fn build_search_text(asset: &asset::Model) -> String {
 }
 
 fn build_unindexed_keys(asset: &asset::Model) -> Value {
-    let barcode_key = asset.barcode.as_deref().and_then(build_text_key);
-    let captured_at_key = asset
-        .captured_at
-        .map(|time| time.to_rfc3339_opts(SecondsFormat::Secs, true));
-    let custom_keys = asset.custom_fields.0.iter().map(|(field_key, value)| {
+    let fields = asset.custom_fields.0.iter();
+    let keys = fields.filter_map(|(field_key, value)| {
         let sort_key = match value {
-            FieldValue::Text(text) => build_text_key(text),
-            FieldValue::Number(number) => Some(build_number_key(*number)),
+            FieldValue::Text(text) => build_text_key(text)?,
+            FieldValue::Number(number) => build_number_key(*number),
         };
-        (format_custom_key_name(field_key), sort_key)
+        Some((format_custom_key_name(field_key), sort_key))
     });
-    custom_keys
-        .chain([
-            (BARCODE_KEY_NAME.to_owned(), barcode_key),
-            (CAPTURED_AT_KEY_NAME.to_owned(), captured_at_key),
-        ])
-        .filter_map(|(name, sort_key)| Some((name, sort_key?)))
-        .collect()
+    keys.collect()
 }

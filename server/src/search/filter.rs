@@ -28,10 +28,16 @@ const TO_REVIEW_SQL: &str = "
     )";
 
 pub struct FilterConditions {
+    /// The inventories in `scope`.
+    pub inventory_ids: Vec<Uuid>,
+    /// The location that `scope` is limited to.
+    pub location_id: Option<Uuid>,
     /// Selects the inventories that the caller may view, or the requested inventory or location.
     pub scope: Condition,
-    /// Selects the matches within `scope`.
+    /// Selects the matches within `scope`. Empty when every entry matches.
     pub criteria: Condition,
+    /// Whether `criteria` reads no column but the search text.
+    pub is_text_only: bool,
 }
 
 impl FilterConditions {
@@ -41,20 +47,23 @@ impl FilterConditions {
         filter: AssetFilter,
     ) -> ApiResult<Self> {
         validate_input(&filter)?;
-        let scope = load_scope(connection, access, &filter).await?;
+        let inventory_ids = list_inventory_ids(connection, access, filter.inventory_id).await?;
+        let scope = load_scope(connection, access, &inventory_ids, filter.location_id).await?;
         let folder_condition = load_folder_condition(connection, access, filter.folder_id).await?;
-        let criteria = Condition::all()
+        let review_condition = filter
+            .to_review
+            .then(|| build_to_review_condition(access.workspace.id));
+        let field_criteria = build_field_condition(&filter)
             .add_option(folder_condition)
-            .add(build_query_condition(
-                filter.query.as_deref().unwrap_or_default(),
-            ))
-            .add_option(
-                filter
-                    .to_review
-                    .then(|| build_to_review_condition(access.workspace.id)),
-            )
-            .add(build_field_condition(filter));
-        Ok(Self { scope, criteria })
+            .add_option(review_condition);
+        let text_condition = build_query_condition(&filter.query.unwrap_or_default());
+        Ok(Self {
+            inventory_ids,
+            location_id: filter.location_id,
+            scope,
+            is_text_only: field_criteria.is_empty(),
+            criteria: field_criteria.add_option(text_condition),
+        })
     }
 }
 
@@ -90,21 +99,21 @@ pub fn build_to_review_condition(workspace_id: Uuid) -> Expr {
 async fn load_scope(
     connection: &impl ConnectionTrait,
     access: &Access,
-    filter: &AssetFilter,
+    inventory_ids: &[Uuid],
+    location_id: Option<Uuid>,
 ) -> ApiResult<Condition> {
-    let inventory_ids = list_inventory_ids(connection, access, filter.inventory_id).await?;
     // Only `=` lets PostgreSQL read the index on `inventory_id` in sort order.
-    let inventory_condition = match inventory_ids[..] {
+    let inventory_condition = match *inventory_ids {
         [inventory_id] => Column::InventoryId.eq(inventory_id),
-        _ => Column::InventoryId.eq_any(inventory_ids),
+        _ => Column::InventoryId.eq_any(inventory_ids.to_vec()),
     };
-    if let Some(id) = filter.location_id {
+    if let Some(id) = location_id {
         get_record::<location::Entity>(connection, access, id).await?;
     }
     Ok(Condition::all()
         .add(Column::WorkspaceId.eq(access.workspace.id))
         .add(inventory_condition)
-        .add_option(filter.location_id.map(|id| Column::NodeId.eq(id))))
+        .add_option(location_id.map(|id| Column::NodeId.eq(id))))
 }
 
 async fn load_folder_condition(
@@ -121,16 +130,16 @@ async fn load_folder_condition(
 }
 
 /// A query of separators alone, such as `%`, matches nothing. No term holds a `LIKE` wildcard.
-fn build_query_condition(query: &str) -> Condition {
+fn build_query_condition(query: &str) -> Option<Expr> {
     let terms = parse_search_terms(query);
     if terms.is_empty() && !query.trim().is_empty() {
-        return Condition::all().add(Expr::value(false));
+        return Some(Expr::value(false));
     }
     let matches = terms.iter().map(|term| Column::SearchText.contains(term));
-    matches.fold(Condition::all(), Condition::add)
+    matches.reduce(sea_orm::ExprTrait::and)
 }
 
-fn build_field_condition(filter: AssetFilter) -> Condition {
+fn build_field_condition(filter: &AssetFilter) -> Condition {
     let serial_number_condition = filter.has_serial_number.map(|has_serial_number| {
         if has_serial_number {
             Column::SerialNumberKey.ne(BLANK_KEY)
@@ -139,10 +148,16 @@ fn build_field_condition(filter: AssetFilter) -> Condition {
         }
     });
     Condition::all()
-        .add_option(filter.type_ids.map(|ids| Column::TypeId.eq_any(ids)))
+        .add_option(
+            filter
+                .type_ids
+                .clone()
+                .map(|ids| Column::TypeId.eq_any(ids)),
+        )
         .add_option(
             filter
                 .conditions
+                .clone()
                 .map(|values| Column::Condition.is_in(values)),
         )
         .add_option(serial_number_condition)

@@ -1,185 +1,114 @@
-//! Turns the sort parameters into an expression on `search_entries`.
+//! Turns the sort parameters and the cursor into the segments that remain to be read.
 
-use chrono::{DateTime, Utc};
-use platemark_entity::{asset_type, folder, inventory, location, search_entry::Column};
-use sea_orm::{
-    ConnectionTrait, EntityTrait, ExprTrait, Order, QueryFilter, QuerySelect,
-    sea_query::{Expr, SelectStatement},
-};
-use serde_json::{Map, Value};
+use platemark_entity::search_entry::Column;
+use sea_orm::{ColumnTrait, ConnectionTrait, Order};
 use uuid::Uuid;
 
 use super::{
-    cursor::Cursor,
+    cursor::{Cursor, build_cursor_error},
     dto::{AssetSort, PageQuery, SortDirection},
-    entries::{BARCODE_KEY_NAME, CAPTURED_AT_KEY_NAME, format_custom_key_name},
-    sort_keys::{BLANK_KEY, build_text_key},
+    filter::FilterConditions,
+    groups::Groups,
+    segment::{Segment, SortKey},
+    sort_keys::BLANK_KEY,
 };
 use crate::error::{ApiError, ApiResult};
 
-/// The name under which a query selects `SortOrder::build_key`.
-pub const KEY_ALIAS: &str = "sort_key";
-
-enum SortKey {
-    Timestamp(Column),
-    Text(Column),
-    /// A property of `unindexed_keys`.
-    Unindexed(String),
-    /// The name of the record that a column refers to, given as sort keys by record id.
-    Reference(Column, Map<String, Value>),
-}
-
-/// Orders by a key, and then by `asset_id`.
-pub struct SortOrder {
-    key: SortKey,
-    direction: SortDirection,
-}
-
-impl SortOrder {
-    pub async fn load(
-        connection: &impl ConnectionTrait,
-        workspace_id: Uuid,
-        query: &PageQuery,
-    ) -> ApiResult<Self> {
-        let default_direction = match query.sort {
-            AssetSort::CreatedAt | AssetSort::UpdatedAt | AssetSort::CapturedAt => {
-                SortDirection::Desc
-            }
-            _ => SortDirection::Asc,
-        };
-        Ok(Self {
-            key: load_sort_key(connection, workspace_id, query).await?,
-            direction: query.direction.unwrap_or(default_direction),
-        })
-    }
-
-    pub fn has_index(&self) -> bool {
-        matches!(self.key, SortKey::Timestamp(_) | SortKey::Text(_))
-    }
-
-    pub fn build_key(&self) -> Expr {
-        let (keys, name) = match &self.key {
-            SortKey::Timestamp(column) | SortKey::Text(column) => return Expr::col(*column),
-            SortKey::Unindexed(name) => (Expr::col(Column::UnindexedKeys), Expr::value(name)),
-            SortKey::Reference(column, keys) => {
-                (Expr::value(Value::from(keys.clone())), Expr::col(*column))
-            }
-        };
-        // Assets without a value come last in both directions.
-        let missing_key = Expr::value(match self.direction {
-            SortDirection::Asc => BLANK_KEY,
-            SortDirection::Desc => "",
-        });
-        Expr::cust_with_exprs(
-            r#"coalesce($1 ->> $2::text, $3) COLLATE "C""#,
-            [keys, name, missing_key],
-        )
-    }
-
-    pub fn apply_order(&self, select: &mut SelectStatement) {
-        let order = match self.direction {
-            SortDirection::Asc => Order::Asc,
-            SortDirection::Desc => Order::Desc,
-        };
-        select
-            .order_by(KEY_ALIAS, order.clone())
-            .order_by(Column::AssetId, order);
-    }
-
-    /// Runs `select`, which has the columns `asset_id` and `KEY_ALIAS`.
-    pub async fn read_cursors(
-        &self,
-        connection: &impl ConnectionTrait,
-        select: &SelectStatement,
-    ) -> ApiResult<Vec<Cursor>> {
-        let mut cursors = Vec::new();
-        for row in connection.query_all(select).await? {
-            let key_text = match self.key {
-                SortKey::Timestamp(_) => {
-                    row.try_get_by::<DateTime<Utc>, _>(KEY_ALIAS)?.to_rfc3339()
-                }
-                _ => row.try_get_by(KEY_ALIAS)?,
-            };
-            let asset_id = row.try_get_by("asset_id")?;
-            cursors.push(Cursor { asset_id, key_text });
-        }
-        Ok(cursors)
-    }
-
-    /// Selects the entries that follow `cursor_text`.
-    pub fn build_cursor_condition(&self, cursor_text: &str) -> ApiResult<Expr> {
-        let build_error =
-            || ApiError::invalid_field("cursor", "is not a nextCursor of this sort order");
-        let cursor = Cursor::decode(cursor_text).ok_or_else(build_error)?;
-        let cursor_key = match self.key {
-            SortKey::Timestamp(_) => Expr::value(
-                DateTime::parse_from_rfc3339(&cursor.key_text).map_err(|_| build_error())?,
-            ),
-            _ => Expr::value(cursor.key_text),
-        };
-        let position = Expr::tuple([self.build_key(), Expr::col(Column::AssetId)]);
-        let cursor_position = Expr::tuple([cursor_key, Expr::value(cursor.asset_id)]);
-        Ok(match self.direction {
-            SortDirection::Asc => position.gt(cursor_position),
-            SortDirection::Desc => position.lt(cursor_position),
-        })
-    }
-}
-
-async fn load_sort_key(
+/// Returns the parts of the order that follow the cursor of `query`, first to last.
+pub async fn load_segments(
     connection: &impl ConnectionTrait,
     workspace_id: Uuid,
+    conditions: &FilterConditions,
     query: &PageQuery,
-) -> ApiResult<SortKey> {
+) -> ApiResult<Vec<Segment>> {
+    let cursor = query.cursor.as_deref();
+    let cursor = cursor
+        .map(|text| Cursor::decode(text).ok_or_else(build_cursor_error))
+        .transpose()?;
+    let cursor = cursor.as_ref();
+    let all_entries = Segment::new(get_sort_key(query)?, get_order(query));
+    let inventory_ids = &conditions.inventory_ids;
+    let mut groups = match query.sort {
+        AssetSort::Type => Groups::load_types(connection, workspace_id).await?,
+        AssetSort::Location if conditions.location_id.is_none() => {
+            Groups::load_nodes(connection, inventory_ids).await?
+        }
+        AssetSort::Inventory => Groups::load_inventories(connection, inventory_ids).await?,
+        _ => return list_key_segments(all_entries, cursor),
+    };
+    if all_entries.order == Order::Desc {
+        groups.ids.reverse();
+    }
+    list_group_segments(all_entries, groups, cursor)
+}
+
+fn get_order(query: &PageQuery) -> Order {
+    match (query.direction, query.sort) {
+        (Some(SortDirection::Desc), _)
+        | (None, AssetSort::CreatedAt | AssetSort::UpdatedAt | AssetSort::CapturedAt) => {
+            Order::Desc
+        }
+        _ => Order::Asc,
+    }
+}
+
+/// For a type, location or inventory, this is the key within one of them.
+fn get_sort_key(query: &PageQuery) -> ApiResult<SortKey> {
     Ok(match query.sort {
-        AssetSort::CreatedAt => SortKey::Timestamp(Column::CreatedAt),
+        AssetSort::CreatedAt | AssetSort::Type | AssetSort::Location | AssetSort::Inventory => {
+            SortKey::Timestamp(Column::CreatedAt)
+        }
         AssetSort::UpdatedAt => SortKey::Timestamp(Column::UpdatedAt),
+        AssetSort::CapturedAt => SortKey::Text(Column::CapturedAtKey),
         AssetSort::Name => SortKey::Text(Column::NameKey),
         AssetSort::Tag => SortKey::Text(Column::TagKey),
         AssetSort::SerialNumber => SortKey::Text(Column::SerialNumberKey),
         AssetSort::Brand => SortKey::Text(Column::BrandKey),
         AssetSort::Model => SortKey::Text(Column::ModelKey),
+        AssetSort::Barcode => SortKey::Text(Column::BarcodeKey),
         AssetSort::Condition => SortKey::Text(Column::ConditionKey),
-        AssetSort::Barcode => SortKey::Unindexed(BARCODE_KEY_NAME.to_owned()),
-        AssetSort::CapturedAt => SortKey::Unindexed(CAPTURED_AT_KEY_NAME.to_owned()),
-        AssetSort::CustomField => match &query.field_key {
-            Some(field_key) => SortKey::Unindexed(format_custom_key_name(field_key)),
-            None => {
-                return Err(ApiError::invalid_field(
-                    "fieldKey",
-                    "is required when sort is customField",
-                ));
-            }
-        },
-        AssetSort::Type => {
-            let keys = load_name_keys::<asset_type::Entity>(connection, workspace_id).await?;
-            SortKey::Reference(Column::TypeId, keys)
-        }
-        AssetSort::Inventory => {
-            let keys = load_name_keys::<inventory::Entity>(connection, workspace_id).await?;
-            SortKey::Reference(Column::InventoryId, keys)
-        }
-        AssetSort::Location => {
-            let mut keys = load_name_keys::<location::Entity>(connection, workspace_id).await?;
-            keys.extend(load_name_keys::<folder::Entity>(connection, workspace_id).await?);
-            SortKey::Reference(Column::NodeId, keys)
+        AssetSort::CustomField => {
+            SortKey::CustomField(query.field_key.clone().ok_or_else(|| {
+                ApiError::invalid_field("fieldKey", "is required when sort is customField")
+            })?)
         }
     })
 }
 
-async fn load_name_keys<E: EntityTrait>(
-    connection: &impl ConnectionTrait,
-    workspace_id: Uuid,
-) -> ApiResult<Map<String, Value>> {
-    let names: Vec<(Uuid, String)> = E::find()
-        .select_only()
-        .exprs([Expr::col("id"), Expr::col("name")])
-        .filter(Expr::col("workspace_id").eq(workspace_id))
-        .into_tuple()
-        .all(connection)
-        .await?;
-    let keys = names
-        .iter()
-        .map(|(id, name)| (id.to_string(), build_text_key(name).into()));
-    Ok(keys.collect())
+/// Assets without a value come last, but a descending index scan would return them first.
+fn list_key_segments(all_entries: Segment, cursor: Option<&Cursor>) -> ApiResult<Vec<Segment>> {
+    let (SortKey::Text(column), Order::Desc) = (&all_entries.key, &all_entries.order) else {
+        return Ok(vec![all_entries.start_after(cursor)?]);
+    };
+    let with_value = all_entries.narrow(column.lt(BLANK_KEY));
+    let without_value = all_entries.narrow(column.eq(BLANK_KEY));
+    if cursor.is_some_and(|cursor| cursor.key_text == BLANK_KEY) {
+        return Ok(vec![without_value.start_after(cursor)?]);
+    }
+    Ok(vec![with_value.start_after(cursor)?, without_value])
+}
+
+/// Returns the rest of the cursor's group, the later groups, and the assets in no group.
+fn list_group_segments(
+    all_entries: Segment,
+    mut groups: Groups,
+    cursor: Option<&Cursor>,
+) -> ApiResult<Vec<Segment>> {
+    let without_group = all_entries.narrow(groups.column.is_null());
+    let mut segments = Vec::new();
+    if let Some(cursor) = cursor {
+        let Some(group_id) = cursor.group_id else {
+            return Ok(vec![without_group.start_after(Some(cursor))?]);
+        };
+        let cursor_group = groups
+            .skip_through(group_id)
+            .ok_or_else(build_cursor_error)?;
+        segments.push(
+            all_entries
+                .group_by(cursor_group)
+                .start_after(Some(cursor))?,
+        );
+    }
+    segments.extend([all_entries.group_by(groups), without_group]);
+    Ok(segments)
 }

@@ -37,7 +37,7 @@ async fn list_assets(
 ) -> ApiResult<Json<AssetPage>> {
     let snapshot = begin_search(&state).await?;
     let conditions = FilterConditions::load(&snapshot, &access, filter).await?;
-    let page = read_page(&snapshot, &access, conditions, &page_query).await?;
+    let page = read_page(&snapshot, &access, &conditions, &page_query).await?;
     snapshot.commit().await?;
     Ok(Json(page))
 }

@@ -1,7 +1,7 @@
 use std::{collections::HashMap, iter::successors};
 
 use platemark_entity::{folder, location};
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect};
 use uuid::Uuid;
 
 use crate::error::ApiResult;
@@ -19,23 +19,21 @@ impl TreeCounts {
         inventory_ids: &[Uuid],
         direct_counts: HashMap<Uuid, i64>,
     ) -> ApiResult<Self> {
-        let folders = folder::Entity::find()
+        let folders: Vec<(Uuid, Option<Uuid>)> = folder::Entity::find()
+            .select_only()
+            .columns([folder::Column::Id, folder::Column::ParentId])
             .filter(folder::Column::InventoryId.eq_any(inventory_ids.to_vec()))
+            .into_tuple()
             .all(connection)
             .await?;
-        let locations = location::Entity::find()
+        let locations: Vec<(Uuid, Option<Uuid>)> = location::Entity::find()
+            .select_only()
+            .columns([location::Column::Id, location::Column::FolderId])
             .filter(location::Column::InventoryId.eq_any(inventory_ids.to_vec()))
+            .into_tuple()
             .all(connection)
             .await?;
-        let parent_ids: HashMap<Uuid, Option<Uuid>> = folders
-            .iter()
-            .map(|folder| (folder.id, folder.parent_id))
-            .chain(
-                locations
-                    .iter()
-                    .map(|location| (location.id, location.folder_id)),
-            )
-            .collect();
+        let parent_ids: HashMap<_, _> = folders.iter().chain(&locations).copied().collect();
 
         let mut counts = HashMap::new();
         for (node_id, count) in direct_counts {
@@ -45,7 +43,7 @@ impl TreeCounts {
         }
         let location_counts = locations
             .iter()
-            .filter_map(|location| counts.remove_entry(&location.id))
+            .filter_map(|(id, _)| counts.remove_entry(id))
             .collect();
         Ok(Self {
             folders: counts,

@@ -1,4 +1,4 @@
-//! Tests of the HTTP API. Each one starts a server on its own PostgreSQL database.
+//! Tests of the HTTP API. Each one starts a server on an empty PostgreSQL database.
 
 #![cfg(test)]
 
@@ -26,6 +26,7 @@ mod locations;
 mod low_priority;
 mod media_failures;
 mod members;
+mod migrations;
 mod photos;
 mod public;
 mod search;

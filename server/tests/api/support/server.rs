@@ -12,7 +12,7 @@ use platemark_server::{
     build_job_registry,
     database::connect_database,
     error::ApiResult,
-    jobs::run_cleanups,
+    jobs::run_tasks_once,
     server::{initialize_logging, run_server},
     settings::Settings,
     state::{AppState, Services},
@@ -182,6 +182,6 @@ impl TestServer {
     }
 
     pub async fn run_cleanups(&self) {
-        run_cleanups(&self.state, &build_job_registry()).await;
+        run_tasks_once(&self.state, &build_job_registry()).await;
     }
 }
