@@ -10,7 +10,11 @@ export interface Revisions {
   /** Without a `transaction`, the change is one that is already stored. */
   markChanged(source: Source, transaction?: Transaction): void;
   /** Returns the previous result for `key` unless one of `sources` has changed since. */
-  memoize<Result>(key: string, sources: Source[], computeResult: () => Result): Result;
+  memoize<Result>(
+    key: string,
+    sources: Source[],
+    computeResult: (previousResult?: Result) => Result,
+  ): Result;
 }
 
 export function createRevisions(): Revisions {
@@ -29,7 +33,11 @@ export function createRevisions(): Revisions {
       }
     },
 
-    memoize<Result>(key: string, sources: Source[], computeResult: () => Result): Result {
+    memoize<Result>(
+      key: string,
+      sources: Source[],
+      computeResult: (previousResult?: Result) => Result,
+    ): Result {
       const signature = sources
         .map((source) => `${writeRevisions.get(source)}.${loadRevisions.get(source)}`)
         .join();
@@ -37,7 +45,7 @@ export function createRevisions(): Revisions {
       if (previous?.signature === signature) {
         return previous.result as Result;
       }
-      const result = computeResult();
+      const result = computeResult(previous?.result as Result | undefined);
       results.set(key, { signature, result });
       return result;
     },

@@ -47,18 +47,21 @@ function getExpectedPaths(store: WorkspaceStore, audit: Audit): Map<string, Node
   });
 }
 
-function getActiveObservations(store: WorkspaceStore, audit: Audit): readonly AuditObservation[] {
-  return store.revisions.memoize(`activeObservations/${audit.id}`, ['auditObservations'], () => {
-    const observations = listAllRecords(store, 'auditObservations', audit.inventoryId);
-    return listActiveObservations(observations.filter(({ auditId }) => auditId === audit.id));
-  });
+function listObservations(store: WorkspaceStore, audit: Audit): readonly AuditObservation[] {
+  return store.revisions.memoize(`observations/${audit.id}`, ['auditObservations'], () =>
+    listAllRecords(store, 'auditObservations', audit.inventoryId).filter(
+      ({ auditId }) => auditId === audit.id,
+    ),
+  );
 }
 
+/** The cache appends its records and the outbox follows them, so a scan changes only the list's end. */
 export function getAuditEvaluation(store: WorkspaceStore, audit: Audit): AuditEvaluation {
-  return store.revisions.memoize(
+  return store.revisions.memoize<AuditEvaluation>(
     `auditEvaluation/${audit.id}`,
     ['auditChunks', 'auditObservations'],
-    () => evaluateAudit(getExpectedPaths(store, audit), getActiveObservations(store, audit)),
+    (previous) =>
+      evaluateAudit(getExpectedPaths(store, audit), listObservations(store, audit), previous),
   );
 }
 
@@ -67,16 +70,9 @@ export function listSubjectObservations(
   store: WorkspaceStore,
   audit: Audit,
   subjectKey: string,
-): AuditObservation[] {
-  return getActiveObservations(store, audit).filter((each) => getSubjectKey(each) === subjectKey);
-}
-
-/** Counts the observations that reached the server after the audit was finished. */
-export function countLateObservations(store: WorkspaceStore, audit: Audit): number {
-  return store.revisions.memoize(`lateObservations/${audit.id}`, ['auditObservations'], () => {
-    const observations = listAllRecords(store, 'auditObservations', audit.inventoryId);
-    return observations.filter(({ auditId, isLate }) => isLate && auditId === audit.id).length;
-  });
+): readonly AuditObservation[] {
+  const { observationsBySubject } = getAuditEvaluation(store, audit);
+  return listActiveObservations(observationsBySubject.get(subjectKey) ?? []);
 }
 
 /** Returns each asset's latest observation in any audit of the inventory, by asset id. */
@@ -90,7 +86,7 @@ export function getLastObservations(
     () => {
       const lastObservations = new Map<string, AuditObservation>();
       for (const audit of listRecords(store, 'audits', inventoryId)) {
-        for (const observation of getActiveObservations(store, audit)) {
+        for (const observation of listActiveObservations(listObservations(store, audit))) {
           const key = getSubjectKey(observation);
           const current = lastObservations.get(key);
           if (!current || isLaterObservation(observation, current)) {

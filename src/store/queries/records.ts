@@ -1,6 +1,7 @@
 import type { Collection } from '@platemark/core/api/records';
 
 import { getInventoryId, type LocalRecord, toLocalRecord } from '../localRecords';
+import { listChangedIds } from '../outbox/operation';
 import type { PendingChange } from '../outbox/outbox';
 import type { WorkspaceStore } from '../workspaceStore';
 
@@ -57,26 +58,47 @@ function listUncachedIds(
 
 type Selection = 'active' | 'all' | 'deleted';
 
-/** A single loop without callbacks, because it visits every asset of an inventory after each change. */
+function isSelected({ deletedAt }: LocalRecord, selection: Selection): boolean {
+  return selection !== (deletedAt === null ? 'deleted' : 'active');
+}
+
+/** Whether the outbox changes a loaded record of the cache, and does not only add new ones. */
+function hasCachedChanges({ cache, outbox }: WorkspaceStore, collection: Collection): boolean {
+  return outbox
+    .listOperations()
+    .some((operation) => listChangedIds(operation).some((id) => cache.getRecord(collection, id)));
+}
+
 function selectRecords<C extends Collection>(
   store: WorkspaceStore,
   collection: C,
   inventoryId: string | undefined,
   selection: Selection,
 ): LocalRecord<C>[] {
-  const { cache, outbox } = store;
-  const newRecords = listUncachedIds(store, collection, inventoryId).flatMap(
-    (id) => getRecord(store, collection, id) ?? [],
-  );
+  const { cache, outbox, revisions } = store;
+  const cachedRecords = cache.listRecords(collection, inventoryId);
+  const newRecords = listUncachedIds(store, collection, inventoryId)
+    .flatMap((id) => getRecord(store, collection, id) ?? [])
+    .filter((record) => isSelected(record, selection));
+
+  if (!hasCachedChanges(store, collection)) {
+    const source = `cached/${collection}` as const;
+    return revisions
+      .memoize(`${selection}/${source}/${inventoryId}`, [source], () =>
+        cachedRecords.filter((record) => isSelected(record, selection)),
+      )
+      .concat(newRecords);
+  }
+  // A single loop, because it visits every asset of an inventory after each change.
   const { changedIds } = outbox;
   const records: LocalRecord<C>[] = [];
-  for (const each of cache.listRecords(collection, inventoryId).concat(newRecords)) {
+  for (const each of cachedRecords) {
     const record = (changedIds.has(each.id) && getRecord(store, collection, each.id)) || each;
-    if (selection !== (record.deletedAt === null ? 'deleted' : 'active')) {
+    if (isSelected(record, selection)) {
       records.push(record);
     }
   }
-  return records;
+  return records.concat(newRecords);
 }
 
 function listSelection<C extends Collection>(

@@ -14,9 +14,15 @@ export interface ObservedResult {
 export interface AuditEvaluation {
   /** By asset id. */
   expectedPaths: ReadonlyMap<string, NodePath>;
+  /** What was evaluated, undos included. */
+  observations: readonly AuditObservation[];
+  /** The same, by `getSubjectKey`. An undo has the subject of the observation that it undoes. */
+  observationsBySubject: ReadonlyMap<string, readonly AuditObservation[]>;
   /** By `getSubjectKey`. An expected asset without an entry is missing. */
   observedResults: ReadonlyMap<string, ObservedResult>;
   counts: AuditCounts;
+  /** The observations that reached the server after the audit was finished. */
+  lateCount: number;
 }
 
 /** An asset's key is its id. */
@@ -27,8 +33,9 @@ export function getSubjectKey({ assetId, code }: AuditSubject): string {
 /** Returns the scans and ticks that nobody has undone. */
 export function listActiveObservations(
   observations: readonly AuditObservation[],
-): AuditObservation[] {
+): readonly AuditObservation[] {
   const undos = observations.filter(({ kind }) => kind === 'undo');
+  if (undos.length === 0) return observations;
   const undoneIds = new Set(undos.map((undo) => undo.undoneObservationId));
   return observations.filter(({ id, kind }) => kind !== 'undo' && !undoneIds.has(id));
 }
@@ -51,26 +58,79 @@ function hasPrecedence(candidate: ObservedResult, current: ObservedResult): bool
     : candidate.outcome === 'found';
 }
 
-/** Decides what was found, misplaced, missing and unexpected. The server has the same rule. */
+/** Returns undefined if every observation of the subject is undone. */
+function evaluateSubject(
+  observations: readonly AuditObservation[],
+  expectedPath: NodePath | undefined,
+): ObservedResult | undefined {
+  let result: ObservedResult | undefined;
+  for (const observation of listActiveObservations(observations)) {
+    const candidate = { outcome: getOutcome(observation.nodePath, expectedPath), observation };
+    if (!result || hasPrecedence(candidate, result)) result = candidate;
+  }
+  return result;
+}
+
+function createEvaluation(expectedPaths: AuditEvaluation['expectedPaths']): AuditEvaluation {
+  return {
+    expectedPaths,
+    observations: [],
+    observationsBySubject: new Map(),
+    observedResults: new Map(),
+    counts: { found: 0, misplaced: 0, missing: expectedPaths.size, unexpected: 0 },
+    lateCount: 0,
+  };
+}
+
+function getCommonPrefixLength(first: readonly unknown[], second: readonly unknown[]): number {
+  const index = first.findIndex((item, itemIndex) => item !== second[itemIndex]);
+  return index === -1 ? first.length : index;
+}
+
+/**
+ * Decides what was found, misplaced, missing and unexpected. The server has the same rule. Given
+ * the `previous` evaluation, it repeats only the subjects from the first observation that differs.
+ */
 export function evaluateAudit(
   expectedPaths: ReadonlyMap<string, NodePath>,
-  activeObservations: readonly AuditObservation[],
+  observations: readonly AuditObservation[],
+  previous?: AuditEvaluation,
 ): AuditEvaluation {
-  const observedResults = new Map<string, ObservedResult>();
-  for (const observation of activeObservations) {
-    const key = getSubjectKey(observation);
-    const candidate = {
-      outcome: getOutcome(observation.nodePath, expectedPaths.get(key)),
-      observation,
-    };
-    const current = observedResults.get(key);
-    if (!current || hasPrecedence(candidate, current)) observedResults.set(key, candidate);
+  const base =
+    previous?.expectedPaths === expectedPaths ? previous : createEvaluation(expectedPaths);
+  const observationsBySubject = new Map(base.observationsBySubject);
+  const observedResults = new Map(base.observedResults);
+  const counts = { ...base.counts };
+  let { lateCount } = base;
+
+  function updateSubject(
+    key: string,
+    update: (subjectObservations: readonly AuditObservation[]) => AuditObservation[],
+  ): void {
+    const subjectObservations = update(observationsBySubject.get(key) ?? []);
+    observationsBySubject.set(key, subjectObservations);
+    const oldResult = observedResults.get(key);
+    const result = evaluateSubject(subjectObservations, expectedPaths.get(key));
+    if (oldResult) counts[oldResult.outcome] -= 1;
+    if (result) {
+      counts[result.outcome] += 1;
+      observedResults.set(key, result);
+    } else {
+      observedResults.delete(key);
+    }
   }
 
-  const counts = { found: 0, misplaced: 0, unexpected: 0 };
-  observedResults.forEach(({ outcome }) => (counts[outcome] += 1));
-  const missing = expectedPaths.size - countSeenAssets(counts);
-  return { expectedPaths, observedResults, counts: { ...counts, missing } };
+  const unchangedCount = getCommonPrefixLength(base.observations, observations);
+  for (const removed of base.observations.slice(unchangedCount)) {
+    updateSubject(getSubjectKey(removed), (list) => list.filter((each) => each !== removed));
+    if (removed.isLate) lateCount -= 1;
+  }
+  for (const added of observations.slice(unchangedCount)) {
+    updateSubject(getSubjectKey(added), (list) => [...list, added]);
+    if (added.isLate) lateCount += 1;
+  }
+  counts.missing = expectedPaths.size - countSeenAssets(counts);
+  return { expectedPaths, observations, observationsBySubject, observedResults, counts, lateCount };
 }
 
 /** Counts the expected assets that have been observed, wherever that was. */

@@ -7,7 +7,7 @@ import { NODE_ICONS } from '@/components/tree/nodeIcons';
 import { useRecord } from '@/hooks/useRecords';
 import { useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { auditStrings as strings } from '@/i18n/audits';
-import { countLateObservations, getNodePathNames } from '@/store/queries/audits';
+import { getNodePathNames } from '@/store/queries/audits';
 import { ScreenTitle } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { ListItem } from '@/ui/ListItem';
@@ -19,8 +19,7 @@ import type { CurrentPosition } from '../useCurrentPosition';
 export function AuditHeading({ audit }: { audit: Audit }): ReactNode {
   const inventoryName = useRecord('inventories', audit.inventoryId)?.name ?? '';
   const pathNames = useStoreQuery((store) => getNodePathNames(store, audit.nodePath));
-  const lateCount = useStoreQuery((store) => countLateObservations(store, audit));
-  const { expectedPaths } = useAuditEvaluation(audit);
+  const { expectedPaths, lateCount } = useAuditEvaluation(audit);
   return (
     <>
       <ScreenTitle

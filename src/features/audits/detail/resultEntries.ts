@@ -20,27 +20,28 @@ export function isSubjectEntry(entry: ResultEntry | undefined): entry is Subject
   return entry !== undefined && 'searchText' in entry;
 }
 
-function listSubjectKeys(
-  { expectedPaths, observedResults }: AuditEvaluation,
-  outcome: AuditOutcome,
-): string[] {
-  return outcome === 'missing'
-    ? [...expectedPaths.keys()].filter((key) => !observedResults.has(key))
-    : [...observedResults.keys()].filter((key) => observedResults.get(key)?.outcome === outcome);
-}
-
 /** Returns the subjects with `outcome` in the order of `sortedAssets`, then those without an asset. */
 export function listSubjects(
   evaluation: AuditEvaluation,
   outcome: AuditOutcome,
   sortedAssets: readonly SubjectEntry[],
 ): SubjectEntry[] {
-  const remainingKeys = new Set(listSubjectKeys(evaluation, outcome));
-  const assets = sortedAssets.filter(({ id }) => remainingKeys.delete(id));
-  const otherSubjects = [...remainingKeys].map((id) => ({
-    id,
-    searchText: normalizeText(evaluation.observedResults.get(id)?.observation.code ?? ''),
-  }));
+  const { counts, expectedPaths, observedResults } = evaluation;
+  const hasOutcome = (key: string): boolean =>
+    outcome === 'missing'
+      ? !observedResults.has(key) && expectedPaths.has(key)
+      : observedResults.get(key)?.outcome === outcome;
+  const assets = sortedAssets.filter(({ id }) => hasOutcome(id));
+  if (assets.length === counts[outcome]) return assets;
+
+  const assetIds = new Set(assets.map(({ id }) => id));
+  const keys = outcome === 'missing' ? expectedPaths.keys() : observedResults.keys();
+  const otherSubjects = [...keys]
+    .filter((key) => !assetIds.has(key) && hasOutcome(key))
+    .map((id) => ({
+      id,
+      searchText: normalizeText(observedResults.get(id)?.observation.code ?? ''),
+    }));
   return assets.concat(otherSubjects);
 }
 

@@ -1,13 +1,13 @@
 import examples from '../../../examples/audits.json';
 import { buildTree } from '../../tree/buildTree';
 import { sanitizeCode } from '../auditSchema';
-import { evaluateAudit, listActiveObservations } from '../evaluateAudit';
+import { evaluateAudit } from '../evaluateAudit';
 import { buildChunks, indexExpectedPaths } from '../expectedList';
 
 /** Returns the results in the form of an example's `expectedResults`. */
 function getResults(assetGroups, observations) {
   const expectedPaths = indexExpectedPaths([{ assetGroups }]);
-  const { observedResults } = evaluateAudit(expectedPaths, listActiveObservations(observations));
+  const { observedResults } = evaluateAudit(expectedPaths, observations);
   return Object.fromEntries([
     ...[...expectedPaths.keys()].map((id) => [id, { outcome: 'missing', observedPath: [] }]),
     ...[...observedResults.values()].map(({ outcome, observation }) => [
@@ -24,6 +24,17 @@ describe.each(examples.examples)('$title', ({ assetGroups, observations, expecte
 
   it('holds when the observations arrive in reverse', () => {
     expect(getResults(assetGroups, [...observations].reverse())).toEqual(expectedResults);
+  });
+
+  it('holds when an earlier evaluation is updated', () => {
+    const expectedPaths = indexExpectedPaths([{ assetGroups }]);
+    const withdrawn = { id: 'withdrawn', assetId: 'pump', kind: 'scan', nodePath: [] };
+    const previous = evaluateAudit(expectedPaths, [...observations.slice(0, 1), withdrawn]);
+
+    const { observedResults, counts } = evaluateAudit(expectedPaths, observations, previous);
+
+    const expected = evaluateAudit(expectedPaths, observations);
+    expect([observedResults, counts]).toEqual([expected.observedResults, expected.counts]);
   });
 });
 
