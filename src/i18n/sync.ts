@@ -51,10 +51,10 @@ export const syncStrings = {
     actionOn: (action: string, subject: string): string => `${action}: ${subject}`,
     serverDidNotAnswer: 'Server did not answer',
     unsentCount: (count: number): string => formatCount(count, 'unsent change'),
-    offeredTitle: (count: number): string => `${formatCount(count, 'record')} only on this phone`,
+    offeredTitle: (count: number): string => `${formatCount(count, 'change')} only on this phone`,
     offeredBadge: 'Missing on the server',
     offeredMessage:
-      'The server was restored from a backup that doesn’t have these records. This phone still has them, so you can upload them again.',
+      'The server was restored from a backup that doesn’t have these additions and edits. This phone still has them, so you can upload them again.',
   },
   subjects: {
     members: 'Member',

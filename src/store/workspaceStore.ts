@@ -76,6 +76,8 @@ export interface WorkspaceStore extends Omit<WorkspaceStoreOptions, 'storage'> {
   noCreditAnalyses: StoredMap<NoCreditAnalysis>;
   /** By `storageKey`, or by `localPath` for a photo that was never uploaded. */
   releasedPhotos: StoredMap<ReleasedPhoto>;
+  /** By id, during a recovery: the records that a restored database holds in an older version. */
+  rolledBackRecords: StoredMap<LocalRecord>;
   /** Drafts and preferences, which are not synced. */
   localValues: StoredMap<unknown>;
   /** By record id, for the forms that are open during an upload. Only a draft stores its own. */
@@ -126,6 +128,7 @@ export async function openWorkspaceStore({
     discardedChanges: await loadStoredMap(storage, 'discardedChanges'),
     noCreditAnalyses: await loadStoredMap(storage, 'noCreditAnalyses'),
     releasedPhotos: await loadStoredMap(storage, 'releasedPhotos'),
+    rolledBackRecords: await loadStoredMap(storage, 'rolledBackRecords'),
     localValues: await loadStoredMap(storage, 'localValues'),
     acknowledgements: new Map(),
     newPhotoPaths: new Set(),

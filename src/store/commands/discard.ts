@@ -18,6 +18,11 @@ function groupByReferencedId(operations: readonly Operation[]): Map<string, Oper
   return groups;
 }
 
+/** The user's later edits of its record do not depend on it. */
+function isOfferedEdit({ status, base }: Operation): boolean {
+  return status === 'offered' && base !== null;
+}
+
 /**
  * Returns, oldest first, the operations on the records of `roots` and those that need a record that
  * one of them creates.
@@ -26,7 +31,11 @@ export function listWithDependents(
   { outbox }: WorkspaceStore,
   roots: readonly Operation[],
 ): Operation[] {
-  const operations = new Set(roots.flatMap(({ record }) => outbox.listRecordOperations(record.id)));
+  const operations = new Set(
+    roots.flatMap((root) =>
+      isOfferedEdit(root) ? root : outbox.listRecordOperations(root.record.id),
+    ),
+  );
   let dependentsById: Map<string, Operation[]> | undefined;
   // Iterating a Set also visits the operations that are added during the iteration.
   for (const { base, record } of operations) {
@@ -73,6 +82,12 @@ export function withdrawOperation(
     sideEffect.recordIds.forEach((id) => revertSideEffect(store, transaction, sideEffect, id));
   }
   store.outbox.removeOperation(transaction, operation.id);
+  if (operation.base && isOfferedEdit(operation)) {
+    rebaseChanges(store, transaction, store.outbox.listChanges(operation.record.id), {
+      oldVersion: operation.record.version,
+      newBase: operation.base,
+    });
+  }
   if (operation.collection === 'analyses') {
     replaceReviewedAnalysis(store, transaction, operation.record.id, null);
   }

@@ -17,7 +17,7 @@ export type OperationStatus =
   | 'rejected'
   /** The server has another version, and the user has to choose. */
   | 'conflict'
-  /** It recreates a record that a restored database lacks, if the user agrees. */
+  /** It uploads a record or an edit that a restored database lacks, if the user agrees. */
   | 'offered';
 
 /** One write to the server. Saving an analysis requests it; saving a label creates or binds it. */

@@ -1,6 +1,8 @@
+import { discardOperations } from '@/store/commands/discard';
+import { bindLabel } from '@/store/commands/labels';
 import { retryOperations } from '@/store/commands/retry';
 import { saveRecord } from '@/store/commands/saveRecords';
-import { buildAsset, buildInventory } from '@/testing/builders';
+import { buildAsset, buildInventory, buildLabel, buildLocation } from '@/testing/builders';
 import { startSyncDevice, waitUntilIdle } from '@/testing/startSyncDevice';
 
 jest.useFakeTimers();
@@ -22,16 +24,117 @@ async function loseUploadedAsset() {
   return { device, asset };
 }
 
-it('accepts the lower versions of a restored database', async () => {
+describe('an edit that the backup lacks', () => {
   const asset = buildAsset({ name: 'In the backup' });
-  const device = await startSyncDevice({ assets: [asset] });
-  const restoreBackup = device.server.createBackup();
-  await device.editAsset(asset.id, { name: 'After the backup' });
+  const getServerAsset = ({ server }) => server.getRecord('assets', asset.id);
 
+  /** The device stays offline. */
+  async function loseUploadedEdit() {
+    const device = await startSyncDevice({ assets: [asset] });
+    const restoreBackup = device.server.createBackup();
+    await device.editAsset(asset.id, { name: 'After the backup' });
+    await device.setIsOnline(false);
+    restoreBackup();
+    return device;
+  }
+
+  async function discardOffers({ store }) {
+    const offers = store.outbox.listOperations().filter(({ status }) => status === 'offered');
+    await discardOperations(store, offers, 'by_user');
+    await waitUntilIdle();
+  }
+
+  it('is offered, without being sent', async () => {
+    const device = await loseUploadedEdit();
+
+    await device.setIsOnline(true);
+
+    expect(device.store.outbox.listOperations()).toMatchObject([
+      { status: 'offered', base: { name: 'In the backup' }, record: { name: 'After the backup' } },
+    ]);
+  });
+
+  it('is uploaded together with a later unsent edit', async () => {
+    const device = await loseUploadedEdit();
+    await device.editAsset(asset.id, { brand: 'Mycom' });
+    await device.setIsOnline(true);
+
+    await uploadOfferedRecords(device);
+
+    expect(getServerAsset(device)).toMatchObject({ name: 'After the backup', brand: 'Mycom' });
+  });
+
+  it("gives way to the backup's lower version when it is discarded", async () => {
+    const device = await loseUploadedEdit();
+    await device.setIsOnline(true);
+
+    await discardOffers(device);
+
+    expect(await device.getAsset(asset.id)).toMatchObject({ name: 'In the backup', version: 1 });
+  });
+
+  it('is discarded without a later unsent edit', async () => {
+    const device = await loseUploadedEdit();
+    await device.editAsset(asset.id, { brand: 'Mycom' });
+    await device.setIsOnline(true);
+
+    await discardOffers(device);
+
+    expect(getServerAsset(device)).toMatchObject({ name: 'In the backup', brand: 'Mycom' });
+  });
+
+  it('is not offered over a change that was made after the restore', async () => {
+    const device = await loseUploadedEdit();
+    device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
+
+    await device.setIsOnline(true);
+
+    expect((await device.getAsset(asset.id)).name).toBe('After the restore');
+  });
+
+  it('conflicts with a change that was made after it was offered', async () => {
+    const device = await loseUploadedEdit();
+    await device.setIsOnline(true);
+    device.server.updateRecord('assets', asset.id, { name: 'After the offer' });
+
+    await uploadOfferedRecords(device);
+
+    expect(device.store.outbox.listOperations()).toMatchObject([{ status: 'conflict' }]);
+  });
+
+  it('is not merged away by a push that comes before the pull', async () => {
+    const location = buildLocation();
+    const device = await startSyncDevice({ locations: [location] });
+    const restoreBackup = device.server.createBackup();
+    const edited = device.server.updateRecord('locations', location.id, { name: 'Line 2' });
+    await waitUntilIdle();
+    restoreBackup();
+    await saveRecord(device.store, 'locations', { ...edited, note: 'Badge needed' }, edited);
+    await waitUntilIdle();
+
+    await uploadOfferedRecords(device);
+
+    expect(device.server.listRecords('locations')).toMatchObject([
+      { name: 'Line 2', note: 'Badge needed' },
+    ]);
+  });
+});
+
+it("keeps the replacement of a lost asset's label as its current one", async () => {
+  const blankLabel = buildLabel();
+  const device = await startSyncDevice({ labels: [blankLabel] });
+  const restoreBackup = device.server.createBackup();
+  const asset = await device.createAsset();
+  await bindLabel(device.store, blankLabel.token, asset);
+  const { id: assetId, inventoryId, qrToken: token } = asset;
+  device.server.setRecord('labels', buildLabel({ assetId, inventoryId, token }));
+  await waitUntilIdle();
   restoreBackup();
   await device.engine.pullChanges();
 
-  expect(await device.getAsset(asset.id)).toMatchObject({ name: 'In the backup', version: 1 });
+  await uploadOfferedRecords(device);
+
+  expect(device.server.getRecord('assets', asset.id).qrToken).toBe(blankLabel.token);
 });
 
 it('offers the records that the restored database lacks, without sending them', async () => {

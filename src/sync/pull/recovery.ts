@@ -1,24 +1,19 @@
 import type { Collection } from '@platemark/core/api/records';
+import { listChangedKeys } from '@platemark/core/conflicts/merge';
 
 import { COLLECTIONS } from '@/store/collections';
-import { enqueueOperation } from '@/store/commands/enqueue';
-import { rebaseChanges, replaceReviewedAnalysis } from '@/store/commands/rebase';
+import { replaceReviewedAnalysis } from '@/store/commands/rebase';
 import { requeueOperations } from '@/store/commands/retry';
 import { setAcknowledgement } from '@/store/formDrafts';
-import { getInventoryId, type LocalRecord } from '@/store/localRecords';
+import type { LocalRecord } from '@/store/localRecords';
+import { getPermissions } from '@/store/queries/permissions';
 import type { Transaction } from '@/store/storage/transaction';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 
+import { type Offer, offerRecords } from './offerRecords';
+
 /** The server's versions start at 1, so any version that it sends replaces this one. */
 const UNCONFIRMED_VERSION = 0;
-
-/** Only the server creates these. */
-const UNOFFERED_COLLECTIONS: Collection[] = ['analyses', 'members'];
-
-interface MissingRecord {
-  collection: Collection;
-  record: LocalRecord;
-}
 
 async function loadAllRecords({ cache }: WorkspaceStore): Promise<void> {
   for (const collection of COLLECTIONS) {
@@ -49,74 +44,64 @@ export async function startRecovery(store: WorkspaceStore, syncEpoch: string): P
   });
 }
 
-function isOfferable(store: WorkspaceStore, { collection, record }: MissingRecord): boolean {
-  const inventoryId = getInventoryId(collection, record);
-  const inventory = inventoryId ? store.cache.getRecord('inventories', inventoryId) : undefined;
-  const isQueuedForCreation = store.outbox.listRecordOperations(record.id)[0]?.base === null;
-  // The server attributes an observation to whoever uploads it.
-  const isOtherUsersObservation = 'observedBy' in record && record.observedBy !== store.userId;
-  return (
-    !UNOFFERED_COLLECTIONS.includes(collection) &&
-    !isOtherUsersObservation &&
-    !record.deletedAt &&
-    !inventory?.deletedAt &&
-    !isQueuedForCreation
-  );
+function isUnconfirmed({ version }: LocalRecord): boolean {
+  return version === UNCONFIRMED_VERSION;
 }
 
-/** Queues the creations ahead of all operations, because those may edit the same records. */
-function offerRecords(
+/** Both times are the server's. A record that was changed after the restore is the later one. */
+function isNewer(first: LocalRecord, second: LocalRecord): boolean {
+  return Date.parse(first.updatedAt) > Date.parse(second.updatedAt);
+}
+
+/** Sets the cached record aside if `serverRecord`, which is about to replace it, is older. */
+export function keepRolledBackRecord(
   store: WorkspaceStore,
   transaction: Transaction,
-  missingRecords: MissingRecord[],
+  collection: Collection,
+  serverRecord: LocalRecord,
 ): void {
-  const firstSequence = (store.outbox.listOperations()[0]?.sequence ?? 0) - missingRecords.length;
-  missingRecords.forEach(({ collection, record }, index) => {
-    const [nextOperation] = store.outbox.listRecordOperations(record.id);
-    if (nextOperation) {
-      rebaseChanges(store, transaction, store.outbox.listChanges(record.id), {
-        oldVersion: nextOperation.record.version,
-        newBase: record,
-      });
+  const record = store.cache.getRecord(collection, serverRecord.id);
+  if (record && isUnconfirmed(record) && isNewer(record, serverRecord)) {
+    store.rolledBackRecords.setValue(transaction, record.id, record);
+  }
+}
+
+/** Returns the records that the restored database lacks, or holds with older values. */
+function listOffers(store: WorkspaceStore, collection: Collection): Offer[] {
+  const { canEdit } = getPermissions(store);
+  return store.cache.listRecords(collection).flatMap((cached): Offer | [] => {
+    if (isUnconfirmed(cached)) {
+      return { collection, base: null, record: cached };
     }
-    enqueueOperation(store, transaction, {
-      action: 'save',
-      collection,
-      base: null,
-      record,
-      status: 'offered',
-      sequence: firstSequence + index,
-    });
+    const record = store.rolledBackRecords.entries.get(cached.id);
+    const hasLostValues =
+      record && isNewer(record, cached) && listChangedKeys(collection, cached, record).length > 0;
+    return hasLostValues && canEdit
+      ? { collection, base: cached, record: { ...record, version: cached.version } }
+      : [];
   });
 }
 
-/** Moves the records that the repeated pull did not confirm from the cache to the outbox. */
+/** Moves what the repeated pull did not confirm from the cache to the outbox. */
 export async function finishRecovery(store: WorkspaceStore): Promise<void> {
-  const { cache, outbox } = store;
-  const isMissing = ({ version }: LocalRecord): boolean => version === UNCONFIRMED_VERSION;
+  const { cache, outbox, rolledBackRecords } = store;
 
   await loadAllRecords(store);
   await store.runTransaction((transaction) => {
-    const missingRecords = COLLECTIONS.flatMap((collection) =>
-      cache
-        .listRecords(collection)
-        .filter(isMissing)
-        .map((record) => ({ collection, record })),
-    );
+    const offers = COLLECTIONS.flatMap((collection) => listOffers(store, collection));
     // Earlier refusals came from the previous database.
     const refused = outbox.listOperations().filter(({ status }) => status !== 'offered');
     requeueOperations(store, transaction, refused);
-    offerRecords(
-      store,
-      transaction,
-      missingRecords.filter((each) => isOfferable(store, each)),
-    );
-    for (const { id } of cache.listRecords('analyses').filter(isMissing)) {
+    offerRecords(store, transaction, offers);
+    for (const id of [...rolledBackRecords.entries.keys()]) {
+      rolledBackRecords.setValue(transaction, id, undefined);
+    }
+    for (const { id } of cache.listRecords('analyses').filter(isUnconfirmed)) {
       replaceReviewedAnalysis(store, transaction, id, null);
     }
     for (const collection of COLLECTIONS) {
       cache.rewriteRecords(transaction, collection, (record) =>
-        isMissing(record) ? null : record,
+        isUnconfirmed(record) ? null : record,
       );
     }
     store.updateMetadata(transaction, { isRecovering: false });

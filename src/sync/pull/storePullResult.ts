@@ -9,6 +9,7 @@ import { prepareRecords } from '../cacheRecords';
 import { deleteUnreferencedPhotos } from '../photoCleanup';
 import type { SyncContext } from '../syncContext';
 import { evictInventories } from './evictInventories';
+import { keepRolledBackRecord } from './recovery';
 
 export interface PullResult {
   page?: SyncPage;
@@ -31,10 +32,14 @@ export async function storePullResult(
   }
 
   await store.runTransaction((transaction) => {
+    const { isRecovering } = store.getMetadata();
     COLLECTIONS.forEach((collection, index) =>
-      recordLists[index]?.forEach((record) =>
-        store.cache.putRecord(transaction, collection, record),
-      ),
+      recordLists[index]?.forEach((record) => {
+        if (isRecovering) {
+          keepRolledBackRecord(store, transaction, collection, record);
+        }
+        store.cache.putRecord(transaction, collection, record);
+      }),
     );
     if (hasEvictions) {
       evictInventories(store, transaction, evictedInventoryIds);

@@ -76,6 +76,21 @@ async function handleNotFound(context: PushContext, { id }: Operation): Promise<
   }
 }
 
+/** A restored database answers with a lower version. The change then waits behind the pull's offer. */
+async function handleStaleVersion(
+  context: PushContext,
+  operation: Operation,
+  serverRecord: ServerRecord,
+): Promise<void> {
+  const { outbox } = context.store;
+  if (serverRecord.version < operation.record.version) {
+    await context.pullChanges();
+  }
+  if (outbox.listRecordOperations(operation.record.id)[0]?.status !== 'offered') {
+    await handleVersionConflict(context, operation, serverRecord);
+  }
+}
+
 async function handleForbidden(context: PushContext, operation: Operation): Promise<void> {
   await discardOperations(context.store, [operation], 'no_permission');
   // The pull updates the member's role, and reports its own failure in the sync status.
@@ -127,7 +142,7 @@ export async function handleRefusal(
     return handleLabelConflict(context, operation, (currentRecord as Label | undefined) ?? null);
   }
   if (status === 409 && currentRecord) {
-    return handleVersionConflict(context, operation, currentRecord as ServerRecord);
+    return handleStaleVersion(context, operation, currentRecord as ServerRecord);
   }
   return rejectOperation(store, operation, problem);
 }

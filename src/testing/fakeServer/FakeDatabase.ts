@@ -3,6 +3,8 @@ import type { Collection, Member, ProblemCode, Workspace } from '@platemark/core
 import { COLLECTIONS } from '@/store/collections';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
 
+import { TIMESTAMP } from '../builders';
+
 export const PUBLIC_BASE_URL = 'https://platemark.example.test';
 
 export type RecordLists = { [C in Collection]?: LocalRecord<C>[] };
@@ -33,6 +35,7 @@ export class FakeDatabase {
   readonly changeListeners = new Set<() => void>();
   private rows = new Map<string, Row>();
   private lastChangeNumber = 0;
+  private lastChangeTime = Date.parse(TIMESTAMP);
 
   constructor(
     public workspace: Workspace,
@@ -69,7 +72,14 @@ export class FakeDatabase {
   /** Changes a record and increases its version, as a colleague's edit does. */
   updateRecord<C extends Collection>(collection: C, id: string, changes: Partial<LocalRecord<C>>) {
     const record = this.getRecord(collection, id)!;
-    return this.setRecord(collection, { ...record, ...changes, version: record.version + 1 });
+    const stamps = { version: record.version + 1, updatedAt: this.allocateTimestamp() };
+    return this.setRecord(collection, { ...record, ...changes, ...stamps });
+  }
+
+  /** Each result is later than the last one, and than the builders' timestamp. */
+  allocateTimestamp() {
+    this.lastChangeTime = Math.max(Date.now(), this.lastChangeTime + 1);
+    return new Date(this.lastChangeTime).toISOString();
   }
 
   isAccessible(inventoryId: string | null) {

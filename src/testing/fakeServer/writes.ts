@@ -73,6 +73,7 @@ export function putRecord(
     ...values,
     ...(currentRecord && 'qrToken' in currentRecord && { qrToken: currentRecord.qrToken }),
     version: values.version + 1,
+    updatedAt: database.allocateTimestamp(),
   });
   if (reviewedAnalysisId && database.getRecord('analyses', reviewedAnalysisId)) {
     database.updateRecord('analyses', reviewedAnalysisId, { reviewedAt: record.updatedAt });

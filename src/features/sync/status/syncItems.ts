@@ -9,7 +9,7 @@ export type SyncItemKind =
   | 'rejected'
   /** All unsent work of an inventory that is deleted or over the plan's limit. */
   | 'refusedInventory'
-  /** All records that a restored database lacks. */
+  /** All records and edits that a restored database lacks. */
   | 'offered'
   | 'pending'
   | 'discarded';
