@@ -115,6 +115,15 @@ describe('an asset edited on both sides', () => {
     });
   });
 
+  it("is in conflict when the phone made the server's change and another", async () => {
+    const { device } = await createAssetConflict(
+      { condition: 'fair', brand: 'Mycom' },
+      { condition: 'fair' },
+    );
+
+    expect(getSyncState(device.store, asset.id)).toBe('conflict');
+  });
+
   it('needs no choice when both sides made the same change', async () => {
     const { device } = await createAssetConflict({ condition: 'fair' }, { condition: 'fair' });
 

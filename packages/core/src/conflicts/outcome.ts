@@ -17,8 +17,8 @@ function isDeleted(record: Deletable | null): boolean {
 }
 
 /**
- * Decides what follows a 409. For an asset the user sees every change that the server has and the
- * device lacks. For other records the user is asked only when both changed the same field.
+ * Decides what follows a 409. For an asset that someone else has edited, the user is asked unless
+ * both versions are equal. For other records, only when both sides changed the same field.
  */
 export function getConflictOutcome(
   collection: Collection,
@@ -34,8 +34,8 @@ export function getConflictOutcome(
   if (base && listChangedKeys(collection, base, server).length === 0) {
     return 'unchanged';
   }
-  const needsChoice = compareVersions(collection, versions).some(({ changedOn }) =>
-    collection === 'assets' ? changedOn !== 'local' : changedOn === 'both',
+  const needsChoice = compareVersions(collection, versions).some(
+    ({ changedOn }) => collection === 'assets' || changedOn === 'both',
   );
   return needsChoice ? 'needsChoice' : 'mergeable';
 }
