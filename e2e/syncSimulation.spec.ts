@@ -1,5 +1,8 @@
+import { getAuditSummary } from '@platemark/core/api/audits';
+
 import { getSyncSections } from '@/features/sync/status/syncItems';
 import { COLLECTIONS } from '@/store/collections';
+import { getAuditEvaluation } from '@/store/queries/audits';
 import { countAssets } from '@/store/queries/inventories';
 import { listAllRecords } from '@/store/queries/records';
 
@@ -56,6 +59,16 @@ async function checkNothingIsDuplicated(simulation: Simulation) {
   expect(page.workspace.credits).toBe(INITIAL_CREDIT_COUNT - doneCount);
 }
 
+async function checkAuditCountsAgree(simulation: Simulation) {
+  const { page } = await simulation.readServerState();
+  for (const { workspace } of simulation.devices) {
+    for (const audit of page.audits) {
+      const { counts } = await getAuditSummary(workspace.client, audit.id);
+      expect(getAuditEvaluation(workspace.store, audit).counts).toEqual(counts);
+    }
+  }
+}
+
 async function checkDevicesAgree(simulation: Simulation) {
   const { page, records } = await simulation.readServerState();
   const activeAssetCount = page.assets.filter(({ deletedAt }) => !deletedAt).length;
@@ -84,6 +97,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
 
       await checkNothingIsLost(simulation);
       await checkNothingIsDuplicated(simulation);
+      await checkAuditCountsAgree(simulation);
       await checkDevicesAgree(simulation);
     } finally {
       await simulation.stop();

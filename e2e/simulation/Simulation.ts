@@ -8,7 +8,8 @@ import { listRecords } from '@/store/queries/records';
 
 import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { expect } from '../support/fixtures';
-import { type ActionContext, ACTIONS, resolveConflicts } from './actions';
+import type { ActionContext } from './actionContext';
+import { ACTIONS, resolveConflicts } from './actions';
 import { SeededRandom } from './SeededRandom';
 import { SimulatedDevice } from './SimulatedDevice';
 

@@ -13,7 +13,6 @@ import { saveRecord } from '@/store/commands/saveRecords';
 import { getConflict } from '@/store/queries/conflicts';
 import { listDeletedRecords, listRecords } from '@/store/queries/records';
 import { getInventoryTree } from '@/store/queries/tree';
-import type { WorkspaceStore } from '@/store/workspaceStore';
 import {
   buildAsset,
   buildFieldDefinition,
@@ -22,32 +21,13 @@ import {
   buildLocation,
 } from '@/testing/builders';
 
-import type { SeededRandom } from './SeededRandom';
-import type { SimulatedDevice } from './SimulatedDevice';
-
-export interface ActionContext {
-  device: SimulatedDevice;
-  store: WorkspaceStore;
-  random: SeededRandom;
-  inventoryId: string;
-  typeId: string;
-}
-
-/** Resolves to a marker if it saved one. No later action removes or overwrites a marker. */
-type Action = (context: ActionContext) => Promise<string | void>;
+import { type Action, type ActionContext, pickPosition } from './actionContext';
+import { countAsset, finishOpenAudit, undoCount } from './auditActions';
 
 async function takePhoto({ device, random }: ActionContext) {
   const photo = buildLocalPhoto({ slot: random.pickItem(PHOTO_SLOTS) });
   await device.dependencies.files.importFile('file:///cache/camera.jpg', photo.localPath);
   return photo;
-}
-
-function pickPosition({ store, random }: ActionContext) {
-  const location = random.pickItem([undefined, ...listRecords(store, 'locations')]);
-  const folder = random.pickItem(listRecords(store, 'folders'));
-  return location
-    ? { folderId: location.folderId, locationId: location.id }
-    : { folderId: folder?.id ?? null, locationId: null };
 }
 
 const captureAsset: Action = async (context) => {
@@ -182,6 +162,9 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [1, addIncident],
   [1, printLabel],
   [2, scanBlankLabel],
+  [4, countAsset],
+  [1, undoCount],
+  [1, finishOpenAudit],
   [2, resolveConflicts],
   [3, goOffline],
   [8, waitForSync],
