@@ -1,15 +1,30 @@
-import { generateEmail } from '../../dev/server/signIn';
+import type { Page } from '@playwright/test';
+
+import { generateEmail, readSignInCode } from '../../dev/server/signIn';
 import { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { pressButton, submitSignInCode } from '../support/app';
 import {
   chooseMenuItem,
   expect,
+  expireSession,
+  fillAssetForm,
   getAssetNames,
   getPanel,
   openDashboard,
+  pressDialogButton,
+  refocusTab,
+  setSessionCookie,
   test,
 } from '../support/dashboard';
-import { createPlant } from './arrange';
+import { createPlant, reloadAsset } from './arrange';
+
+/** Types a brand into an asset's form, and then lets the session expire. */
+async function expireSessionDuringEdit(page: Page, owner: WorkspaceClient) {
+  const asset = await owner.createAsset({ inventoryId: (await owner.createInventory()).id });
+  await fillAssetForm(page, owner, asset.id, { Brand: 'Veltrona' });
+  await expireSession(page);
+  return asset;
+}
 
 test('a new user signs in by code and names a workspace', async ({ page, server }) => {
   await page.goto(`${server.apiUrl}/dashboard`);
@@ -69,6 +84,40 @@ test('signing out revokes the session', async ({ page, owner }) => {
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
   await expect(owner.pullPage()).rejects.toMatchObject({ status: 401 });
+});
+
+test('an edit survives an expired session, and is saved after signing in', async ({
+  page,
+  owner,
+}) => {
+  const asset = await expireSessionDuringEdit(page, owner);
+
+  await pressButton(page, 'Send code');
+  const codeField = page.getByLabel('6-digit code');
+  await codeField.waitFor();
+  await codeField.fill(await readSignInCode(owner.apiUrl, owner.session.email));
+  await pressDialogButton(page, 'Save');
+
+  await expect(page.getByText('Asset saved.')).toBeVisible();
+  expect(await reloadAsset(owner, asset)).toMatchObject({ brand: 'Veltrona' });
+});
+
+test('another user who signs in after an expiry sees nothing of the edit', async ({
+  page,
+  owner,
+}) => {
+  await expireSessionDuringEdit(page, owner);
+  const email = generateEmail('contractor');
+  const otherUser = await WorkspaceClient.signIn(owner.apiUrl, {
+    email,
+    workspaceName: 'Eastfield',
+  });
+
+  await setSessionCookie(page, otherUser);
+  await refocusTab(page);
+
+  await expect(page.getByRole('button', { name: 'Eastfield' })).toBeVisible();
+  await expect(page.locator('body')).not.toContainText(/Conveyor drive motor|Plant A|Edit asset/);
 });
 
 test('a viewer can browse and export, and has no edit control', async ({ page, owner }) => {

@@ -10,13 +10,27 @@ export const DASHBOARD_VIEWPORT = { width: 1440, height: 900 };
 
 export const test = base.extend({ viewport: DASHBOARD_VIEWPORT });
 
-/** Opens `path` of the dashboard that the server serves, in the session of `client`. */
-export async function openDashboard(page: Page, client: WorkspaceClient, path = '/') {
-  const { apiUrl, session } = client;
+export async function setSessionCookie(page: Page, { apiUrl, session }: WorkspaceClient) {
   await page
     .context()
     .addCookies([{ name: 'platemark_session', value: session.token, url: apiUrl }]);
-  await page.goto(`${apiUrl}/dashboard${path}`);
+}
+
+/** Signals that the user has returned to the tab, which makes the dashboard check its session. */
+export async function refocusTab(page: Page) {
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+}
+
+export async function expireSession(page: Page) {
+  await page.context().clearCookies();
+  await refocusTab(page);
+  await page.getByRole('dialog', { name: 'Sign in again' }).waitFor();
+}
+
+/** Opens `path` of the dashboard that the server serves, in the session of `client`. */
+export async function openDashboard(page: Page, client: WorkspaceClient, path = '/') {
+  await setSessionCookie(page, client);
+  await page.goto(`${client.apiUrl}/dashboard${path}`);
   await page.getByRole('heading', { level: 1 }).waitFor();
 }
 

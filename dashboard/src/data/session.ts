@@ -28,11 +28,11 @@ export function useSessionQuery(): UseQueryResult<SessionDetails | null> {
 
 export async function signIn(verification: CodeVerification): Promise<void> {
   await verifyCode(apiClient, verification);
-  await queryClient.resetQueries();
+  await queryClient.invalidateQueries();
 }
 
-/** Loading the page again leaves nothing of the previous workspace in memory. */
-function restartDashboard(): void {
+/** Loading the page again leaves nothing of the previous user or workspace in memory. */
+export function restartDashboard(): void {
   window.location.assign(import.meta.env.BASE_URL);
 }
 

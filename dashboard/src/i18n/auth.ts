@@ -7,6 +7,12 @@ export const authStrings = {
     title: 'Sign in to the dashboard',
     introduction: 'Review what your team captured, follow up incidents and hand over reports.',
   },
+  expired: {
+    title: sharedAuthStrings.email.expiredTitle,
+    introduction: (email: string): string =>
+      `Your session has ended. Sign in as ${email} to continue where you left off. What you typed is kept.`,
+    changeAccount: 'Use another account',
+  },
   changeEmail: 'Change e-mail',
   signOut: 'Sign out',
   workspaces: {

@@ -1,12 +1,13 @@
 import { X } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { commonStrings } from '../i18n/common';
 import { IconButton } from './Button';
 import styles from './Dialog.module.css';
 import { Form } from './Form';
 import text from './text.module.css';
+import { useFocusRestoration } from './useFocusRestoration';
 
 export interface DialogProps {
   title: string;
@@ -32,7 +33,7 @@ export function Dialog({
   onSubmit,
   onClose,
 }: DialogProps): ReactNode {
-  const [opener] = useState(document.activeElement);
+  const restoreFocus = useFocusRestoration();
 
   return (
     <RadixDialog.Root open onOpenChange={onClose}>
@@ -40,7 +41,7 @@ export function Dialog({
         <RadixDialog.Overlay className={styles.backdrop}>
           <RadixDialog.Content
             className={styles[size]}
-            onCloseAutoFocus={() => opener instanceof HTMLElement && opener.focus()}
+            onCloseAutoFocus={restoreFocus}
             {...(!description && { 'aria-describedby': undefined })}
           >
             <Form className={styles.form} onSubmit={onSubmit}>

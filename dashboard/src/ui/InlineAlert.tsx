@@ -1,3 +1,4 @@
+import { hasStatus } from '@platemark/core/api/apiError';
 import { describeError } from '@platemark/core/errors/describeError';
 import type { Tone } from '@platemark/core/format/tone';
 import { CircleAlert, CircleCheck, Info, TriangleAlert, type LucideIcon } from 'lucide-react';
@@ -54,5 +55,8 @@ export function InlineAlert({
 export function ErrorAlert({ error, onRetry }: { error: unknown; onRetry?(): unknown }): ReactNode {
   if (!error) return null;
   const action = onRetry && <Button onClick={() => onRetry()}>{commonStrings.tryAgain}</Button>;
+  // A 401 hides the page until the user has signed in, so its alert is read only afterwards.
+  if (hasStatus(error, 401))
+    return <InlineAlert {...commonStrings.sessionRenewed} action={action} />;
   return <InlineAlert tone="danger" {...describeError(error)} action={action} />;
 }

@@ -19,20 +19,29 @@ const CODE_STYLE = { font: 'var(--font-screen-title)', letterSpacing: '0.4em' };
 
 interface CodeStepProps {
   email: string;
+  /** Defaults to the workspace that the user opened last. */
+  workspaceId?: string;
+  restartLabel: string;
   /** The user is new, and `code` stays valid until they have chosen a workspace. */
-  onWorkspaceRequired(code: string, invitations: Invitation[]): void;
+  onWorkspaceRequired?(code: string, invitations: Invitation[]): void;
   onRestart(): void;
 }
 
-export function CodeStep({ email, onWorkspaceRequired, onRestart }: CodeStepProps): ReactNode {
+export function CodeStep({
+  email,
+  workspaceId,
+  restartLabel,
+  onWorkspaceRequired,
+  onRestart,
+}: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const codeRequest = useMutation({ mutationFn: () => requestCode(apiClient, email) });
   const verification = useMutation({
-    mutationFn: (enteredCode: string) => signIn({ email, code: enteredCode }),
+    mutationFn: (enteredCode: string) => signIn({ email, workspaceId, code: enteredCode }),
     onError(error, enteredCode) {
       const problem = getProblem(error);
       if (problem?.code === 'workspace_name_required') {
-        onWorkspaceRequired(enteredCode, problem.invitations ?? []);
+        onWorkspaceRequired?.(enteredCode, problem.invitations ?? []);
       }
     },
   });
@@ -77,7 +86,7 @@ export function CodeStep({ email, onWorkspaceRequired, onRestart }: CodeStepProp
       </Button>
       <div className={layout.spreadRow}>
         <Button variant="text" onClick={onRestart}>
-          {authStrings.changeEmail}
+          {restartLabel}
         </Button>
         <Button
           variant="text"

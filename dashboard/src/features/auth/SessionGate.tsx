@@ -2,11 +2,11 @@ import { hasProblemCode } from '@platemark/core/api/apiError';
 import type { SessionDetails } from '@platemark/core/api/auth';
 import { describeError } from '@platemark/core/errors/describeError';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Outlet } from 'react-router';
 
 import { WorkspaceList } from '../../components/WorkspaceList';
-import { signOut, useSessionQuery } from '../../data/session';
+import { restartDashboard, signOut, useSessionQuery } from '../../data/session';
 import { useWorkspaceQuery, WorkspaceContext } from '../../data/workspace';
 import { authStrings } from '../../i18n/auth';
 import { commonStrings } from '../../i18n/common';
@@ -14,13 +14,38 @@ import { Button, Spinner } from '../../ui/Button';
 import { ErrorAlert } from '../../ui/InlineAlert';
 import { AuthFrame } from './AuthFrame';
 import styles from './AuthFrame.module.css';
+import { ExpiredSessionDialog } from './ExpiredSessionDialog';
 import { SignInPage } from './SignInPage';
 
-/** Renders its child routes once a workspace is open. Signing in keeps the requested URL. */
+interface Identity {
+  userId: string | null;
+  workspaceId: string;
+}
+
+/** Tabs share the cookie, so another one can change the user or the workspace at any time. */
+function isSameIdentity(first: Identity, second: Identity): boolean {
+  return first.userId === second.userId && first.workspaceId === second.workspaceId;
+}
+
+/**
+ * Renders its child routes once a workspace is open. Signing in keeps the requested URL, and the
+ * routes stay mounted when the session expires, so that no typed text is lost.
+ */
 export function SessionGate(): ReactNode {
   const query = useSessionQuery();
-  if (query.data === undefined) return <PendingPage query={query} />;
-  return query.data ? <WorkspaceGate session={query.data} /> : <SignInPage />;
+  const [lastSession, setLastSession] = useState<SessionDetails>();
+
+  if (query.data && query.data !== lastSession) {
+    if (lastSession && !isSameIdentity(query.data, lastSession)) return <DashboardRestart />;
+    setLastSession(query.data);
+  }
+  if (!lastSession) return query.data === null ? <SignInPage /> : <PendingPage query={query} />;
+  return (
+    <>
+      <WorkspaceGate session={lastSession} />
+      {query.data === null && <ExpiredSessionDialog session={lastSession} />}
+    </>
+  );
 }
 
 function WorkspaceGate({ session }: { session: SessionDetails }): ReactNode {
@@ -30,11 +55,19 @@ function WorkspaceGate({ session }: { session: SessionDetails }): ReactNode {
     return <NoAccessPage session={session} error={error} />;
   }
   if (!data) return <PendingPage query={query} />;
+  const identity = { userId: data.currentMember.userId, workspaceId: data.workspace.id };
+  if (!isSameIdentity(identity, session)) return <DashboardRestart />;
   return (
-    <WorkspaceContext key={data.workspace.id} value={data}>
+    <WorkspaceContext value={data}>
       <Outlet />
     </WorkspaceContext>
   );
+}
+
+/** Replaces the page before it reloads, because an edited form could cancel the reload. */
+function DashboardRestart(): ReactNode {
+  useEffect(() => restartDashboard(), []);
+  return null;
 }
 
 function PendingPage({ query }: { query: UseQueryResult }): ReactNode {

@@ -1,6 +1,7 @@
 import type { Invitation } from '@platemark/core/api/auth';
 import { useState, type ReactNode } from 'react';
 
+import { authStrings } from '../../i18n/auth';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { WorkspaceStep } from './WorkspaceStep';
@@ -25,6 +26,7 @@ export function SignInPage(): ReactNode {
       return (
         <CodeStep
           email={step.email}
+          restartLabel={authStrings.changeEmail}
           onWorkspaceRequired={(code, invitations) =>
             setStep({ name: 'workspace', email: step.email, code, invitations })
           }
