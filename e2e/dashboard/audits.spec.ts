@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { pressButton } from '../support/app';
 import { createHallAudit } from '../support/audits';
-import { expect, openDashboard, test } from '../support/dashboard';
+import { expect, getPanel, openDashboard, test } from '../support/dashboard';
 
 test('the results of an audit follow the scans as they arrive', async ({ page, owner }) => {
   const { audit, pump, scanInLine1 } = await createHallAudit(owner);
@@ -12,6 +12,20 @@ test('the results of an audit follow the scans as they arrive', async ({ page, o
   await scanInLine1(pump.id);
 
   await expect(page.getByRole('rowheader')).toHaveText(['Extraction fan']);
+});
+
+test('an asset shows where an audit last saw it, and links to that audit', async ({
+  page,
+  owner,
+}) => {
+  const { press } = await createHallAudit(owner);
+  await openDashboard(page, owner, `/assets?assetId=${press.id}`);
+
+  await getPanel(page)
+    .getByRole('link', { name: /^Last seen .* Line 1 · You$/ })
+    .click();
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Annual count');
 });
 
 test('a viewer downloads the report of an audit', async ({ page, owner }) => {

@@ -100,6 +100,21 @@ test('a serial number that another asset has gives a warning', async ({ page, ow
   await expect(page.getByRole('dialog')).toContainText('Possible duplicate: Feed pump');
 });
 
+test('a duplicate warning links to the asset, also in another inventory', async ({
+  page,
+  owner,
+}) => {
+  const { id: inventoryId } = await owner.createInventory({ name: 'Plant B' });
+  const { tag } = await owner.createAsset({ inventoryId, name: 'Feed pump' });
+  const asset = await owner.createAsset({ inventoryId: (await owner.createInventory()).id });
+  await fillAssetForm(page, owner, asset.id, { Tag: tag });
+
+  const newTab = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: 'Open it in a new tab' }).click();
+
+  await expect(getPanel(await newTab).getByRole('heading', { level: 2 })).toHaveText('Feed pump');
+});
+
 test('closing an edited form asks first and can keep the text', async ({ page, owner }) => {
   const asset = await owner.createAsset({ inventoryId: (await owner.createInventory()).id });
   await fillAssetForm(page, owner, asset.id, { Brand: 'Veltrona' });

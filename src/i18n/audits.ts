@@ -51,7 +51,6 @@ export const auditStrings = {
   moved: 'Moved',
   markNotSeen: 'Mark as not seen',
   openAsset: 'Open asset',
-  lastSeen: (time: string): string => `Last seen ${time}`,
   scan: {
     action: 'Scan',
     hint: 'Point the camera at each label. It keeps scanning.',

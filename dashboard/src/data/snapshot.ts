@@ -8,6 +8,12 @@ import { LIVE_QUERY_KEY } from './queryClient';
 /** Notices a revocation or a lost connection, neither of which sends a change notice. */
 const REFETCH_INTERVAL_MS = 30_000;
 
+interface SnapshotFilter {
+  collections: Collection[];
+  /** Omits the records of other inventories. */
+  inventoryId?: string;
+}
+
 /** A cursor is valid only while this stays the same. Another tab can switch the workspace. */
 function getCursorScope({ workspace, syncEpoch, accessibleInventoryIds }: SyncPage): string {
   return [workspace.id, syncEpoch, ...accessibleInventoryIds.toSorted()].join();
@@ -21,24 +27,29 @@ function mergePage(snapshot: SyncPage, page: SyncPage, collections: Collection[]
   return { ...page, ...Object.fromEntries(entries) };
 }
 
-async function pullSnapshot(collections: Collection[], previous?: SyncPage): Promise<SyncPage> {
+async function pullSnapshot(filter: SnapshotFilter, previous?: SyncPage): Promise<SyncPage> {
+  const { collections, inventoryId } = filter;
   const since = previous?.nextCursor ?? null;
-  const page = await getSyncPage(apiClient, { since, collections: collections.join() });
+  const page = await getSyncPage(apiClient, {
+    since,
+    inventoryId,
+    collections: collections.join(),
+  });
   if (previous && getCursorScope(previous) !== getCursorScope(page)) {
-    return pullSnapshot(collections);
+    return pullSnapshot(filter);
   }
   const snapshot = previous ? mergePage(previous, page, collections) : page;
-  return page.hasMore ? pullSnapshot(collections, snapshot) : snapshot;
+  return page.hasMore ? pullSnapshot(filter, snapshot) : snapshot;
 }
 
-/** Holds every record of `collections`, deleted ones included. A refetch pulls only the changes. */
+/** Holds every record that `filter` selects, deleted ones included. A refetch pulls only the changes. */
 export function useSnapshot<Data>(
-  collections: Collection[],
+  filter: SnapshotFilter,
   select: (snapshot: SyncPage) => Data,
 ): UseQueryResult<Data> {
   return useQuery({
-    queryKey: [LIVE_QUERY_KEY, 'snapshot', collections],
-    queryFn: ({ client, queryKey }) => pullSnapshot(collections, client.getQueryData(queryKey)),
+    queryKey: [LIVE_QUERY_KEY, 'snapshot', filter],
+    queryFn: ({ client, queryKey }) => pullSnapshot(filter, client.getQueryData(queryKey)),
     refetchInterval: REFETCH_INTERVAL_MS,
     select,
   });

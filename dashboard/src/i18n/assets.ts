@@ -37,6 +37,7 @@ export const assetFormStrings = {
   ...sharedAssetFormStrings,
   newTitle: 'New asset',
   saved: 'Asset saved.',
+  openDuplicate: 'Open it in a new tab',
   publicHint: 'Anyone who scans the label sees the name, type, location and condition.',
   addPhoto: (slotLabel: string): string => `Add ${slotLabel.toLowerCase()} photo`,
   replacePhoto: (slotLabel: string): string => `Replace ${slotLabel.toLowerCase()} photo`,

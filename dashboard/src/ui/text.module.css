@@ -11,6 +11,15 @@
   font: var(--font-caption);
 }
 
+.link {
+  display: inline-flex;
+  align-items: center;
+  gap: var(--space-xs);
+  font: var(--font-label);
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+
 .truncated {
   overflow: hidden;
   text-overflow: ellipsis;

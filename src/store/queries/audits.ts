@@ -2,8 +2,7 @@ import type { Audit, AuditObservation } from '@platemark/core/api/records';
 import {
   type AuditEvaluation,
   evaluateAudit,
-  getSubjectKey,
-  isLaterObservation,
+  indexLastObservations,
   listActiveObservations,
 } from '@platemark/core/audits/evaluateAudit';
 import { indexExpectedPaths } from '@platemark/core/audits/expectedList';
@@ -84,17 +83,9 @@ export function getLastObservations(
     `lastObservations/${inventoryId}`,
     ['inventories', 'audits', 'auditObservations'],
     () => {
-      const lastObservations = new Map<string, AuditObservation>();
-      for (const audit of listRecords(store, 'audits', inventoryId)) {
-        for (const observation of listActiveObservations(listObservations(store, audit))) {
-          const key = getSubjectKey(observation);
-          const current = lastObservations.get(key);
-          if (!current || isLaterObservation(observation, current)) {
-            lastObservations.set(key, observation);
-          }
-        }
-      }
-      return lastObservations;
+      const audits = listRecords(store, 'audits', inventoryId);
+      const observations = audits.flatMap((audit) => listObservations(store, audit));
+      return indexLastObservations(listActiveObservations(observations));
     },
   );
 }

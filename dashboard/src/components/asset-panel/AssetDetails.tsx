@@ -19,7 +19,7 @@ import type { AssetAction } from '../asset-actions/AssetActionDialog';
 import { ConditionBadge } from '../ConditionBadge';
 import { PhotoButton } from '../photos/PhotoButton';
 import styles from './AssetPanel.module.css';
-import { HistorySection, IncidentsSection } from './PanelSections';
+import { HistorySection, IncidentsSection, LastSeenSection } from './PanelSections';
 
 export type PanelAction = AssetAction | 'edit';
 
@@ -58,6 +58,7 @@ export function AssetDetails({ asset, onAction }: AssetDetailsProps): ReactNode 
       {canEdit && <Actions asset={asset} onAction={onAction} />}
       {canEdit && <AnalysisNotice assetId={asset.id} />}
       <Fields asset={asset} />
+      <LastSeenSection asset={asset} />
       <IncidentsSection assetId={asset.id} />
       <HistorySection asset={asset} />
     </>

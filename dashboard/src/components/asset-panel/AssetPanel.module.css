@@ -89,6 +89,19 @@
   }
 }
 
+.lastSeen {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  padding: var(--space-sm) var(--space-md);
+  border: var(--border);
+  border-radius: var(--radius-alert);
+
+  &:hover {
+    border-color: var(--color-control-border);
+  }
+}
+
 .section {
   display: grid;
   gap: var(--space-md);

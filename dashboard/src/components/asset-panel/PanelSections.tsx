@@ -5,18 +5,47 @@ import { joinDetails } from '@platemark/core/format/details';
 import { formatChange } from '@platemark/core/history/describeChanges';
 import { describeAuthor, describeEntry } from '@platemark/core/history/describeEntry';
 import { useQuery } from '@tanstack/react-query';
+import { ChevronRight, ClipboardCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 
 import { apiClient } from '../../data/apiClient';
 import { useIncidents } from '../../data/incidents';
+import { useLastObservations } from '../../data/observations';
 import { LIVE_QUERY_KEY } from '../../data/queryClient';
 import { useWorkspace } from '../../data/workspace';
 import { assetDetailStrings as strings } from '../../i18n/assets';
+import { auditStrings } from '../../i18n/audits';
 import { ErrorAlert } from '../../ui/InlineAlert';
+import layout from '../../ui/layout.module.css';
 import { LoadingPlaceholder } from '../../ui/StateViews';
 import text from '../../ui/text.module.css';
 import { IncidentCard } from '../incidents/IncidentCard';
 import styles from './AssetPanel.module.css';
+
+/** Renders nothing for an asset that no audit has observed. */
+export function LastSeenSection({ asset }: { asset: Asset }): ReactNode {
+  const { currentMember, getFormatContext } = useWorkspace();
+  const observation = useLastObservations(asset.inventoryId).data?.get(asset.id);
+  if (!observation) return null;
+
+  const { auditId, nodePath, observedAt, observedBy, observerEmail } = observation;
+  const nodeName = getFormatContext(asset.typeId).getRecordName(nodePath.at(-1) ?? '');
+  const observer = describeAuthor(
+    { userId: observedBy, userEmail: observerEmail },
+    currentMember.userId ?? '',
+  );
+  return (
+    <Link to={`/audits/${auditId}`} className={styles.lastSeen}>
+      <ClipboardCheck />
+      <div className={layout.fill}>
+        <p className={text.label}>{auditStrings.lastSeen(formatDateTime(observedAt))}</p>
+        <p className={text.caption}>{joinDetails(nodeName, observer)}</p>
+      </div>
+      <ChevronRight size={18} />
+    </Link>
+  );
+}
 
 export function IncidentsSection({ assetId }: { assetId: string }): ReactNode {
   const { data = [], error, isLoadingError, refetch } = useIncidents();

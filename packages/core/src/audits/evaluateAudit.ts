@@ -46,6 +46,20 @@ export function isLaterObservation(first: AuditObservation, second: AuditObserva
   return timeDifference === 0 ? first.id < second.id : timeDifference > 0;
 }
 
+/** Returns the latest of `observations` for each asset or code, by `getSubjectKey`. */
+export function indexLastObservations(
+  observations: readonly AuditObservation[],
+): Map<string, AuditObservation> {
+  const lastObservations = new Map<string, AuditObservation>();
+  for (const observation of observations) {
+    const key = getSubjectKey(observation);
+    const current = lastObservations.get(key);
+    if (!current || isLaterObservation(observation, current))
+      lastObservations.set(key, observation);
+  }
+  return lastObservations;
+}
+
 function getOutcome(observedPath: NodePath, expectedPath?: NodePath): ObservedResult['outcome'] {
   if (!expectedPath) return 'unexpected';
   return arePathsNested(observedPath, expectedPath) ? 'found' : 'misplaced';

@@ -13,6 +13,7 @@ export const sharedAuditStrings = {
     `${formatNumber(seenCount)} of ${formatNumber(expectedCount)} seen`,
   lastEvent: ({ startedAt, finishedAt }: Audit): string =>
     finishedAt ? `Finished ${formatDateTime(finishedAt)}` : `Started ${formatDateTime(startedAt)}`,
+  lastSeen: (time: string): string => `Last seen ${time}`,
   methods: { scan: 'Scanned', manual: 'Ticked off', undo: 'Undone' },
   deletedAccount: 'Deleted account',
   deletedAsset: 'Deleted',
