@@ -1,3 +1,4 @@
+import { backdateAssets } from './demo/backdateAssets';
 import { createDemoData } from './demo/createDemoData';
 import { connectDatabase } from './server/database';
 import { WorkspaceClient } from './server/WorkspaceClient';
@@ -21,13 +22,14 @@ export async function hasDemoWorkspace(databaseUrl: string): Promise<boolean> {
   }
 }
 
-export async function seedDemoWorkspace(apiUrl: string): Promise<void> {
+export async function seedDemoWorkspace(apiUrl: string, databaseUrl: string): Promise<void> {
   const owner = await WorkspaceClient.signIn(apiUrl, {
     email: TEST_LOGINS.owner,
     workspaceName: 'Northgate Facilities',
   });
   await owner.setPlan('pro', 50);
   const inventoryId = await createDemoData(owner);
+  await backdateAssets(databaseUrl, owner.session.workspaceId);
   await owner.addMember({ email: TEST_LOGINS.editor, role: 'editor' });
   await owner.addMember({ email: TEST_LOGINS.viewer, role: 'viewer', inventoryIds: [inventoryId] });
 }

@@ -3,28 +3,34 @@ import { randomInt } from 'node:crypto';
 import type { Asset } from '@platemark/core/api/records';
 
 import type { WorkspaceClient } from '../server/WorkspaceClient';
+import { createDemoAudit } from './audits';
 import { drawEquipment } from './drawEquipment';
 import { drawNameplate } from './drawNameplate';
+import { createDemoIncidents } from './incidents';
 import { type Product, PRODUCTS, RATING_CAPTIONS } from './products';
-import {
-  DEMO_INCIDENTS,
-  DEMO_SITES,
-  type DemoAsset,
-  type DemoSite,
-  UNREVIEWED_PRODUCTS,
-} from './sites';
+import { DEMO_SITES, type DemoAsset, type DemoSite, UNREVIEWED_PRODUCTS } from './sites';
+import { generatePastTimestamp } from './timestamps';
 
-type Position = Pick<Asset, 'inventoryId' | 'folderId' | 'locationId'>;
+type Survey = Pick<Asset, 'inventoryId' | 'folderId' | 'locationId'> & { weeksAgo: number };
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const equipmentPhotos = new Map<Product, Promise<Buffer>>();
+
+/** Draws each product once, because drawing takes most of the time. */
+function getEquipmentPhoto(product: Product): Promise<Buffer> {
+  const photo = equipmentPhotos.get(product) ?? drawEquipment(product.shape, product.color);
+  equipmentPhotos.set(product, photo);
+  return photo;
+}
 
 function generateSerialNumber(): string {
   return `${randomInt(2000, 2600)}-${randomInt(100_000, 1_000_000)}`;
 }
 
 async function addPhotos(client: WorkspaceClient, asset: Asset, product: Product): Promise<Asset> {
+  const equipment = await getEquipmentPhoto(product);
+  if (product.lacksNameplate) return client.setPhotos(asset, { equipment });
   return client.setPhotos(asset, {
-    equipment: await drawEquipment(product.shape, product.color),
+    equipment,
     nameplate: await drawNameplate({
       brand: product.brand.toUpperCase(),
       product: product.description,
@@ -41,9 +47,9 @@ async function addPhotos(client: WorkspaceClient, asset: Asset, product: Product
 
 async function createDemoAsset(
   client: WorkspaceClient,
-  position: Position,
+  { weeksAgo, ...position }: Survey,
   [name, productKey, condition]: DemoAsset,
-): Promise<void> {
+): Promise<Asset> {
   const product: Product = PRODUCTS[productKey];
   const { brand, model, description, purchaseCost, ratings } = product;
   const purchaseDate = `${randomInt(2016, 2025)}-0${randomInt(1, 10)}-${randomInt(10, 29)}`;
@@ -55,26 +61,28 @@ async function createDemoAsset(
     description,
     condition,
     typeId: client.getTypeId(product.typeName),
-    serialNumber: generateSerialNumber(),
+    serialNumber: product.lacksNameplate ? null : generateSerialNumber(),
     customFields: { ...ratings, purchaseCost, purchaseDate },
-    capturedAt: new Date(Date.now() - randomInt(70 * DAY_MS)).toISOString(),
+    capturedAt: generatePastTimestamp(weeksAgo * 7),
     isPublic: product.typeName !== 'IT equipment',
   });
-  await addPhotos(client, asset, product);
-  const incident = DEMO_INCIDENTS[name];
-  if (incident) await client.createIncident({ ...incident, assetId: asset.id });
+  return addPhotos(client, asset, product);
 }
 
 async function createSite(client: WorkspaceClient, site: DemoSite): Promise<string> {
   const { id: inventoryId } = await client.createInventory(site.inventory);
+  const createdAssets: Asset[] = [];
   for (const [folderName, locations] of Object.entries(site.folders)) {
     const { id: folderId } = await client.createFolder({ inventoryId, name: folderName });
-    for (const [name, assets] of Object.entries(locations)) {
+    for (const { name, surveyedWeeksAgo, assets } of locations) {
       const { id: locationId } = await client.createLocation({ inventoryId, folderId, name });
-      const position = { inventoryId, folderId, locationId };
-      await Promise.all(assets.map((asset) => createDemoAsset(client, position, asset)));
+      const survey = { inventoryId, folderId, locationId, weeksAgo: surveyedWeeksAgo };
+      const creations = assets.map((asset) => createDemoAsset(client, survey, asset));
+      createdAssets.push(...(await Promise.all(creations)));
     }
   }
+  await createDemoIncidents(client, createdAssets);
+  if (site.audit) await createDemoAudit(client, inventoryId, createdAssets, site.audit);
   return inventoryId;
 }
 

@@ -19,6 +19,7 @@ export interface Product {
   description: string;
   purchaseCost: number;
   ratings: Record<string, string>;
+  lacksNameplate?: boolean;
 }
 
 export const PRODUCTS = {
@@ -127,6 +128,7 @@ export const PRODUCTS = {
     description: 'Pallet racking',
     purchaseCost: 860,
     ratings: {},
+    lacksNameplate: true,
   },
 } satisfies Record<string, Product>;
 

@@ -1,9 +1,14 @@
-import { spawnSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 
 import { concurrently, type ConcurrentlyResult } from 'concurrently';
 
 import { hasDemoWorkspace, seedDemoWorkspace, TEST_LOGINS } from '../seed';
-import { PROJECT_DIRECTORY, startDevServer, stopProcess } from '../server/serverProcess';
+import {
+  PROJECT_DIRECTORY,
+  startDevServer,
+  stopProcess,
+  waitForUrl,
+} from '../server/serverProcess';
 import { type LauncherSettings, readLauncherSettings } from './settings';
 
 function buildServer(): void {
@@ -15,6 +20,11 @@ function buildServer(): void {
   );
   if (error) throw new Error('Cannot run cargo. Install Rust 1.95 or later.', { cause: error });
   if (status !== 0) throw new Error('The server did not compile.');
+}
+
+/** The links in e-mails lead to the dashboard that the server serves, which is the built one. */
+function buildDashboard(): void {
+  execSync('vite build dashboard --logLevel warn', { cwd: PROJECT_DIRECTORY, stdio: 'inherit' });
 }
 
 function startClients(settings: LauncherSettings): ConcurrentlyResult {
@@ -46,10 +56,11 @@ function printAddresses(settings: LauncherSettings): void {
   const phoneHint = isLan
     ? `enter http://${publicHost}:${appPort} in the development build`
     : 'restart with: npm run dev -- --lan';
+  // The preview needs the camera and crypto.randomUUID, which plain HTTP has only on loopback.
   console.log(`
 Platemark is running. Ctrl+C stops it.
 
-  App preview   http://${publicHost}:${appPort}
+  App preview   http://127.0.0.1:${appPort}
   Dashboard     http://${publicHost}:${dashboardPort}/dashboard/
   API           ${apiUrl}
   On a phone    ${phoneHint}
@@ -62,6 +73,7 @@ Platemark is running. Ctrl+C stops it.
 async function runDevelopment(): Promise<void> {
   const settings = await readLauncherSettings();
   buildServer();
+  buildDashboard();
   const server = await startDevServer(settings.apiUrl, {
     API_HOST: settings.bindHost,
     API_PORT: String(settings.apiPort),
@@ -69,10 +81,16 @@ async function runDevelopment(): Promise<void> {
     PUBLIC_BASE_URL: process.env.PUBLIC_BASE_URL ?? settings.apiUrl,
   });
   try {
-    if (!(await hasDemoWorkspace(settings.databaseUrl))) await seedDemoWorkspace(settings.apiUrl);
+    if (!(await hasDemoWorkspace(settings.databaseUrl))) {
+      console.log('Creating the demo workspace.');
+      await seedDemoWorkspace(settings.apiUrl, settings.databaseUrl);
+    }
     const { commands, result } = startClients(settings);
     server.once('exit', () => commands.forEach((command) => command.kill()));
-    printAddresses(settings);
+    // Metro is the last to listen.
+    const metroStatusUrl = `http://${settings.publicHost}:${settings.appPort}/status`;
+    const readiness = waitForUrl(metroStatusUrl, server).then(() => printAddresses(settings));
+    await Promise.race([result, readiness]);
     await result;
   } finally {
     await stopProcess(server);

@@ -21,11 +21,21 @@ function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 
-function checkHealth(apiUrl: string): Promise<boolean> {
-  return axios.get(`${apiUrl}/health`).then(
+function isReachable(url: string): Promise<boolean> {
+  return axios.get(url).then(
     () => true,
     () => false,
   );
+}
+
+/** Resolves once `url` answers, and rejects if `server` exits first. */
+export async function waitForUrl(url: string, server: ChildProcess): Promise<void> {
+  while (!(await isReachable(url))) {
+    if (hasExited(server)) {
+      throw new Error('The server did not start; its reason is above.');
+    }
+    await sleep(HEALTH_POLL_INTERVAL_MS);
+  }
 }
 
 /** Starts the compiled dev server and resolves once it answers at `apiUrl`. */
@@ -39,12 +49,7 @@ export async function startDevServer(
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   await once(child, 'spawn');
-  while (!(await checkHealth(apiUrl))) {
-    if (hasExited(child)) {
-      throw new Error('The server did not start; its reason is above.');
-    }
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-  }
+  await waitForUrl(`${apiUrl}/health`, child);
   return child;
 }
 
