@@ -42,6 +42,19 @@ test('public page', async ({ page, owner }) => {
   await takeScreenshots(page, 'public-unregistered');
 });
 
+test('public page with long names, offline', async ({ page, owner, context }) => {
+  const name = 'Air handling unit with heat recovery, Kälteanlagenmaschinenraumerweiterung';
+  await page.goto((await createLabeledAsset(owner, { name, condition: 'out_of_service' })).url);
+  await getDescriptionField(page).fill(REPORT_TEXT);
+  await context.setOffline(true);
+  await pressButton(page, 'Send report');
+  await page.getByRole('alert').waitFor();
+  await takeScreenshots(page, 'public-long-offline', [
+    ...TALL_VIEWPORTS,
+    { width: 900, height: 1150 },
+  ]);
+});
+
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 

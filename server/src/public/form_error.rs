@@ -33,7 +33,7 @@ impl FormError {
                 "Too many reports for this label",
                 None,
                 format!(
-                    "It takes {} reports an hour, and the team has those. Yours was not sent. \
+                    "A label accepts {} reports an hour, so yours was not sent. \
                      Your text is still here, so you can send it later.",
                     REPORT_RATE_LIMIT.max_request_count
                 ),

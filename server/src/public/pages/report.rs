@@ -133,9 +133,12 @@ impl<'a> ReportPage<'a> {
                     button #open-camera .button type="button" hidden {
                         (render_icon(Icon::Camera)) "Open camera"
                     }
-                    input #photo type="file" name="photo" accept="image/jpeg,image/png"
-                        aria-describedby="photo-error"
-                        data-unreadable-message=(describe_unreadable_photo());
+                    div.photo-picker {
+                        span.button aria-hidden="true" { "Choose a photo" }
+                        input #photo type="file" name="photo" accept="image/jpeg,image/png"
+                            aria-describedby="photo-error"
+                            data-unreadable-message=(describe_unreadable_photo());
+                    }
                 }
                 noscript { p.hint { (describe_accepted_photos()) } }
                 (self.render_field_error("photo"))

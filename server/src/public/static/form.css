@@ -91,6 +91,12 @@ input[type='text'] {
   accent-color: var(--primary);
 }
 
+.choice input:not(:checked) {
+  border: 1px solid var(--controlBorder);
+  border-radius: 50%;
+  appearance: none;
+}
+
 .choice .hint {
   display: block;
 }
@@ -123,11 +129,50 @@ input[type='text'] {
   object-fit: cover;
 }
 
+.photo-picker {
+  position: relative;
+  flex: 1 1 9rem;
+}
+
+.photo-picker:has([hidden]),
+.photo-picker > .button {
+  display: none;
+}
+
 .photo-box input {
-  flex: 1 1 14rem;
+  width: 100%;
   color: var(--textSecondary);
   font: inherit;
   font-size: 0.9375rem;
+}
+
+/* The script previews the photo, so the browser's own control and its file name are not needed. */
+@media (scripting: enabled) {
+  .photo-box:has(img[hidden]) {
+    padding: 0;
+    border: 0;
+    border-radius: 10px;
+    background: none;
+  }
+
+  .photo-picker > .button {
+    display: flex;
+  }
+
+  .photo-picker > input {
+    position: absolute;
+    inset: 0;
+    opacity: 0;
+  }
+
+  .photo-picker:has(:focus-visible) > .button {
+    outline: 2px solid var(--primary);
+    outline-offset: 2px;
+  }
+}
+
+#open-camera {
+  flex: 1 1 auto;
 }
 
 .button,
