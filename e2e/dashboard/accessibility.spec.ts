@@ -4,10 +4,13 @@ import { SCENARIOS } from './scenarios';
 test.use({ analyzer: 'real' });
 
 for (const [name, runScenario] of Object.entries(SCENARIOS)) {
-  test(`axe finds no violation in ${name}`, async ({ page, owner }) => {
+  test(`axe finds no violation in ${name}`, async ({ page, owner, server }) => {
     test.slow();
-    await runScenario(page, owner, (stateName) =>
-      test.step(stateName, () => expectAccessible(page)),
+    await runScenario(
+      page,
+      owner,
+      (stateName) => test.step(stateName, () => expectAccessible(page)),
+      server,
     );
   });
 }

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { backdateAssets } from '../../dev/demo/backdateAssets';
 import { createDemoData } from '../../dev/demo/createDemoData';
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { generateEmail, readSignInCode } from '../../dev/server/signIn';
+import type { TemporaryServer } from '../../dev/server/temporaryServer';
 import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { pressButton } from '../support/app';
 import { createHallAudit } from '../support/audits';
@@ -56,9 +58,15 @@ async function visitSignIn(page: Page, owner: WorkspaceClient, inspectState: Ins
   await inspectState('review-empty');
 }
 
-async function visitPages(page: Page, owner: WorkspaceClient, inspectState: InspectState) {
+async function visitPages(
+  page: Page,
+  owner: WorkspaceClient,
+  inspectState: InspectState,
+  server: TemporaryServer,
+) {
   await owner.setPlan('pro', 45);
   await createDemoData(owner);
+  await backdateAssets(server.databaseUrl, owner.session.workspaceId);
   await openDashboard(page, owner);
   await page.getByText('By type').waitFor();
   await inspectState('overview');
@@ -190,7 +198,7 @@ async function visitAudits(page: Page, owner: WorkspaceClient, inspectState: Ins
   await inspectState('audit-asset');
 }
 
-/** Together they reach every page and dialog. They need the real analyzer. */
+/** Together they reach every page and kind of dialog. They need the real analyzer. */
 export const SCENARIOS = {
   'signing in': visitSignIn,
   'the pages': visitPages,

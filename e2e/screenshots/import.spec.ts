@@ -1,4 +1,4 @@
-import { pressDialogButton, test } from '../support/dashboard';
+import { DASHBOARD_VIEWPORT, pressDialogButton, test } from '../support/dashboard';
 import {
   chooseFile,
   finishImport,
@@ -8,7 +8,11 @@ import {
   overrideImport,
   uploadCsv,
 } from '../support/import';
-import { DESKTOP_VIEWPORTS, takeScreenshots } from '../support/screenshots';
+import {
+  DASHBOARD_PHONE_VIEWPORT,
+  DASHBOARD_VIEWPORTS,
+  takeScreenshots,
+} from '../support/screenshots';
 
 const LINES = [
   'Plant A equipment register',
@@ -21,7 +25,8 @@ const LINES = [
 ];
 
 test('import', async ({ page, owner }) => {
-  const captureState = (name: string) => takeScreenshots(page, `import-${name}`, DESKTOP_VIEWPORTS);
+  const captureState = (name: string) =>
+    takeScreenshots(page, `import-${name}`, DASHBOARD_VIEWPORTS);
 
   await openUploadPage(page, owner);
   // A handler that never answers keeps the upload pending.
@@ -41,6 +46,10 @@ test('import', async ({ page, owner }) => {
   await page.getByRole('alert').first().waitFor();
   await page.getByRole('main').press('End');
   await captureState('mapping');
+  await page.setViewportSize(DASHBOARD_PHONE_VIEWPORT);
+  await getTargetSelect(page, 'Cost centre').scrollIntoViewIfNeeded();
+  await takeScreenshots(page, 'import-mapping-table', [DASHBOARD_PHONE_VIEWPORT]);
+  await page.setViewportSize(DASHBOARD_VIEWPORT);
 
   await getTargetSelect(page, 'Cost centre').selectOption('New field: Cost centre');
   await page.getByRole('button', { name: 'Options for “Cost centre”' }).click();

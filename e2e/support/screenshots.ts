@@ -5,7 +5,10 @@ const PHONE_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-export const DESKTOP_VIEWPORTS = [
+export const DASHBOARD_PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export const DASHBOARD_VIEWPORTS = [
+  DASHBOARD_PHONE_VIEWPORT,
   { width: 900, height: 900 },
   { width: 1440, height: 900 },
 ];

@@ -5,6 +5,7 @@ import { sharedAssetStrings } from '@platemark/core/i18n/assets';
 
 export const assetStrings = {
   ...sharedAssetStrings,
+  recentlyDeletedHint: 'Recently deleted is under Settings in the phone app.',
   chooseDestination: 'Choose a destination',
   chooseCondition: 'Choose a condition',
   mixedInventories: 'An asset moves within its inventory. Select assets of one inventory.',

@@ -9,9 +9,8 @@ export const authStrings = {
   },
   expired: {
     title: sharedAuthStrings.email.expiredTitle,
-    introduction: (email: string): string =>
-      `Your session has ended. Sign in as ${email} to continue where you left off. What you typed is kept.`,
-    changeAccount: 'Use another account',
+    introduction: 'Your session has ended, and what you typed is kept. To continue, sign in as ',
+    changeAccount: 'Change account',
   },
   changeEmail: 'Change e-mail',
   signOut: 'Sign out',

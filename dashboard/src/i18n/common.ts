@@ -6,8 +6,4 @@ export const commonStrings = {
   showAll: (count: number): string => `Show all ${formatNumber(count)}`,
   showFewer: 'Show fewer',
   showMore: 'Show more',
-  sessionRenewed: {
-    title: 'You are signed in again',
-    message: 'Your last action did not go through, so try it once more.',
-  },
 } as const;

@@ -52,6 +52,16 @@
   padding: 0;
 }
 
+/* On a phone only the icon is drawn, and screen readers still read the label. */
+.collapsible {
+  @media (width < 600px) {
+    gap: 0;
+    width: var(--control-height);
+    padding: 0;
+    font-size: 0;
+  }
+}
+
 .spinner {
   animation: spin 900ms linear infinite;
 }

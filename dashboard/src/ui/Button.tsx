@@ -10,7 +10,12 @@ interface Appearance {
   icon?: LucideIcon;
 }
 
-interface ButtonProps extends Appearance, ComponentProps<'button'> {
+interface Collapsible {
+  /** Shows only the icon on a phone. */
+  isCollapsible?: boolean;
+}
+
+interface ButtonProps extends Appearance, Collapsible, ComponentProps<'button'> {
   /** Ignores clicks but keeps the focus, which `disabled` would drop. */
   isLoading?: boolean;
 }
@@ -23,6 +28,7 @@ export function Button({
   variant = 'outlined',
   icon: Icon,
   isLoading = false,
+  isCollapsible,
   className,
   children,
   onClick,
@@ -33,7 +39,7 @@ export function Button({
       type="button"
       {...props}
       aria-busy={isLoading}
-      className={joinClassNames(styles[variant], className)}
+      className={joinClassNames(styles[variant], isCollapsible && styles.collapsible, className)}
       onClick={isLoading ? (event) => event.preventDefault() : onClick}
     >
       {isLoading ? <Spinner /> : Icon && <Icon size={18} />}
@@ -46,11 +52,15 @@ export function Button({
 export function ButtonLink({
   variant = 'outlined',
   icon: Icon,
+  isCollapsible,
   children,
   ...props
-}: Appearance & LinkProps): ReactNode {
+}: Appearance & Collapsible & LinkProps): ReactNode {
   return (
-    <Link {...props} className={styles[variant]}>
+    <Link
+      {...props}
+      className={joinClassNames(styles[variant], isCollapsible && styles.collapsible)}
+    >
       {Icon && <Icon size={18} />}
       {children}
     </Link>

@@ -62,4 +62,10 @@
     background: var(--color-surface);
     color: var(--color-text-primary);
   }
+
+  @media (width < 600px) {
+    > button {
+      padding-inline: 10px;
+    }
+  }
 }

@@ -86,6 +86,40 @@
   right: var(--space-md);
 }
 
+/* On a phone a dialog is a bottom sheet. */
+@media (width < 600px) {
+  .backdrop {
+    align-items: flex-end;
+    padding: var(--space-xl) 0 0;
+  }
+
+  .small,
+  .medium,
+  .large {
+    width: 100%;
+    border-width: 1px 0 0;
+    border-radius: var(--radius-card) var(--radius-card) 0 0;
+  }
+
+  .header {
+    padding-left: var(--space-lg);
+  }
+
+  .body,
+  .footer {
+    padding-inline: var(--space-lg);
+  }
+
+  .actions > :is(a, button) {
+    flex-grow: 1;
+    --control-height: 3rem;
+  }
+
+  .close {
+    right: 6px;
+  }
+}
+
 @keyframes appear {
   from {
     opacity: 0;

@@ -1,10 +1,9 @@
-import { hasStatus } from '@platemark/core/api/apiError';
-import { describeError } from '@platemark/core/errors/describeError';
 import type { Tone } from '@platemark/core/format/tone';
 import { CircleAlert, CircleCheck, Info, TriangleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { commonStrings } from '../i18n/common';
+import { describeActionError } from '../i18n/describeActionError';
 import { Button } from './Button';
 import { joinClassNames } from './classNames';
 import styles from './InlineAlert.module.css';
@@ -55,8 +54,5 @@ export function InlineAlert({
 export function ErrorAlert({ error, onRetry }: { error: unknown; onRetry?(): unknown }): ReactNode {
   if (!error) return null;
   const action = onRetry && <Button onClick={() => onRetry()}>{commonStrings.tryAgain}</Button>;
-  // A 401 hides the page until the user has signed in, so its alert is read only afterwards.
-  if (hasStatus(error, 401))
-    return <InlineAlert {...commonStrings.sessionRenewed} action={action} />;
-  return <InlineAlert tone="danger" {...describeError(error)} action={action} />;
+  return <InlineAlert tone="danger" {...describeActionError(error)} action={action} />;
 }

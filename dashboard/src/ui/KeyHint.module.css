@@ -5,4 +5,8 @@
   color: var(--color-text-secondary);
   font: var(--font-caption);
   font-weight: 600;
+
+  @media (width < 600px) {
+    display: none;
+  }
 }

@@ -5,7 +5,8 @@
   max-height: var(--radix-dropdown-menu-content-available-height);
   padding: 6px;
   overflow-y: auto;
-  border: var(--border);
+  /* The shadow does not show in the dark theme. */
+  border: 1px solid light-dark(var(--color-divider), var(--color-control-border));
   border-radius: var(--radius-card);
   outline: none;
   background: var(--color-surface);

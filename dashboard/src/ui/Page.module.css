@@ -30,11 +30,15 @@
 }
 
 .heading {
-  flex: 1 1 14rem;
+  flex: 1 1 auto;
   min-width: 0;
 }
 
 .title {
   font: var(--font-tab-title);
   letter-spacing: -0.01em;
+
+  @media (width < 600px) {
+    font: var(--font-screen-title);
+  }
 }

@@ -18,7 +18,7 @@
     flex: 1;
     width: 0;
     height: 2.625rem;
-    padding: 0;
+    padding: 0 6px 0 0;
     border: 0;
     outline: none;
     background: none;

@@ -71,6 +71,19 @@ input:is([type='checkbox'], [type='radio']) {
   cursor: pointer;
 }
 
+/* The browser's own are a warm grey in the dark theme. */
+input[type='checkbox']:not(:checked, :indeterminate),
+input[type='radio']:not(:checked) {
+  border: var(--border-control);
+  border-radius: var(--radius-tag);
+  background: var(--color-surface);
+  appearance: none;
+}
+
+input[type='radio']:not(:checked) {
+  border-radius: var(--radius-pill);
+}
+
 mark {
   border-radius: 2px;
   background: var(--color-accent);

@@ -22,6 +22,20 @@
   justify-content: space-between;
 }
 
+.toolbar {
+  composes: row;
+
+  /* One line that scrolls from edge to edge. The padding leaves room for focus outlines. */
+  @media (width < 600px) {
+    flex: none;
+    flex-wrap: nowrap;
+    margin: -4px calc(-1 * var(--space-lg));
+    padding: 4px var(--space-lg);
+    overflow-x: auto;
+    scrollbar-width: none;
+  }
+}
+
 .equalColumns {
   display: grid;
   grid-auto-columns: 1fr;

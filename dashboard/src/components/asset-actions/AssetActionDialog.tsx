@@ -11,6 +11,7 @@ import { useWorkspace } from '../../data/workspace';
 import { assetStrings as strings } from '../../i18n/assets';
 import { OptionGroup } from '../../ui/Choices';
 import { InlineAlert } from '../../ui/InlineAlert';
+import text from '../../ui/text.module.css';
 import { LabelsDialog } from '../labels/LabelsDialog';
 import { LocationList } from '../LocationPicker';
 import { BulkWriteDialog, type AssetActionProps } from './BulkWriteDialog';
@@ -92,7 +93,9 @@ function DeleteDialog(props: AssetActionProps): ReactNode {
         revert: (asset) => restoreRecord(apiClient, 'assets', asset),
         successMessage: strings.deleted(subject),
       }}
-    />
+    >
+      <p className={text.caption}>{strings.recentlyDeletedHint}</p>
+    </BulkWriteDialog>
   );
 }
 

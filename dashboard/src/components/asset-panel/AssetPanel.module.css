@@ -27,6 +27,11 @@
   right: var(--space-sm);
   --control-height: 2rem;
 
+  &:has(+ .photos) {
+    top: 30px;
+    right: 30px;
+  }
+
   > button {
     border: var(--border);
     border-radius: var(--radius-pill);

@@ -4,6 +4,10 @@
   border-radius: var(--radius-tag);
   outline: var(--border-control);
 
+  @media (width < 600px) {
+    justify-self: center;
+  }
+
   > iframe {
     border: 0;
     transform-origin: 0 0;

@@ -7,7 +7,7 @@ import {
   removePhoto,
   setPhoto,
 } from '@platemark/core/assets/photos';
-import { describeError, describeProblem } from '@platemark/core/errors/describeError';
+import { describeProblem } from '@platemark/core/errors/describeError';
 import type { ErrorText } from '@platemark/core/errors/errorTexts';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { ImagePlus, X } from 'lucide-react';
@@ -15,6 +15,7 @@ import { useState, type ChangeEvent, type ReactNode } from 'react';
 
 import { apiClient } from '../../data/apiClient';
 import { assetFormStrings as strings } from '../../i18n/assets';
+import { describeActionError } from '../../i18n/describeActionError';
 import { Spinner } from '../../ui/Button';
 import { InlineAlert } from '../../ui/InlineAlert';
 import layout from '../../ui/layout.module.css';
@@ -38,7 +39,7 @@ export function useIsUploadingPhoto(): boolean {
 function describeUploadError(error: unknown): ErrorText {
   return error instanceof DOMException
     ? describeProblem({ code: 'unsupported_image' })
-    : describeError(error);
+    : describeActionError(error);
 }
 
 /** Uploads a chosen or dropped file at once. Saving the asset attaches it. */

@@ -17,6 +17,7 @@ import { OptionGroup } from '../../ui/Choices';
 import { FormDialog } from '../../ui/FormDialog';
 import { useSnackbar } from '../../ui/Snackbar';
 import { QueryBoundary } from '../../ui/StateViews';
+import text from '../../ui/text.module.css';
 import { buildUrl } from '../../ui/useUrlParameters';
 import { getScopeFilter, SCOPE_COLLECTIONS, type Scope, type ScopeDialogProps } from './scope';
 
@@ -130,6 +131,7 @@ function Confirmation({
   isReady,
   keptAssets = [],
   deleteAssetIds,
+  children,
   ...dialogProps
 }: ConfirmationProps): ReactNode {
   const navigate = useNavigate();
@@ -161,6 +163,9 @@ function Confirmation({
       submission={deletion}
       disabledReason={isReady ? undefined : strings.countingAssets}
       onSubmit={() => deletion.mutate()}
-    />
+    >
+      {children}
+      {kind !== 'location' && <p className={text.caption}>{assetStrings.recentlyDeletedHint}</p>}
+    </FormDialog>
   );
 }

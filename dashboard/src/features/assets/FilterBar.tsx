@@ -29,7 +29,7 @@ export function FilterBar({ scope, columnChoice }: FilterBarProps): ReactNode {
   const weekStart = new Date(parameters.createdFrom ?? '');
 
   return (
-    <div className={layout.row}>
+    <div className={layout.toolbar}>
       <FilterMenu
         label={strings.columnLabels.type}
         parameterName="typeId"
@@ -109,7 +109,13 @@ function ColumnMenu({ allColumns, chosenColumns, setIsChosen }: ColumnChoice): R
     />
   );
   return (
-    <Menu trigger={<Button icon={Columns3}>{strings.columnMenu}</Button>}>
+    <Menu
+      trigger={
+        <Button icon={Columns3} isCollapsible>
+          {strings.columnMenu}
+        </Button>
+      }
+    >
       {optionalColumns.filter(({ order }) => !order.fieldKey).map(renderColumn)}
       <MenuSeparator />
       <MenuHeading label={strings.customColumns} />

@@ -38,12 +38,13 @@ export function ScopeActions({ scope }: { scope: Scope }): ReactNode {
       {canEdit && (
         <ButtonLink
           icon={Upload}
+          isCollapsible
           to={buildUrl('/import', { inventoryId: scope.position.inventoryId })}
         >
           {importStrings.action}
         </ButtonLink>
       )}
-      <Button icon={FileDown} onClick={() => setDialogName('export')}>
+      <Button icon={FileDown} isCollapsible onClick={() => setDialogName('export')}>
         {strings.export}
       </Button>
       {canEdit && (

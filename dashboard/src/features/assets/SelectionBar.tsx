@@ -30,7 +30,7 @@ export function SelectionBar({ selection }: { selection: Selection }): ReactNode
       <strong role="status">{strings.count(selection.assetsById.size)}</strong>
       <span className={layout.fill} />
       {BUTTONS.map(({ action, icon, label }) => (
-        <Button key={action} icon={icon} onClick={() => setOpenAction(action)}>
+        <Button key={action} icon={icon} isCollapsible onClick={() => setOpenAction(action)}>
           {label}
         </Button>
       ))}

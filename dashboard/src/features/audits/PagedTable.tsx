@@ -6,7 +6,6 @@ import { Button } from '../../ui/Button';
 import { ErrorAlert } from '../../ui/InlineAlert';
 import layout from '../../ui/layout.module.css';
 import { QueryBoundary } from '../../ui/StateViews';
-import table from '../../ui/table.module.css';
 import styles from './Audits.module.css';
 
 interface PagedTableProps<Item> {
@@ -31,7 +30,7 @@ export function PagedTable<Item>({
       {(items) => (
         <>
           <section aria-label={label} tabIndex={0} className={styles.frame}>
-            <table className={table.table}>
+            <table className={styles.table}>
               <thead>
                 <tr>
                   {headers.map((header) => (

@@ -60,7 +60,9 @@ export function ResultTable({
             <SubjectName result={result} />
           </th>
           {columns.map((column) => (
-            <td key={column}>{CELL_RENDERERS[column](result)}</td>
+            <td key={column} data-label={column === 'tag' ? undefined : strings.columns[column]}>
+              {CELL_RENDERERS[column](result)}
+            </td>
           ))}
         </tr>
       )}

@@ -17,9 +17,19 @@
   border-radius: var(--radius-card);
   background: var(--color-surface);
   --control-height: 3rem;
+
+  @media (width < 600px) {
+    padding: var(--space-xl) var(--space-lg);
+  }
 }
 
 .title {
   margin-block: var(--space-sm) 6px;
   font: var(--font-screen-title);
+}
+
+/* An e-mail address moves to the next line whole. */
+.title + p > strong {
+  display: inline-block;
+  max-width: 100%;
 }

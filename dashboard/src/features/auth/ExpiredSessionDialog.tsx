@@ -37,7 +37,12 @@ export function ExpiredSessionDialog({ session }: { session: SessionDetails }): 
             ) : (
               <AuthFrame
                 title={strings.title}
-                introduction={strings.introduction(email)}
+                introduction={
+                  <>
+                    {strings.introduction}
+                    <strong>{email}</strong>
+                  </>
+                }
                 onSubmit={() => codeRequest.mutate()}
               >
                 <ErrorAlert error={codeRequest.error} />

@@ -66,7 +66,7 @@ export function CommitBar({ draft }: { draft: ImportDraft }): ReactNode {
             <StatusBadge tone="danger" label={strings.invalidCount(preview.invalidRowCount)} />
           )}
         </p>
-        <div className={layout.row}>
+        <div className={styles.commitAction}>
           <SubmitButton
             label={strings.submit(countValidRows(preview))}
             isLoading={commit.isPending}

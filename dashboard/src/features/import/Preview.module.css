@@ -66,6 +66,16 @@
   }
 }
 
+.commitAction {
+  composes: row from '../../ui/layout.module.css';
+  flex: 1 1 20rem;
+  text-align: right;
+
+  @media (width < 600px) {
+    text-align: left;
+  }
+}
+
 /* Keeps a control that takes the focus clear of the bar. */
 main:has(> .commitBar) {
   scroll-padding-bottom: 6rem;

@@ -39,6 +39,7 @@ function renderImports(jobs: Import[]): ReactNode {
     <>
       <h2>{strings.recent}</h2>
       <StaticTable
+        className={styles.recentImports}
         label={strings.recent}
         headers={[strings.file, strings.uploaded, strings.status, strings.outcome]}
       >

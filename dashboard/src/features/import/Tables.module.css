@@ -74,5 +74,12 @@
 
   th:nth-child(2) {
     width: 22%;
+    min-width: 7rem;
+  }
+
+  @media (width < 600px) {
+    th:nth-child(1) {
+      width: 4.5rem;
+    }
   }
 }

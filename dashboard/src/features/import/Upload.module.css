@@ -59,3 +59,11 @@
   text-decoration-color: var(--color-control-border);
   text-underline-offset: 3px;
 }
+
+.recentImports {
+  min-width: 36rem;
+
+  td::first-letter {
+    text-transform: uppercase;
+  }
+}

@@ -1,7 +1,7 @@
 import { getProblem } from '@platemark/core/api/apiError';
 import { MAX_IMPORT_FILE_BYTES } from '@platemark/core/api/imports';
-import { describeError } from '@platemark/core/errors/describeError';
 
+import { describeActionError } from '../../i18n/describeActionError';
 import { importStrings } from '../../i18n/import';
 
 const strings = importStrings.errors;
@@ -29,7 +29,7 @@ export function describeImportError(error: unknown): AlertText {
     case 'validation_failed':
       return { message: problem.detail };
     default:
-      return describeError(error);
+      return describeActionError(error);
   }
 }
 

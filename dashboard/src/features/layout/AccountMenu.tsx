@@ -1,7 +1,15 @@
 import { formatError } from '@platemark/core/errors/describeError';
 import { joinDetails } from '@platemark/core/format/details';
 import { ROLE_LABELS } from '@platemark/core/members/roles';
-import { ArrowLeftRight, ChevronDown, Eye, LogOut, Mail, Sparkles } from 'lucide-react';
+import {
+  ArrowLeftRight,
+  ChevronDown,
+  CircleUserRound,
+  Eye,
+  LogOut,
+  Mail,
+  Sparkles,
+} from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 
 import { WorkspaceList } from '../../components/WorkspaceList';
@@ -22,6 +30,11 @@ export function AccountMenu(): ReactNode {
   const invitationCount = useSessionQuery().data?.invitations.length ?? 0;
   const showSnackbar = useSnackbar();
   const [isSwitching, setIsSwitching] = useState(false);
+  const accessBadge = canEdit ? (
+    <StatusBadge icon={Sparkles} label={navigationStrings.creditCount(workspace.credits)} />
+  ) : (
+    <StatusBadge icon={Eye} label={navigationStrings.viewOnly} />
+  );
 
   return (
     <>
@@ -31,20 +44,21 @@ export function AccountMenu(): ReactNode {
             {authStrings.workspaces.invitationCount(invitationCount)}
           </Button>
         )}
-        {canEdit ? (
-          <StatusBadge icon={Sparkles} label={navigationStrings.creditCount(workspace.credits)} />
-        ) : (
-          <StatusBadge icon={Eye} label={navigationStrings.viewOnly} />
-        )}
+        {accessBadge}
       </div>
       <Menu
         trigger={
-          <Button variant="text">
+          <Button variant="text" isCollapsible>
+            <CircleUserRound size={22} className={styles.accountIcon} />
             <span className={styles.workspaceName}>{workspace.name}</span>
-            <ChevronDown size={16} />
+            <ChevronDown size={16} className={styles.chevron} />
           </Button>
         }
       >
+        <div className={styles.summary}>
+          <strong>{workspace.name}</strong>
+          {accessBadge}
+        </div>
         <MenuHeading label={joinDetails(currentMember.email, ROLE_LABELS[currentMember.role])} />
         <MenuSeparator />
         <MenuItem

@@ -103,6 +103,11 @@
 }
 
 @media (width < 760px) {
+  .topBar {
+    gap: var(--space-sm);
+    padding-inline: var(--space-sm);
+  }
+
   .home {
     display: none;
   }

@@ -30,7 +30,7 @@
   font: var(--font-label);
 
   &:hover {
-    background: var(--color-surface);
+    background: light-dark(var(--color-surface-selected), var(--color-surface));
   }
 
   &[aria-current='page'] {

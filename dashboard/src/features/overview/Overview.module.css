@@ -6,7 +6,9 @@
 
 .total {
   display: grid;
-  align-content: start;
+  grid-row: span 3;
+  grid-template-rows: subgrid;
+  row-gap: 0;
   padding: 14px var(--space-lg);
   border: var(--border);
   border-radius: var(--radius-card);
@@ -57,6 +59,7 @@
 }
 
 .weekBar {
+  width: 100%;
   min-height: 2px;
   border-radius: var(--radius-tag) var(--radius-tag) 0 0;
   background: var(--color-primary);
@@ -78,5 +81,22 @@
 
   .weeklyCard {
     grid-column: auto;
+  }
+}
+
+/* Twelve bars fit a phone when only every other one is labelled. */
+@media (width < 600px) {
+  .weeks {
+    overflow-x: visible;
+  }
+
+  .week {
+    align-items: center;
+    min-width: 0;
+    padding-inline: 2px;
+  }
+
+  .week:nth-child(odd) > :last-child {
+    visibility: hidden;
   }
 }

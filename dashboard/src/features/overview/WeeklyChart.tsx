@@ -33,7 +33,7 @@ export function WeeklyChart({ statistics, inventoryId }: StatisticsProps): React
                 className={count > 0 ? styles.weekBar : styles.emptyWeekBar}
                 style={{ height: (count / maxCount) * MAX_BAR_HEIGHT }}
               />
-              {weekLabel}
+              <span>{weekLabel}</span>
             </Link>
           );
         })}

@@ -2,6 +2,7 @@
   position: relative;
   overflow: clip;
   border-radius: var(--radius-card);
+  background: var(--color-media-background);
 }
 
 .noPhoto {
@@ -75,4 +76,11 @@
   background: var(--color-overlay);
   color: var(--color-on-overlay);
   font: var(--font-label);
+}
+
+/* In the low stage of a narrow window, the prompt would cover the first lines. */
+@media (width < 800px) {
+  .canvas:has(~ .prompt) {
+    top: 4.5rem;
+  }
 }

@@ -122,6 +122,7 @@ export function PhotoStage({
         {lines.length > 0 && (
           <Button
             icon={isZoomed ? ZoomOut : ZoomIn}
+            isCollapsible
             className={styles.zoomButton}
             onClick={() => setIsZoomed(!isZoomed)}
           >

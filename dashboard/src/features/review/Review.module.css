@@ -1,9 +1,15 @@
 .queue {
   display: grid;
   flex: none;
-  grid-template-columns: repeat(5, minmax(10rem, 1fr));
+  grid-auto-columns: minmax(10rem, 14rem);
+  grid-auto-flow: column;
   gap: var(--space-sm);
   overflow-x: auto;
+
+  /* The subtitle gives the position in the queue, and Later moves on. */
+  @media (width < 600px) {
+    display: none;
+  }
 }
 
 .frame {
@@ -22,7 +28,8 @@
 .form {
   display: flex;
   flex-direction: column;
-  overflow: hidden;
+  min-height: 0;
+  overflow: clip;
   border: var(--border);
   border-radius: var(--radius-card);
   background: var(--color-surface);
@@ -45,6 +52,13 @@
   gap: var(--space-sm);
   padding: var(--space-md) var(--space-lg);
   border-top: var(--border);
+  background: var(--color-surface);
+
+  /* The page scrolls instead of the form. The offset cancels the page's padding. */
+  @media (width < 600px) {
+    position: sticky;
+    bottom: calc(-1 * var(--space-lg));
+  }
 }
 
 .actions {
@@ -54,4 +68,9 @@
 
 .sectionTitle {
   font: var(--font-section);
+}
+
+/* Keeps a control that takes the focus clear of the footer. */
+main:has(.footer) {
+  scroll-padding-bottom: 7rem;
 }

@@ -41,7 +41,7 @@ export function listActiveObservations(
 }
 
 /** Of two observations with the same time, the lower id counts as later, as on the server. */
-export function isLaterObservation(first: AuditObservation, second: AuditObservation): boolean {
+function isLaterObservation(first: AuditObservation, second: AuditObservation): boolean {
   const timeDifference = Date.parse(first.observedAt) - Date.parse(second.observedAt);
   return timeDifference === 0 ? first.id < second.id : timeDifference > 0;
 }

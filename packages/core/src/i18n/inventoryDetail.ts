@@ -1,5 +1,7 @@
 import { formatCount } from '../format/counts';
 
+const EMPTY_DELETION_MESSAGE = 'It holds no assets. You can restore it from Recently deleted.';
+
 export const sharedInventoryDetailStrings = {
   inventory: {
     search: 'Search this inventory',
@@ -41,10 +43,12 @@ export const sharedInventoryDetailStrings = {
   },
   deleteLocationMessage: (assetCount: number, parentName: string): string =>
     assetCount === 0
-      ? 'It holds no assets. You can restore it from Recently deleted.'
+      ? EMPTY_DELETION_MESSAGE
       : `No asset is deleted: ${formatCount(assetCount, 'asset')} will move to ${parentName}, without a location.`,
   deleteInventoryMessage: (assetCount: number): string =>
-    `The inventory and its ${formatCount(assetCount, 'asset')} leave the workspace for everyone, and their QR labels will read “no longer available”. You can restore it from Recently deleted.`,
+    assetCount === 0
+      ? EMPTY_DELETION_MESSAGE
+      : `The inventory and its ${formatCount(assetCount, 'asset')} leave the workspace for everyone, and their QR labels will read “no longer available”. You can restore it from Recently deleted.`,
   empty: {
     title: 'No assets here yet',
     message: 'Photograph a nameplate to add the first one.',
