@@ -1,21 +1,34 @@
+import type { Page } from '@playwright/test';
+
 import { drawEquipment } from '../../dev/demo/drawEquipment';
+import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { pressButton, signIn } from '../support/app';
-import { addLibraryPhoto } from '../support/capture';
+import { addLibraryPhoto, PUMP_NAMEPLATE } from '../support/capture';
 import { test } from '../support/fixtures';
 import { takeScreenshots } from '../support/screenshots';
+
+/** A form shows its input at once, while the photo is encoded and the draft is written. */
+const STORAGE_DELAY_MS = 3_000;
+
+async function restartApp(page: Page, url: string) {
+  await page.waitForTimeout(STORAGE_DELAY_MS);
+  await page.goto(url);
+}
 
 test('forms that a restart interrupted', async ({ page, owner }) => {
   const { id: inventoryId } = await owner.createInventory();
   const name = 'Cooling water circulation pump, east roof plant room';
   const asset = await owner.createAsset({ inventoryId, name });
+  await owner.setPhotos(asset, { nameplate: await drawNameplate(PUMP_NAMEPLATE) });
+  await owner.requestAnalysis(asset.id);
   await signIn(page, owner);
 
   await page.goto(`/asset/${asset.id}/edit`);
   await page.getByRole('textbox', { name: 'Brand', exact: true }).fill('Veltrona');
   await addLibraryPhoto(page, 'Equipment', await drawEquipment('pump', '#2f6f9f'));
-  await page.goto(`/asset/${asset.id}/report`);
+  await restartApp(page, `/asset/${asset.id}/report`);
   await page.getByRole('textbox', { name: 'What is wrong?' }).fill('The shaft seal leaks.');
-  await page.reload();
+  await restartApp(page, page.url());
   await page.getByRole('button', { name: 'Discard changes' }).waitFor();
   await takeScreenshots(page, 'draft-report');
 
@@ -24,8 +37,14 @@ test('forms that a restart interrupted', async ({ page, owner }) => {
   await takeScreenshots(page, 'draft-inventories');
 
   await page.goto(`/asset/${asset.id}/edit`);
-  await page.getByRole('button', { name: 'Discard changes' }).waitFor();
+  await page.getByRole('button', { name: 'Replace equipment photo' }).waitFor();
   await takeScreenshots(page, 'draft-edit');
   await pressButton(page, 'Discard changes');
   await takeScreenshots(page, 'draft-discard');
+
+  await page.goto(`/asset/${asset.id}/review`);
+  await page.getByRole('textbox', { name: 'Brand', exact: true }).fill('Veltrona Pumps');
+  await restartApp(page, page.url());
+  await page.getByRole('button', { name: 'Discard changes' }).waitFor();
+  await takeScreenshots(page, 'draft-review');
 });

@@ -30,7 +30,10 @@ interface DraftAlertProps {
 
 function DraftAlert({ continueAction, onDiscard, ...texts }: DraftAlertProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const discardAction = { label: strings.discard, onPress: () => setIsConfirming(true) };
+  const discardAction = {
+    label: continueAction ? commonStrings.discard.confirm : strings.discard,
+    onPress: () => setIsConfirming(true),
+  };
   return (
     <>
       <InlineAlert
