@@ -1,6 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { TextInput } from 'react-native';
 
 import { deviceAppState } from '@/services/appState';
 import type {
@@ -16,6 +15,7 @@ import { deviceRandom } from '@/services/random';
 
 import { prepareBarcodeDecoder } from './barcodeDecoder';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { ScaledTextInput } from './BrowserFontScaling';
 import { browserTemporaryFiles, loadBrowserFiles } from './files';
 import { createBrowserPrinting, createBrowserSharing } from './sharing';
 
@@ -65,6 +65,6 @@ export async function createBrowserDependencies(defaultApiUrl: string): Promise<
     printing: createBrowserPrinting(files),
     linking,
     getLocale: getDeviceLocale,
-    components: { DatePicker: BrowserDatePicker, SheetTextInput: TextInput },
+    components: { DatePicker: BrowserDatePicker, SheetTextInput: ScaledTextInput },
   };
 }

@@ -1,6 +1,6 @@
 import { generateEmail, readSignInCode } from '../../dev/server/signIn';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 test('Sign in', async ({ page, owner }) => {
   const email = generateEmail('invited');
@@ -9,22 +9,22 @@ test('Sign in', async ({ page, owner }) => {
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Send code' }).waitFor();
-  await takeScreenshots(page, 'sign-in-email');
+  await takeAppScreenshots(page, 'sign-in-email');
 
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: '6-digit code' });
   await codeField.fill('408');
-  await takeScreenshots(page, 'sign-in-code');
+  await takeAppScreenshots(page, 'sign-in-code');
 
   await codeField.fill('408125');
   await page.getByRole('alert').waitFor();
-  await takeScreenshots(page, 'sign-in-wrong-code');
+  await takeAppScreenshots(page, 'sign-in-wrong-code');
 
   await codeField.fill(await readSignInCode(owner.apiUrl, email));
   await page.getByText('You are invited').waitFor();
-  await takeScreenshots(page, 'sign-in-invitation');
+  await takeAppScreenshots(page, 'sign-in-invitation');
 
   await page.getByRole('button', { name: 'Create my own workspace' }).click();
-  await takeScreenshots(page, 'sign-in-workspace');
+  await takeAppScreenshots(page, 'sign-in-workspace');
 });

@@ -1,10 +1,10 @@
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { showToCamera } from '../support/camera';
 import { addLibraryPhoto, openCapture, PUMP_NAMEPLATE, takePhoto } from '../support/capture';
 import { test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 test.beforeEach(async ({ page, owner }) => {
   await owner.createInventory();
@@ -14,27 +14,27 @@ test.beforeEach(async ({ page, owner }) => {
 test('capture with the camera', async ({ page, context }) => {
   const nameplateImage = await drawNameplate(PUMP_NAMEPLATE);
   await openCapture(page);
-  await takeScreenshots(page, 'capture-empty');
+  await takeAppScreenshots(page, 'capture-empty');
 
   await page.getByRole('button', { name: 'Add equipment photo' }).click();
   await takePhoto(page, await drawEquipment('motor', '#1f4f7a'));
   await showToCamera(page, nameplateImage);
-  await takeScreenshots(page, 'capture-camera');
+  await takeAppScreenshots(page, 'capture-camera');
   await takePhoto(page, nameplateImage);
   await page.getByRole('button', { name: 'Retake' }).waitFor();
-  await takeScreenshots(page, 'capture-nameplate-check');
+  await takeAppScreenshots(page, 'capture-nameplate-check');
   await page.getByRole('button', { name: 'Done' }).click();
-  await takeScreenshots(page, 'capture-filled');
+  await takeAppScreenshots(page, 'capture-filled');
   await page.getByRole('button', { name: 'Replace nameplate photo' }).click();
-  await takeScreenshots(page, 'capture-replace');
+  await takeAppScreenshots(page, 'capture-replace');
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Continue capture' }).click();
-  await takeScreenshots(page, 'capture-restored');
+  await takeAppScreenshots(page, 'capture-restored');
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Analyse · 1 credit' }).click();
   await page.getByText('Queued until you are online').waitFor();
-  await takeScreenshots(page, 'capture-queued');
+  await takeAppScreenshots(page, 'capture-queued');
 });
 
 test('capture without camera or credits', async ({ page, context, owner }) => {
@@ -45,14 +45,14 @@ test('capture without camera or credits', async ({ page, context, owner }) => {
   await context.grantPermissions([]);
   await openCapture(page);
   await page.getByText('No credits left').waitFor();
-  await takeScreenshots(page, 'capture-no-credits');
+  await takeAppScreenshots(page, 'capture-no-credits');
 
   await page.getByRole('button', { name: 'Enter manually' }).click();
-  await takeScreenshots(page, 'capture-manual');
+  await takeAppScreenshots(page, 'capture-manual');
   await page.getByRole('textbox', { name: 'Serial number' }).fill('ab123');
-  await takeScreenshots(page, 'capture-duplicate');
+  await takeAppScreenshots(page, 'capture-duplicate');
   await page.getByRole('button', { name: 'Scan serial number' }).click();
-  await takeScreenshots(page, 'capture-scanner-denied');
+  await takeAppScreenshots(page, 'capture-scanner-denied');
 });
 
 test('edit an asset and view its photos', async ({ page, owner }) => {
@@ -66,24 +66,24 @@ test('edit an asset and view its photos', async ({ page, owner }) => {
 
   await page.goto(`/asset/${asset.id}/photo?slot=nameplate`);
   await page.getByRole('img', { name: 'Nameplate photo' }).waitFor();
-  await takeScreenshots(page, 'photo-viewer');
+  await takeAppScreenshots(page, 'photo-viewer');
   await page.goto(`/asset/${asset.id}/edit`);
   await addLibraryPhoto(page, 'Detail', await drawEquipment('motor', '#7a2f1f'));
-  await takeScreenshots(page, 'edit-asset');
+  await takeAppScreenshots(page, 'edit-asset');
   await page.getByRole('textbox', { name: 'Purchase cost' }).fill('12 €');
   await page.getByRole('button', { name: 'Save' }).click();
-  await takeScreenshots(page, 'edit-asset-invalid');
+  await takeAppScreenshots(page, 'edit-asset-invalid');
   await page.getByRole('button', { name: 'Scan barcode' }).click();
-  await takeScreenshots(page, 'edit-asset-scanner');
+  await takeAppScreenshots(page, 'edit-asset-scanner');
 });
 
 test('asset types', async ({ page }) => {
   await page.goto('/settings/asset-types');
   await page.getByRole('button', { name: 'Pump' }).waitFor();
-  await takeScreenshots(page, 'asset-types');
+  await takeAppScreenshots(page, 'asset-types');
   await page.getByRole('button', { name: 'Pump' }).click();
-  await takeScreenshots(page, 'asset-type');
+  await takeAppScreenshots(page, 'asset-type');
   await page.getByRole('button', { name: 'Add field' }).click();
   await page.getByRole('radio', { name: 'Choice' }).click();
-  await takeScreenshots(page, 'asset-type-field');
+  await takeAppScreenshots(page, 'asset-type-field');
 });

@@ -1,6 +1,6 @@
 import { signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { expect, test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 test('export', async ({ page, context, owner }) => {
   const { id: inventoryId } = await owner.createInventory({ name: 'Plant A' });
@@ -22,25 +22,25 @@ test('export', async ({ page, context, owner }) => {
   await pressButton('Plant A');
   await pressButton('Export');
   await page.getByRole('switch', { name: 'Include photos' }).click();
-  await takeScreenshots(page, 'export');
+  await takeAppScreenshots(page, 'export');
 
   await pressButton('What to export');
-  await takeScreenshots(page, 'export-scope');
+  await takeAppScreenshots(page, 'export-scope');
   await page.getByRole('radio', { name: 'Production hall', exact: true }).click();
 
   await overrideJob({ status: 'queued', progress: 0.62 });
   await pressButton('Create report');
   await expect(page.getByText('62%')).toBeVisible();
-  await takeScreenshots(page, 'export-progress');
+  await takeAppScreenshots(page, 'export-progress');
 
   await overrideJob({ status: 'failed' });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await takeScreenshots(page, 'export-failed');
+  await takeAppScreenshots(page, 'export-failed');
 
   await page.unroute(pollUrl);
   await pressButton('Retry');
   await expect(page.getByText('Your report is ready')).toBeVisible();
-  await takeScreenshots(page, 'export-ready');
+  await takeAppScreenshots(page, 'export-ready');
 
   await pressButton('Close');
   await context.setOffline(true);
@@ -50,5 +50,5 @@ test('export', async ({ page, context, owner }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Add folder' }).click();
   await pressButton('Export');
   await expect(page.getByText('1 change is only on this phone')).toBeVisible();
-  await takeScreenshots(page, 'export-offline');
+  await takeAppScreenshots(page, 'export-offline');
 });

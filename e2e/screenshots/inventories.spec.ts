@@ -1,7 +1,7 @@
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 const SYNC_URL = /\/sync(\?|$)/;
 
@@ -23,49 +23,49 @@ test('Inventories, its forms and Settings', async ({ page, context, owner }) => 
 
   await signIn(page, owner);
   await page.getByText('3 captures are ready').waitFor();
-  await takeScreenshots(page, 'inventories');
+  await takeAppScreenshots(page, 'inventories');
 
   await context.setOffline(true);
   await page.getByRole('button', { name: 'New inventory' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Cold store');
-  await takeScreenshots(page, 'inventories-new');
+  await takeAppScreenshots(page, 'inventories-new');
 
   await page.getByRole('button', { name: 'Close' }).click();
-  await takeScreenshots(page, 'inventories-discard');
+  await takeAppScreenshots(page, 'inventories-discard');
 
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Create inventory' }).click();
   await page.getByRole('button', { name: 'Search assets' }).scrollIntoViewIfNeeded();
-  await takeScreenshots(page, 'inventories-offline');
+  await takeAppScreenshots(page, 'inventories-offline');
 
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByText('Inventory created.').waitFor({ state: 'detached' });
-  await takeScreenshots(page, 'settings');
+  await takeAppScreenshots(page, 'settings');
 
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await takeScreenshots(page, 'settings-sign-out');
+  await takeAppScreenshots(page, 'settings-sign-out');
 });
 
 test('Inventories without rows, and at the limit', async ({ page, owner }) => {
   await page.route(SYNC_URL, () => {});
   await signIn(page, owner);
   await page.getByRole('progressbar').waitFor();
-  await takeScreenshots(page, 'inventories-loading');
+  await takeAppScreenshots(page, 'inventories-loading');
 
   await page.route(/\/sync(\?|$)/, (route) => route.fulfill({ status: 500, json: {} }));
   await page.reload();
   await page.getByText('couldn’t be loaded').waitFor();
-  await takeScreenshots(page, 'inventories-error');
+  await takeAppScreenshots(page, 'inventories-error');
 
   await page.unrouteAll();
   await page.reload();
   await page.getByText('Create your first inventory.').waitFor();
-  await takeScreenshots(page, 'inventories-empty');
+  await takeAppScreenshots(page, 'inventories-empty');
 
   for (const fields of INVENTORIES.slice(0, 2)) await owner.createInventory(fields);
   await page.getByText('Head office').waitFor();
   await page.getByRole('button', { name: 'New inventory' }).click();
-  await takeScreenshots(page, 'inventories-limit');
+  await takeAppScreenshots(page, 'inventories-limit');
 });
 
 test('Inventories and closed links for a viewer', async ({ page, owner }) => {
@@ -73,13 +73,13 @@ test('Inventories and closed links for a viewer', async ({ page, owner }) => {
   await owner.createInventory();
   await signIn(page, await owner.addMember({ role: 'viewer' }));
   await page.getByText('Plant A').waitFor();
-  await takeScreenshots(page, 'inventories-viewer');
+  await takeAppScreenshots(page, 'inventories-viewer');
 
   await page.goto('/inventory/new');
   await page.getByText('You have read access').waitFor();
-  await takeScreenshots(page, 'no-permission');
+  await takeAppScreenshots(page, 'no-permission');
 
   await page.goto('/unknown');
   await page.getByText('This link leads nowhere').waitFor();
-  await takeScreenshots(page, 'not-found');
+  await takeAppScreenshots(page, 'not-found');
 });

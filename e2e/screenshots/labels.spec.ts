@@ -5,10 +5,10 @@ import { toBuffer as renderQrCode } from 'qrcode';
 
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { pressButton, signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { showToCamera } from '../support/camera';
 import { test } from '../support/fixtures';
 import { createLabeledAsset, REPORT_TEXT } from '../support/publicPage';
-import { takeScreenshots } from '../support/screenshots';
 
 test.beforeEach(async ({ page, owner }) => {
   const { asset, url } = await createLabeledAsset(owner, { brand: 'Veltrona', model: 'M3 160' });
@@ -37,42 +37,42 @@ test.beforeEach(async ({ page, owner }) => {
 
 test('incidents', async ({ page }) => {
   await page.getByRole('tab', { name: 'Incidents, 2' }).click();
-  await takeScreenshots(page, 'incidents');
+  await takeAppScreenshots(page, 'incidents');
   await page.getByRole('radio', { name: 'Resolved' }).click();
-  await takeScreenshots(page, 'incidents-empty');
+  await takeAppScreenshots(page, 'incidents-empty');
   await page.getByRole('radio', { name: 'Open' }).click();
   await pressButton(page, /Oil runs/);
-  await takeScreenshots(page, 'incident-detail');
+  await takeAppScreenshots(page, 'incident-detail');
   await pressButton(page, 'Start work');
-  await takeScreenshots(page, 'incident-note');
+  await takeAppScreenshots(page, 'incident-note');
   await pressButton(page, 'Start work');
   await pressButton(page, 'Dismiss');
   await pressButton(page, /^Conveyor drive motor/);
   await page.getByRole('switch').scrollIntoViewIfNeeded();
-  await takeScreenshots(page, 'asset-incidents');
+  await takeAppScreenshots(page, 'asset-incidents');
   await pressButton(page, 'Report incident');
-  await takeScreenshots(page, 'incident-report');
+  await takeAppScreenshots(page, 'incident-report');
 });
 
 test('labels', async ({ page }) => {
   await pressButton(page, /^Plant A/);
   await pressButton(page, /^Conveyor drive motor/);
   await pressButton(page, /^QR label/);
-  await takeScreenshots(page, 'label');
+  await takeAppScreenshots(page, 'label');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'Select assets');
   await pressButton(page, 'Select all');
   await pressButton(page, 'Public record');
-  await takeScreenshots(page, 'label-public-record');
+  await takeAppScreenshots(page, 'label-public-record');
   await pressButton(page, 'Close');
   await pressButton(page, 'Print QR labels');
   await pressButton(page, 'Start at label: increase');
-  await takeScreenshots(page, 'label-sheet');
+  await takeAppScreenshots(page, 'label-sheet');
   await page.getByRole('combobox', { name: 'Label paper' }).click();
   await page.getByRole('radio', { name: 'Label roll' }).click();
   await page.getByRole('radio', { name: 'Blank labels' }).click();
-  await takeScreenshots(page, 'label-sheet-blank');
+  await takeAppScreenshots(page, 'label-sheet-blank');
 });
 
 test('scan', async ({ page, owner }) => {
@@ -80,19 +80,19 @@ test('scan', async ({ page, owner }) => {
   await owner.createRecord('/labels', { token });
   await showToCamera(page, await drawEquipment('motor', '#2f6f8f'));
   await page.getByRole('tab', { name: 'Scan' }).click();
-  await takeScreenshots(page, 'scan');
+  await takeAppScreenshots(page, 'scan');
   await showToCamera(page, await renderQrCode('https://example.com/manual', { margin: 16 }));
   await page.getByText('No asset has this code').waitFor();
-  await takeScreenshots(page, 'scan-foreign');
+  await takeAppScreenshots(page, 'scan-foreign');
   await pressButton(page, 'Type a tag');
   await page.getByRole('textbox', { name: 'Tag' }).fill(deriveTag(token));
-  await takeScreenshots(page, 'scan-tag');
+  await takeAppScreenshots(page, 'scan-tag');
   await pressButton(page, 'Find');
-  await takeScreenshots(page, 'scan-blank');
+  await takeAppScreenshots(page, 'scan-blank');
   await pressButton(page, 'Link to an existing asset');
-  await takeScreenshots(page, 'scan-choice');
+  await takeAppScreenshots(page, 'scan-choice');
   await pressButton(page, 'Close');
   await pressButton(page, 'Capture a new asset');
   await page.getByRole('button', { name: 'Remove printed label' }).scrollIntoViewIfNeeded();
-  await takeScreenshots(page, 'scan-capture');
+  await takeAppScreenshots(page, 'scan-capture');
 });

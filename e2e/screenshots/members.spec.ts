@@ -2,8 +2,8 @@ import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { generateEmail } from '../../dev/server/signIn';
 import { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { pressButton, signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 test('Members and their forms', async ({ page, owner }) => {
   const { id } = await owner.createInventory({ clientLabel: 'Harbour Foods' });
@@ -11,24 +11,24 @@ test('Members and their forms', async ({ page, owner }) => {
   await signIn(page, owner);
   await pressButton(page, 'Settings');
   await pressButton(page, /^Members/);
-  await takeScreenshots(page, 'members-free-plan');
+  await takeAppScreenshots(page, 'members-free-plan');
 
   await owner.setPlan('pro', 10);
   await owner.addMember({ role: 'editor' });
   const email = 'maintenance@harbour-foods.example';
   await owner.createRecord('/members', { email, role: 'viewer', inventoryIds: [id] });
   await page.getByText(email).waitFor();
-  await takeScreenshots(page, 'members');
+  await takeAppScreenshots(page, 'members');
 
   await page.getByText(email).click();
-  await takeScreenshots(page, 'members-menu');
+  await takeAppScreenshots(page, 'members-menu');
 
   await pressButton(page, 'Change access');
-  await takeScreenshots(page, 'members-change-access');
+  await takeAppScreenshots(page, 'members-change-access');
 
   await pressButton(page, 'Close');
   await pressButton(page, 'Invite member');
-  await takeScreenshots(page, 'members-invite');
+  await takeAppScreenshots(page, 'members-invite');
 });
 
 test('Plan and credits', async ({ page, owner }) => {
@@ -40,11 +40,11 @@ test('Plan and credits', async ({ page, owner }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Plan and credits/);
   await page.getByText('€4.99').waitFor();
-  await takeScreenshots(page, 'plan');
+  await takeAppScreenshots(page, 'plan');
 
   await pressButton(page, /^Buy 250 credits/);
   await pressButton(page, 'Leave pending');
-  await takeScreenshots(page, 'plan-pending');
+  await takeAppScreenshots(page, 'plan-pending');
 
   await pressButton(page, 'Done');
   await pressButton(page, 'Restore purchases');
@@ -53,12 +53,12 @@ test('Plan and credits', async ({ page, owner }) => {
   await page.getByText('Pro plan').waitFor();
   await pressButton(page, 'Credit history');
   await page.getByText('Welcome credits').waitFor();
-  await takeScreenshots(page, 'plan-credit-history');
+  await takeAppScreenshots(page, 'plan-credit-history');
 
   await page.evaluate(() => localStorage.setItem('platemark.dev.billing', 'none'));
   await page.goto('/settings/plan');
   await page.getByText('Contact provider').waitFor();
-  await takeScreenshots(page, 'plan-contact');
+  await takeAppScreenshots(page, 'plan-contact');
 });
 
 test('Workspaces, Account and the crash screen', async ({ page, owner }) => {
@@ -70,23 +70,23 @@ test('Workspaces, Account and the crash screen', async ({ page, owner }) => {
   await signIn(page, owner);
   await pressButton(page, 'Settings');
   await page.getByRole('button', { name: 'View invitation' }).waitFor();
-  await takeScreenshots(page, 'account-invitation');
+  await takeAppScreenshots(page, 'account-invitation');
 
   await pressButton(page, 'View invitation');
   await page.getByText('Decline').waitFor();
-  await takeScreenshots(page, 'account-workspaces');
+  await takeAppScreenshots(page, 'account-workspaces');
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Account/);
-  await takeScreenshots(page, 'account');
+  await takeAppScreenshots(page, 'account');
 
   await pressButton(page, /^Currency/);
-  await takeScreenshots(page, 'account-edit-workspace');
+  await takeAppScreenshots(page, 'account-edit-workspace');
 
   await pressButton(page, 'Save');
   await pressButton(page, 'Delete account');
   await page.getByRole('checkbox').waitFor();
-  await takeScreenshots(page, 'account-delete');
+  await takeAppScreenshots(page, 'account-delete');
 
   await page.addInitScript(() => {
     const openDatabase = indexedDB.open.bind(indexedDB);
@@ -98,6 +98,6 @@ test('Workspaces, Account and the crash screen', async ({ page, owner }) => {
   await page.reload();
   await page.getByText('Something went wrong').waitFor();
   // Metro's development overlay would cover the screen.
-  await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
-  await takeScreenshots(page, 'crash');
+  await page.addStyleTag({ content: 'body > :not(#root) { visibility: hidden !important }' });
+  await takeAppScreenshots(page, 'crash');
 });

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { drawEquipment, type EquipmentShape } from '../../dev/demo/drawEquipment';
 import type { WorkspaceClient } from '../../dev/server/WorkspaceClient';
 import { signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { addLibraryPhoto } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 import { blockApi, editAssetFields, unblockApi } from '../support/sync';
 
 async function createAssetWithPhoto(
@@ -48,7 +48,7 @@ test('sync status', async ({ page, owner }) => {
   await signIn(page, owner);
   await page.getByRole('button', { name: 'Sync status' }).click();
   await page.getByText('Everything is synced').waitFor();
-  await takeScreenshots(page, 'sync-empty');
+  await takeAppScreenshots(page, 'sync-empty');
 
   await blockApi(page, owner.apiUrl);
   await editAssetFields(page, compressor.id, {
@@ -66,9 +66,9 @@ test('sync status', async ({ page, owner }) => {
   await captureAsset(page, warehouse.id, 'Conveyor drive motor', 'motor');
   await page.goto('/');
   await page.getByRole('button', { name: /^Offline/ }).waitFor();
-  await takeScreenshots(page, 'sync-banner');
+  await takeAppScreenshots(page, 'sync-banner');
   await page.getByRole('button', { name: /^Offline/ }).click();
-  await takeScreenshots(page, 'sync-offline');
+  await takeAppScreenshots(page, 'sync-offline');
 
   await owner.updateAsset(compressor, { brand: 'Mayekawa', model: 'N160 VSD', condition: 'poor' });
   await owner.http.delete(`/inventories/${warehouse.id}?version=${warehouse.version}`);
@@ -76,7 +76,7 @@ test('sync status', async ({ page, owner }) => {
   await page.route(`${owner.apiUrl}/assets/${compressor.id}`, () => {});
   await page.getByRole('button', { name: 'Sync now' }).click();
   await page.getByRole('progressbar', { name: /Uploading 1 of/ }).waitFor();
-  await takeScreenshots(page, 'sync-uploading');
+  await takeAppScreenshots(page, 'sync-uploading');
 
   await page.goto('about:blank');
   await page.unrouteAll();
@@ -86,21 +86,21 @@ test('sync status', async ({ page, owner }) => {
   await page.getByRole('radio', { name: 'Mycom' }).click();
   await page.getByText('No permission. Your change').waitFor();
   await page.clock.fastForward('00:10');
-  await takeScreenshots(page, 'conflict');
+  await takeAppScreenshots(page, 'conflict');
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(async () => {
     await page.clock.fastForward('10:00');
     await expect(page.getByText('Server did not answer')).toBeVisible({ timeout: 1_000 });
   }).toPass();
-  await takeScreenshots(page, 'sync-problems');
+  await takeAppScreenshots(page, 'sync-problems');
 
   await page.getByRole('button', { name: 'North warehouse' }).click();
   await expect(page.getByText('Send to another inventory', { exact: true })).toBeInViewport();
-  await takeScreenshots(page, 'sync-inventory-deleted');
+  await takeAppScreenshots(page, 'sync-inventory-deleted');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: /Cooling water/ }).click();
   await expect(page.getByText('Ask the owner for access')).toBeInViewport();
-  await takeScreenshots(page, 'sync-discarded');
+  await takeAppScreenshots(page, 'sync-discarded');
 });
 
 test('conflict with a deletion and a photo', async ({ page, owner }) => {
@@ -117,7 +117,7 @@ test('conflict with a deletion and a photo', async ({ page, owner }) => {
 
   await unblockApi(page);
   await page.getByRole('button', { name: 'Restore it' }).waitFor();
-  await takeScreenshots(page, 'conflict-deleted');
+  await takeAppScreenshots(page, 'conflict-deleted');
   await page.getByRole('button', { name: /Equipment photo/ }).click();
-  await takeScreenshots(page, 'conflict-photo');
+  await takeAppScreenshots(page, 'conflict-photo');
 });

@@ -15,6 +15,12 @@ export const DASHBOARD_VIEWPORTS = [
 
 const RENDER_DELAY_MS = 300;
 
+/** `style` is a style sheet that applies only to the screenshot. */
+export async function saveScreenshot(page: Page, fileName: string, style?: string) {
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${fileName}.png`, style });
+}
+
 /** Writes `screenshots/<name>.<width>.<color scheme>.png` for each viewport, light and dark. */
 export async function takeScreenshots(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
   const originalViewport = page.viewportSize()!;
@@ -22,8 +28,7 @@ export async function takeScreenshots(page: Page, name: string, viewports = PHON
     await page.emulateMedia({ colorScheme });
     for (const viewport of viewports) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(RENDER_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
+      await saveScreenshot(page, `${name}.${viewport.width}.${colorScheme}`);
     }
   }
   await page.setViewportSize(originalViewport);

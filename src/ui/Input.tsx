@@ -1,8 +1,9 @@
 import { use, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { useDependencies } from '@/hooks/useDependencies';
 
+import { FontScalingContext } from './fontScaling';
 import { Icon, type IconComponent } from './Icon';
 import { useInputStyles } from './inputStyles';
 import { IsInSheetContext } from './sheetContexts';
@@ -41,7 +42,8 @@ export function Input({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const { SheetTextInput } = useDependencies().components;
-  const PlatformInput = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  const ScreenTextInput = use(FontScalingContext).TextInput;
+  const PlatformInput = use(IsInSheetContext) ? SheetTextInput : ScreenTextInput;
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 
+import { FontScalingContext } from './fontScaling';
 import { useColors, type ColorName } from './theme';
 import { getTextStyle, type FontWeight, type TextVariant } from './typography';
 
@@ -34,6 +35,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
+  const NativeText = use(FontScalingContext).Text;
   const areaMaxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText

@@ -3,6 +3,8 @@ import type { Tone } from '@platemark/core/format/tone';
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './fontScaling';
+
 export const { spacing, radii, sizes, durationsMs } = tokens;
 
 export type ThemeName = keyof typeof tokens.colors;
@@ -48,11 +50,10 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 
 /** True when the system font is so large that side-by-side content must stack. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_TEXT_FONT_SCALE;
+  return useFontScale() >= LARGE_TEXT_FONT_SCALE;
 }
 
 /** True when the screen, relative to the font size, has no room for an accessory beside text. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WIDTH;
+  return useWindowDimensions().width / useFontScale() < NARROW_WIDTH;
 }

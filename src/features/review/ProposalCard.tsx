@@ -12,6 +12,7 @@ import { isScannableField, ScanFieldButton } from '@/components/asset-form/ScanF
 import { reviewStrings } from '@/i18n/review';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { useFontScale } from '@/ui/fontScaling';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createThemedStyles, sizes, spacing } from '@/ui/theme';
@@ -36,7 +37,7 @@ interface ProposalCardProps {
 /** A proposal that needs a decision: it is doubtful, or differs from the stored value, or both. */
 export function ProposalCard({ review, reviewField, lineButton }: ProposalCardProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { form } = review;
   const { field, proposal, proposedText, isReplacement } = reviewField;
   const isUnconfirmed = review.unconfirmedFields.includes(reviewField);
@@ -102,8 +103,7 @@ function CardTitle({
   isUnconfirmed,
 }: CardTitleProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_FULL_TITLE_WIDTH;
+  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_FULL_TITLE_WIDTH;
   if (isUnconfirmed) {
     return (
       <>
