@@ -28,7 +28,7 @@ test('Save stays disabled until a low-confidence serial number is confirmed', as
   await addLibraryPhoto(page, 'Nameplate', nameplateImage);
   await page.getByRole('button', { name: 'Analyse · 1 credit' }).click();
   const saveButton = page.getByRole('button', { name: 'Save', exact: true });
-  await expect(page.getByText('Serial number: check against the photo')).toBeVisible();
+  await expect(page.getByText('Check the serial number')).toBeVisible();
   await expect(saveButton).toBeDisabled();
 
   await page.getByRole('button', { name: 'Confirm serial number' }).click();

@@ -2,7 +2,7 @@ import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { signIn } from '../support/app';
 import { takeAppScreenshots } from '../support/appScreenshots';
-import { showToCamera } from '../support/camera';
+import { showToCamera, waitForCameraPreview } from '../support/camera';
 import { addLibraryPhoto, openCapture, PUMP_NAMEPLATE, takePhoto } from '../support/capture';
 import { test } from '../support/fixtures';
 
@@ -74,6 +74,7 @@ test('edit an asset and view its photos', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await takeAppScreenshots(page, 'edit-asset-invalid');
   await page.getByRole('button', { name: 'Scan barcode' }).click();
+  await waitForCameraPreview(page);
   await takeAppScreenshots(page, 'edit-asset-scanner');
 });
 

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { pressButton, signIn } from '../support/app';
+import { takeAppScreenshots } from '../support/appScreenshots';
 import { addLibraryPhoto, PUMP_NAMEPLATE } from '../support/capture';
 import { test } from '../support/fixtures';
-import { takeScreenshots } from '../support/screenshots';
 
 /** A form shows its input at once, while the photo is encoded and the draft is written. */
 const STORAGE_DELAY_MS = 3_000;
@@ -30,21 +30,21 @@ test('forms that a restart interrupted', async ({ page, owner }) => {
   await page.getByRole('textbox', { name: 'What is wrong?' }).fill('The shaft seal leaks.');
   await restartApp(page, page.url());
   await page.getByRole('button', { name: 'Discard changes' }).waitFor();
-  await takeScreenshots(page, 'draft-report');
+  await takeAppScreenshots(page, 'draft-report');
 
   await page.goto('/');
   await page.getByText('Unfinished edit').waitFor();
-  await takeScreenshots(page, 'draft-inventories');
+  await takeAppScreenshots(page, 'draft-inventories');
 
   await page.goto(`/asset/${asset.id}/edit`);
   await page.getByRole('button', { name: 'Replace equipment photo' }).waitFor();
-  await takeScreenshots(page, 'draft-edit');
+  await takeAppScreenshots(page, 'draft-edit');
   await pressButton(page, 'Discard changes');
-  await takeScreenshots(page, 'draft-discard');
+  await takeAppScreenshots(page, 'draft-discard');
 
   await page.goto(`/asset/${asset.id}/review`);
   await page.getByRole('textbox', { name: 'Brand', exact: true }).fill('Veltrona Pumps');
   await restartApp(page, page.url());
   await page.getByRole('button', { name: 'Discard changes' }).waitFor();
-  await takeScreenshots(page, 'draft-review');
+  await takeAppScreenshots(page, 'draft-review');
 });

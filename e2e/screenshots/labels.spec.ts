@@ -6,7 +6,7 @@ import { toBuffer as renderQrCode } from 'qrcode';
 import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { pressButton, signIn } from '../support/app';
 import { takeAppScreenshots } from '../support/appScreenshots';
-import { showToCamera } from '../support/camera';
+import { showToCamera, waitForCameraPreview } from '../support/camera';
 import { test } from '../support/fixtures';
 import { createLabeledAsset, REPORT_TEXT } from '../support/publicPage';
 
@@ -80,6 +80,7 @@ test('scan', async ({ page, owner }) => {
   await owner.createRecord('/labels', { token });
   await showToCamera(page, await drawEquipment('motor', '#2f6f8f'));
   await page.getByRole('tab', { name: 'Scan' }).click();
+  await waitForCameraPreview(page);
   await takeAppScreenshots(page, 'scan');
   await showToCamera(page, await renderQrCode('https://example.com/manual', { margin: 16 }));
   await page.getByText('No asset has this code').waitFor();

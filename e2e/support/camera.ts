@@ -60,3 +60,7 @@ export async function showToCamera(page: Page, image: Buffer) {
     }
   }, image.toString('base64'));
 }
+
+export async function waitForCameraPreview(page: Page) {
+  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0);
+}

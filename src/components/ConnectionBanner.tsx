@@ -18,7 +18,7 @@ import { getSyncSummary } from '@/store/queries/syncState';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { layoutStyles } from '@/ui/layout';
-import { Text } from '@/ui/Text';
+import { FontScaleLimit, Text } from '@/ui/Text';
 import { radii, sizes, spacing, TONE_COLORS, useColors } from '@/ui/theme';
 
 /** A shorter upload ends before its progress could be read. */
@@ -91,9 +91,11 @@ export function ConnectionBanner(): ReactNode {
       ]}
     >
       <Icon icon={content.icon} size={18} color={foreground} />
-      <Text variant="caption" weight={600} color={foreground} style={layoutStyles.fill}>
-        {content.message}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="caption" weight={600} color={foreground} style={layoutStyles.fill}>
+          {content.message}
+        </Text>
+      </FontScaleLimit>
       <Icon icon={ChevronRight} size={16} color={foreground} />
     </Pressable>
   );

@@ -1,9 +1,14 @@
 import { sharedReviewStrings } from '@platemark/core/i18n/review';
 
+/** Leaves an abbreviation such as "IP rating" unchanged. */
+function lowerCaseFirstWord(label: string): string {
+  return label.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
+}
+
 export const reviewStrings = {
   ...sharedReviewStrings,
   title: 'Review',
-  shortCheck: (fieldLabel: string): string => `Check the ${fieldLabel.toLowerCase()}`,
+  shortCheck: (fieldLabel: string): string => `Check the ${lowerCaseFirstWord(fieldLabel)}`,
   pending: {
     title: 'Analysis',
     uploading: 'Uploading the photos',

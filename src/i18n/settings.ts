@@ -4,6 +4,7 @@ export const settingsStrings = {
   title: 'Settings',
   workspace: 'Workspace',
   switchWorkspace: 'Switch workspace',
+  memberCount: (count: number): string => formatCount(count, 'person', 'people'),
   assetTypes: 'Asset types',
   recentlyDeleted: 'Recently deleted',
   device: 'This phone',

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from './Button';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { layoutStyles } from './layout';
-import { Text } from './Text';
-import { createThemedStyles, sizes, spacing, useIsLargeText } from './theme';
+import { FontScaleLimit, Text } from './Text';
+import { createThemedStyles, sizes, spacing, useIsLargeText, useIsNarrow } from './theme';
 
 interface ActionBarProps {
   /** Filled and wider than `secondary`, unless it sets another `variant`. */
@@ -29,32 +29,47 @@ export function ActionBar({
 }: ActionBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isStacked = useIsLargeText() && secondary !== undefined;
-  const primaryStyle = primary.variant ? styles.button : [styles.button, styles.wideButton];
+  const isLargeText = useIsLargeText();
+  const isNarrowPair = useIsNarrow() && secondary !== undefined;
+  const isEqualPair = primary.variant !== undefined;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View style={[layoutStyles.column, styles.content]}>
-        {children}
-        {!!disabledReason && (
-          <Text
-            variant="caption"
-            weight={600}
-            color="warning"
-            aria-live="polite"
-            style={styles.reason}
-          >
-            {disabledReason}
-          </Text>
-        )}
-        <View style={isStacked ? styles.stack : styles.row}>
+        <FontScaleLimit>
+          {children}
+          {!!disabledReason && (
+            <Text
+              variant="caption"
+              weight={600}
+              color="warning"
+              aria-live="polite"
+              style={styles.reason}
+            >
+              {disabledReason}
+            </Text>
+          )}
+        </FontScaleLimit>
+        <View
+          style={[
+            styles.row,
+            isNarrowPair && styles.narrowRow,
+            isLargeText && !iconAction && styles.wrappingRow,
+          ]}
+        >
           {iconAction && <IconButton variant="outlined" {...iconAction} />}
           {secondary && (
-            <Button variant="outlined" style={!isStacked && styles.button} {...secondary} />
+            <Button
+              variant="outlined"
+              style={[styles.button, isEqualPair && styles.equalButton]}
+              {...secondary}
+              icon={isNarrowPair ? undefined : secondary.icon}
+            />
           )}
           <Button
-            style={!isStacked && primaryStyle}
+            style={[styles.button, isEqualPair ? styles.equalButton : styles.wideButton]}
             {...primary}
+            icon={isNarrowPair ? undefined : primary.icon}
             isDisabled={primary.isDisabled || !!disabledReason}
           />
         </View>
@@ -68,7 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: spacing.md },
   reason: { marginTop: -spacing.xs, textAlign: 'center' },
   row: { flexDirection: 'row', gap: spacing.md },
-  stack: { flexDirection: 'column-reverse', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
-  wideButton: { flex: 1.4 },
+  narrowRow: { gap: spacing.sm },
+  // Buttons that do not fit side by side stack, with the primary action on top.
+  wrappingRow: { flexWrap: 'wrap-reverse' },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  equalButton: { minWidth: '45%' },
+  wideButton: { flexGrow: 1.4, minWidth: '50%' },
 }));

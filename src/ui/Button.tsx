@@ -10,6 +10,7 @@ import {
   sizes,
   spacing,
   useColors,
+  useIsLargeText,
   type ColorName,
 } from './theme';
 import { useHasElapsed } from './useHasElapsed';
@@ -31,6 +32,7 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof LABEL_COLORS;
+  /** Omitted with large text, which needs the room. */
   icon?: IconComponent;
   /** Drawn 40 high for use inside a row or card; the touch target stays 48. */
   isCompact?: boolean;
@@ -55,6 +57,7 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS, isLoading);
+  const isIconVisible = !useIsLargeText() && !isSpinnerVisible;
   const labelColor = LABEL_COLORS[variant];
   const isFilled = variant === 'filled' || variant === 'accent' || variant === 'overlay';
   const pressedStyle = isFilled ? styles.pressedFilled : styles.pressed;
@@ -77,7 +80,7 @@ export function Button({
       ]}
     >
       {isSpinnerVisible && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isSpinnerVisible && <Icon icon={icon} size={20} color={labelColor} />}
+      {icon && isIconVisible && <Icon icon={icon} size={20} color={labelColor} />}
       <Text variant="button" color={labelColor} style={styles.label}>
         {label}
       </Text>
@@ -87,13 +90,14 @@ export function Button({
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   filled: { backgroundColor: colors.primary },

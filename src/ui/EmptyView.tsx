@@ -56,8 +56,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     marginBottom: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.surfaceSelected,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
   },
-  errorCircle: { backgroundColor: colors.dangerBackground },
+  errorCircle: { borderWidth: 0, backgroundColor: colors.dangerBackground },
   actions: { marginTop: spacing.md },
 }));

@@ -48,7 +48,9 @@ export function TabHeader({
         </Text>
         <ActionButtons actions={actions} />
       </View>
-      <Subtitle text={subtitle} />
+      <View style={styles.tabSubtitle}>
+        <Subtitle text={subtitle} />
+      </View>
     </View>
   );
 }
@@ -118,6 +120,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  tabSubtitle: { paddingRight: spacing.md },
   navigationHeader: { padding: spacing.xs },
   navigationTitle: { flex: 1, paddingHorizontal: spacing.sm },
   accessory: { paddingRight: spacing.md },

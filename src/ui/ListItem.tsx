@@ -28,7 +28,7 @@ interface ListItemContentProps {
   badges?: ReactNode;
   /** A count or current setting at the trailing edge. */
   value?: string;
-  /** An indicator at the trailing edge. A button belongs in `action`. */
+  /** An indicator at the trailing edge. A button belongs in `action` or `iconAction`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
   isDanger?: boolean;
@@ -42,8 +42,10 @@ export interface ListItemProps
     Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> {
   onPress?(): void;
   onLongPress?(): void;
-  /** Buttons beside the row, which a screen reader focuses separately. */
+  /** A Button beside the row, or below it without room. A screen reader focuses it separately. */
   action?: ReactNode;
+  /** IconButtons, which always stay beside the row. */
+  iconAction?: ReactNode;
   isSelected?: boolean;
   isDisabled?: boolean;
   /** The row's depth in a tree. */
@@ -51,14 +53,18 @@ export interface ListItemProps
 }
 
 export function ListItem(props: ListItemProps): ReactNode {
-  const { onPress, onLongPress, action, leading, isSelected, isDisabled, indentLevel } = props;
+  const { onPress, onLongPress, action, iconAction } = props;
+  const { leading, isSelected, isDisabled, indentLevel } = props;
   const styles = useStyles();
-  const isStacked = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const isStacked = !!action && (isLargeText || (isNarrow && !!leading));
   const rowStyle = [
     styles.row,
     !!leading && styles.thumbnailRow,
     !!indentLevel && { paddingLeft: spacing.lg * (indentLevel + 1) },
     !isStacked && styles.fill,
+    !!iconAction && styles.beforeIconAction,
     isDisabled && styles.disabled,
   ];
 
@@ -83,7 +89,8 @@ export function ListItem(props: ListItemProps): ReactNode {
           <ListItemContent {...props} />
         </View>
       )}
-      {!!action && <View style={[styles.action, isStacked && styles.stackedAction]}>{action}</View>}
+      {!!action && <View style={isStacked ? styles.stackedAction : styles.action}>{action}</View>}
+      {!!iconAction && <View style={styles.action}>{iconAction}</View>}
     </View>
   );
 }
@@ -162,6 +169,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
   },
   thumbnailRow: { minHeight: sizes.row, paddingHorizontal: spacing.md },
+  beforeIconAction: { paddingRight: 0 },
   highlighted: { backgroundColor: colors.surfaceSelected },
   disabled: { opacity: DISABLED_OPACITY },
   selectionIndicator: {
@@ -177,7 +185,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   value: { maxWidth: '45%', textAlign: 'right' },
   badges: {
     flexDirection: 'row',
@@ -187,5 +195,5 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: spacing.xs,
   },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
-  stackedAction: { paddingLeft: spacing.md, paddingBottom: spacing.md },
+  stackedAction: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

@@ -2,7 +2,6 @@ import { formatNumber } from '@platemark/core/format/counts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layoutStyles } from './layout';
 import { Text } from './Text';
 import { spacing } from './theme';
 
@@ -23,14 +22,14 @@ export function SectionHeading({
 }: SectionHeadingProps): ReactNode {
   return (
     <View style={[styles.row, isInList ? styles.listSpacing : styles.screenSpacing]}>
-      <Text role="heading" variant="section" style={layoutStyles.fill}>
+      <Text role="heading" variant="section" style={styles.title}>
         {title}
         {count !== undefined && (
           <Text
             variant="section"
             weight={500}
             color="textSecondary"
-          >{`  ${formatNumber(count)}`}</Text>
+          >{`\u00a0\u00a0${formatNumber(count)}`}</Text>
         )}
       </Text>
       {!!action && <View style={styles.action}>{action}</View>}
@@ -39,8 +38,9 @@ export function SectionHeading({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   screenSpacing: { paddingTop: spacing.sm, marginBottom: -2 },
   listSpacing: { paddingTop: 20, paddingBottom: 10 },
-  action: { marginVertical: -10, marginRight: -spacing.sm },
+  action: { marginLeft: 'auto', marginVertical: -10, marginRight: -spacing.sm },
 });

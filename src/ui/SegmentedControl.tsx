@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { SingleChoiceProps } from './option';
-import { Text } from './Text';
-import { createThemedStyles, radii, spacing, useIsLargeText } from './theme';
+import { FontScaleLimit, Text } from './Text';
+import { createThemedStyles, radii, spacing, useIsNarrow } from './theme';
 
 interface SegmentedControlProps<Value extends string> extends SingleChoiceProps<Value> {
   /** The accessible name of the group. */
@@ -17,9 +17,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
-  const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrow();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -30,18 +30,20 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
               styles.segment,
-              !isStacked && styles.equalWidth,
+              !isNarrow && styles.equalWidth,
               isSelected && styles.selected,
               pressed && styles.pressed,
             ]}
           >
-            <Text
-              variant="label"
-              color={isSelected ? 'textPrimary' : 'textSecondary'}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
+            <FontScaleLimit>
+              <Text
+                variant="label"
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </FontScaleLimit>
           </Pressable>
         );
       })}
@@ -50,9 +52,15 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { padding: 2, borderRadius: radii.alert, backgroundColor: colors.surfaceSelected },
-  row: { flexDirection: 'row' },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radii.alert,
+    backgroundColor: colors.surfaceSelected,
+  },
   segment: {
+    flexGrow: 1,
     minHeight: 44,
     justifyContent: 'center',
     padding: spacing.xs,
@@ -60,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  equalWidth: { flex: 1 },
+  equalWidth: { flexBasis: 0 },
   selected: { borderColor: colors.controlBorder, backgroundColor: colors.surface },
   pressed: { backgroundColor: colors.surfaceMuted },
   label: { textAlign: 'center' },

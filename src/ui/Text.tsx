@@ -9,6 +9,7 @@ import { getTextStyle, type FontWeight, type TextVariant } from './typography';
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tabTitle: 1.15,
   screenTitle: 1.4,
+  heading: 1.7,
   tabLabel: 1.15,
 };
 
@@ -19,6 +20,13 @@ const MaxFontScaleContext = createContext<number | undefined>(undefined);
 /** Limits the font scale in an area that cannot scroll, such as a header or the camera. */
 export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
   return <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
+
+function getMaxFontScale(variant: TextVariant, areaLimit: number | undefined): number | undefined {
+  const variantLimit = MAX_FONT_SCALES[variant];
+  return variantLimit && areaLimit
+    ? Math.min(variantLimit, areaLimit)
+    : (variantLimit ?? areaLimit);
 }
 
 export interface TextProps extends NativeTextProps {
@@ -39,7 +47,7 @@ export function Text({
   const areaMaxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? areaMaxFontScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant, areaMaxFontScale)}
       style={[getTextStyle(variant, weight), { color: colors[color] }, style]}
       {...textProps}
     />

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { radii, useColors, type ColorName } from '@/ui/theme';
+import { useColors, type ColorName } from '@/ui/theme';
+
+const CORNER_SIZE = 40;
+const CORNER_PATH = 'M3 37V15A12 12 0 0 1 15 3H37';
 
 /** Clockwise from the top left, so that each corner is the previous one turned by 90 degrees. */
 const CORNER_POSITIONS = [
@@ -18,30 +22,26 @@ interface CornerGuidesProps {
 }
 
 export function CornerGuides({ color = 'onOverlay', style }: CornerGuidesProps): ReactNode {
-  const borderColor = useColors()[color];
+  const colors = useColors();
   return (
     <View aria-hidden style={style}>
       {CORNER_POSITIONS.map((position, index) => (
-        <View
-          key={index}
-          style={[
-            styles.corner,
-            position,
-            { borderColor, transform: [{ rotate: `${index * 90}deg` }] },
-          ]}
-        />
+        <Svg key={index} width={CORNER_SIZE} height={CORNER_SIZE} style={[styles.corner, position]}>
+          <G
+            fill="none"
+            strokeLinecap="round"
+            transform={`rotate(${index * 90} ${CORNER_SIZE / 2} ${CORNER_SIZE / 2})`}
+          >
+            {/* The outline keeps the guide visible on a white label or a bright plate. */}
+            <Path d={CORNER_PATH} stroke={colors.overlay} strokeWidth={5} />
+            <Path d={CORNER_PATH} stroke={colors[color]} strokeWidth={3} />
+          </G>
+        </Svg>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: {
-    position: 'absolute',
-    width: 36,
-    height: 36,
-    borderTopWidth: 3,
-    borderLeftWidth: 3,
-    borderTopLeftRadius: radii.card,
-  },
+  corner: { position: 'absolute' },
 });

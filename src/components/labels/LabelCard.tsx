@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { labelStrings } from '@/i18n/labels';
 import { Card } from '@/ui/Card';
 import { TagBadge } from '@/ui/TagBadge';
-import { Text } from '@/ui/Text';
+import { FontScaleLimit, Text } from '@/ui/Text';
 import { spacing, ThemeNameContext } from '@/ui/theme';
 
 import { QrCode } from './QrCode';
@@ -25,14 +25,16 @@ export function LabelCard({
         <View accessible role="img" aria-label={labelStrings.describeCode(name || tag)}>
           <QrCode url={url} size={qrSize} />
         </View>
-        {!!name && (
-          <Text variant="rowTitle" numberOfLines={3} style={[styles.name, { width: qrSize }]}>
-            {name}
-          </Text>
-        )}
-        <View style={styles.tag}>
-          <TagBadge tag={tag} isLarge />
-        </View>
+        <FontScaleLimit>
+          {!!name && (
+            <Text variant="rowTitle" numberOfLines={3} style={[styles.name, { width: qrSize }]}>
+              {name}
+            </Text>
+          )}
+          <View style={styles.tag}>
+            <TagBadge tag={tag} isLarge />
+          </View>
+        </FontScaleLimit>
       </Card>
     </ThemeNameContext>
   );

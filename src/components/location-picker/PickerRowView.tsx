@@ -84,7 +84,7 @@ function PositionRow({ node, options, ...itemProps }: PositionRowProps): ReactNo
       aria-checked={isSelected}
       isSelected={isSelected}
       trailing={isSelected && <Icon icon={Check} />}
-      action={
+      iconAction={
         onCreateLocation &&
         locationId === null && (
           <IconButton

@@ -26,7 +26,9 @@ export function PhotoMosaic({ photos, onPressPhoto }: PhotoMosaicProps): ReactNo
       onPress={() => onPressPhoto(photo.slot)}
     />
   ));
-  return <MosaicLayout tiles={tiles} aspectRatio={2.1} firstTileFlex={2} />;
+  // A lone second photo in a narrow column would be cropped to a strip.
+  const firstTileFlex = tiles.length === 2 ? 1 : 2;
+  return <MosaicLayout tiles={tiles} aspectRatio={2.1} firstTileFlex={firstTileFlex} />;
 }
 
 interface MosaicLayoutProps {

@@ -14,7 +14,6 @@ import { ActionBar } from '@/ui/ActionBar';
 import { BackHeader } from '@/ui/Header';
 import { MenuSheet } from '@/ui/MenuSheet';
 import { ScrollScreen } from '@/ui/ScrollScreen';
-import { useIsNarrow } from '@/ui/theme';
 
 import { getFooterActions, useMenuItems } from './assetActions';
 import { AssetGate } from './AssetGate';
@@ -37,7 +36,6 @@ export function AssetDetailScreen({ assetId }: { assetId: string }): ReactNode {
 
 function ActiveAssetScreen({ asset }: { asset: LocalAsset }): ReactNode {
   const { canEdit } = usePermissions();
-  const isNarrow = useIsNarrow();
   const name = getAssetDisplayName(asset, useRecord('assetTypes', asset.typeId));
   const { sheet, openSheet } = useAssetActionSheet(asset.inventoryId, [asset]);
   const menuItems = useMenuItems(asset, openSheet);
@@ -54,7 +52,7 @@ function ActiveAssetScreen({ asset }: { asset: LocalAsset }): ReactNode {
   return (
     <ScrollScreen
       header={<BackHeader actions={canEdit ? headerActions : []} />}
-      footer={canEdit && <ActionBar {...getFooterActions(asset, isNarrow)} />}
+      footer={canEdit && <ActionBar {...getFooterActions(asset)} />}
     >
       {DETAIL_SECTIONS.map((Section, index) => (
         <Section key={index} asset={asset} />

@@ -28,11 +28,7 @@ import { useSnackbar } from '@/ui/useSnackbar';
 
 // Only owners and editors see these actions.
 
-/** A narrow screen has no room for the icons. */
-export function getFooterActions(
-  asset: LocalAsset,
-  isNarrow: boolean,
-): {
+export function getFooterActions(asset: LocalAsset): {
   primary: ButtonProps;
   secondary: ButtonProps;
 } {
@@ -48,10 +44,10 @@ export function getFooterActions(
         onPress: () => router.navigate(`/asset/${asset.id}/edit`),
       };
   return {
-    secondary: { ...analysisAction, icon: isNarrow ? undefined : analysisAction.icon },
+    secondary: analysisAction,
     primary: {
       variant: 'outlined',
-      icon: isNarrow ? undefined : TriangleAlert,
+      icon: TriangleAlert,
       label: incidentStrings.report.title,
       onPress: () => router.navigate(`/asset/${asset.id}/report`),
     },

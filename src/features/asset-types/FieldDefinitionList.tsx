@@ -45,7 +45,7 @@ export function FieldDefinitionList({
         title={label}
         subtitle={joinDetails(FIELD_KIND_LABELS[kind], required && strings.field.required)}
         onPress={() => setEditedIndex(index)}
-        action={
+        iconAction={
           <>
             <IconButton
               icon={ArrowUp}

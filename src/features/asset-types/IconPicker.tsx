@@ -6,8 +6,7 @@ import { ASSET_TYPE_ICONS } from '@/components/assetTypeIcons';
 import { assetTypeStrings as strings } from '@/i18n/assetTypes';
 import { FormField } from '@/ui/FormField';
 import { Icon } from '@/ui/Icon';
-import { layoutStyles } from '@/ui/layout';
-import { createThemedStyles, radii, sizes } from '@/ui/theme';
+import { createThemedStyles, radii, sizes, spacing, useIsNarrow } from '@/ui/theme';
 
 const ICON_NAMES = Object.keys(ASSET_TYPE_ICONS) as AssetTypeIcon[];
 
@@ -18,27 +17,29 @@ interface IconPickerProps {
 
 export function IconPicker({ value, onChange }: IconPickerProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <FormField label={strings.icon}>
-      <View role="radiogroup" aria-label={strings.icon} style={layoutStyles.wrappingRow}>
+      <View role="radiogroup" aria-label={strings.icon} style={styles.grid}>
         {ICON_NAMES.map((name) => (
-          <Pressable
-            key={name}
-            role="radio"
-            aria-label={strings.iconLabels[name]}
-            aria-checked={name === value}
-            onPress={() => onChange(name)}
-            style={({ pressed }) => [
-              styles.option,
-              pressed && styles.pressed,
-              name === value && styles.selected,
-            ]}
-          >
-            <Icon
-              icon={ASSET_TYPE_ICONS[name]}
-              color={name === value ? 'onPrimary' : 'textPrimary'}
-            />
-          </Pressable>
+          <View key={name} style={[styles.cell, isNarrow && styles.wideCell]}>
+            <Pressable
+              role="radio"
+              aria-label={strings.iconLabels[name]}
+              aria-checked={name === value}
+              onPress={() => onChange(name)}
+              style={({ pressed }) => [
+                styles.option,
+                pressed && styles.pressed,
+                name === value && styles.selected,
+              ]}
+            >
+              <Icon
+                icon={ASSET_TYPE_ICONS[name]}
+                color={name === value ? 'onPrimary' : 'textPrimary'}
+              />
+            </Pressable>
+          </View>
         ))}
       </View>
     </FormField>
@@ -46,8 +47,10 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '16.66%', padding: spacing.xs },
+  wideCell: { width: '25%' },
   option: {
-    width: sizes.field,
     height: sizes.field,
     alignItems: 'center',
     justifyContent: 'center',

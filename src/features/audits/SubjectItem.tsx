@@ -16,7 +16,7 @@ import { sizes, spacing, useIsNarrow } from '@/ui/theme';
 
 import type { Subject } from './useSubject';
 
-interface SubjectItemProps extends Pick<ListItemProps, 'action' | 'badges' | 'onPress'> {
+interface SubjectItemProps extends Pick<ListItemProps, 'badges' | 'iconAction' | 'onPress'> {
   subject: Subject;
 }
 

@@ -14,7 +14,7 @@ import { ScreenTitle } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { ScrollScreen } from '@/ui/ScrollScreen';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { spacing, useIsLargeText } from '@/ui/theme';
 import { Wordmark } from '@/ui/Wordmark';
 
 import { NameplateIllustration } from './NameplateIllustration';
@@ -29,6 +29,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactNode {
   const { isExpired } = useSession();
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: initialEmail } });
   const submission = useAsyncAction(() => handleSubmit(({ email }) => onSubmit(email))());
 
@@ -51,7 +52,7 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactNode
         {isExpired ? (
           <InlineAlert title={strings.expiredTitle} message={strings.expiredMessage} />
         ) : (
-          <NameplateIllustration />
+          !isLargeText && <NameplateIllustration />
         )}
       </View>
       <View style={styles.introduction}>

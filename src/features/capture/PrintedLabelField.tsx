@@ -27,7 +27,7 @@ export function PrintedLabelField({ token, onChange }: PrintedLabelFieldProps): 
             icon={QrCode}
             title={strings.chosen}
             badges={<TagBadge tag={deriveTag(token)} />}
-            action={
+            iconAction={
               <IconButton icon={X} label={strings.remove} onPress={() => onChange(undefined)} />
             }
           />

@@ -53,6 +53,7 @@ export function IncidentCard({ incident, actions }: IncidentCardProps): ReactNod
 
 function IncidentSummary({ incident }: { incident: LocalIncident }): ReactNode {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   const photo = getIncidentPhoto(incident);
   return (
     <Pressable
@@ -62,13 +63,13 @@ function IncidentSummary({ incident }: { incident: LocalIncident }): ReactNode {
     >
       <View style={layoutStyles.wrappingRow}>
         <IncidentBadges incident={incident} showsStatus={false} />
-        <Text variant="caption" color="textSecondary" style={styles.origin}>
+        <Text variant="caption" color="textSecondary" style={!isStacked && styles.origin}>
           {describeIncidentOrigin(incident)}
         </Text>
       </View>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text numberOfLines={4}>{incident.description}</Text>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <View style={[styles.texts, !isStacked && layoutStyles.fill]}>
+          <Text numberOfLines={isStacked ? 6 : 4}>{incident.description}</Text>
           <DetailLine icon={User} text={incident.reporterContact} />
           <DetailLine icon={MessageSquareText} text={incident.note} />
         </View>
@@ -102,7 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceSelected },
   origin: { marginLeft: 'auto' },
   row: { flexDirection: 'row', gap: spacing.sm },
-  texts: { flex: 1, gap: spacing.xs },
+  stack: { gap: spacing.sm },
+  texts: { gap: spacing.xs },
   detailLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   photo: { alignSelf: 'flex-start', overflow: 'hidden', borderRadius: radii.thumbnail },
   actions: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },

@@ -46,5 +46,7 @@ function ContactRow({ contact }: { contact: string }): ReactNode {
       }
     />
   );
-  return <ListItem overline={strings.contact} title={contact} maxLineCount={0} action={button} />;
+  return (
+    <ListItem overline={strings.contact} title={contact} maxLineCount={0} iconAction={button} />
+  );
 }

@@ -14,6 +14,7 @@ import { inventoryDetailStrings as strings } from '@/i18n/inventoryDetail';
 import { syncStrings } from '@/i18n/sync';
 import type { NodeRecord } from '@/store/commands/treeNodes';
 import { ListItem } from '@/ui/ListItem';
+import { useIsLargeText } from '@/ui/theme';
 
 import { findNodeRecord, type Scope } from './scope';
 
@@ -38,6 +39,8 @@ export function NodeRow({
   const record = findNodeRecord(scope.tree, node.id);
   const syncState = useSyncState(node.id);
   const needsAttention = syncState === 'failed' || syncState === 'conflict';
+  // Large text moves the count below the name, where a bare number is unclear.
+  const formatAssetCount = useIsLargeText() ? assetStrings.count : formatNumber;
   const spokenParts = [
     node.name,
     strings[node.kind].name,
@@ -51,7 +54,7 @@ export function NodeRow({
       title={<HighlightedText text={node.name} terms={searchTerms} />}
       titleAccessory={needsAttention && <SyncBadge syncState={syncState} />}
       subtitle={searchTerms.length > 0 && formatPath(node.ancestorNames)}
-      value={assetCount === undefined ? undefined : formatNumber(assetCount)}
+      value={assetCount === undefined ? undefined : formatAssetCount(assetCount)}
       hasChevron
       isDisabled={isDisabled}
       onPress={() => router.push(getPositionHref(scope.inventory.id, node.position))}

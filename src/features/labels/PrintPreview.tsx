@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { labelStrings } from '@/i18n/labels';
 import { Card } from '@/ui/Card';
-import { Text } from '@/ui/Text';
+import { FontScaleLimit, Text } from '@/ui/Text';
 import { spacing, ThemeNameContext } from '@/ui/theme';
 
 import { LabelPreview } from './LabelPreview';
@@ -39,22 +39,24 @@ export function PrintPreview({
         </ThemeNameContext>
       )}
       <View style={styles.summary}>
-        <View accessible>
-          <Text variant="heading">{strings.labelCount(labels.length)}</Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={3}>
-            {joinDetails(isSheet && strings.sheetCount(pageCount), subject)}
-          </Text>
-        </View>
-        {firstLabel && (
-          <ThemeNameContext value="light">
-            <LabelPreview content={firstLabel} preset={settings.preset} />
-          </ThemeNameContext>
-        )}
-        {isSheet && (
-          <Text variant="caption" color="textSecondary">
-            {strings.startHint}
-          </Text>
-        )}
+        <FontScaleLimit>
+          <View accessible>
+            <Text variant="heading">{strings.labelCount(labels.length)}</Text>
+            <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+              {joinDetails(isSheet && strings.sheetCount(pageCount), subject)}
+            </Text>
+          </View>
+          {firstLabel && (
+            <ThemeNameContext value="light">
+              <LabelPreview content={firstLabel} preset={settings.preset} />
+            </ThemeNameContext>
+          )}
+          {isSheet && (
+            <Text variant="caption" color="textSecondary">
+              {strings.startHint}
+            </Text>
+          )}
+        </FontScaleLimit>
       </View>
     </Card>
   );

@@ -15,7 +15,7 @@ import { usePermissions } from '@/hooks/useWorkspace';
 import { navigationStrings } from '@/i18n/navigation';
 import type { IconComponent } from '@/ui/Icon';
 import { layoutStyles } from '@/ui/layout';
-import { createThemedStyles } from '@/ui/theme';
+import { createThemedStyles, spacing } from '@/ui/theme';
 
 import { canOpenRoute } from './routeRules';
 import { TabBarItem } from './TabBarItem';
@@ -67,5 +67,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-  items: { flexDirection: 'row' },
+  items: { flexDirection: 'row', paddingHorizontal: spacing.xs },
 }));

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { navigationStrings } from '@/i18n/navigation';
 import { CountBadge } from '@/ui/CountBadge';
 import { Icon, type IconComponent } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createThemedStyles, radii } from '@/ui/theme';
+
+/** On a narrower screen, five labels of the regular size touch. */
+const MIN_WIDTH_FOR_REGULAR_LABELS = 375;
 
 interface TabBarItemProps {
   label: string;
@@ -26,6 +29,7 @@ export function TabBarItem({
   isAction = false,
 }: TabBarItemProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_LABELS;
   const color = isSelected ? 'textPrimary' : 'textSecondary';
   return (
     <Pressable
@@ -42,7 +46,13 @@ export function TabBarItem({
         <Icon icon={icon} color={isAction ? 'onPrimary' : color} />
         <CountBadge count={count} style={styles.count} />
       </View>
-      <Text variant="tabLabel" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="tabLabel"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </Text>
     </Pressable>
@@ -61,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   iconArea: { width: 56, height: 36, alignItems: 'center', justifyContent: 'center' },
   actionArea: { borderRadius: radii.card, backgroundColor: colors.primary },
+  compactLabel: { fontSize: 11 },
   count: { position: 'absolute', top: -2, right: 0 },
 }));

@@ -24,7 +24,7 @@ import { ListItem } from '@/ui/ListItem';
 import { GroupedRow } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { spacing, useIsLargeText } from '@/ui/theme';
 
 const strings = planStrings.history;
 
@@ -74,9 +74,11 @@ export function CreditHistoryScreen(): ReactNode {
 function TransactionRow({ transaction }: { transaction: CreditTransaction }): ReactNode {
   const { amount, balanceAfter, createdAt } = transaction;
   const isGrant = amount > 0;
+  const icon = isGrant ? Plus : Sparkles;
+  const isLargeText = useIsLargeText();
   return (
     <ListItem
-      icon={isGrant ? Plus : Sparkles}
+      icon={isLargeText ? undefined : icon}
       title={getCreditTitle(transaction)}
       subtitle={joinDetails(formatDate(createdAt), strings.balance(balanceAfter))}
       trailing={

@@ -38,7 +38,7 @@ export function PlanSummary({ workspace }: { workspace: Workspace }): ReactNode 
               {strings.planName(PLAN_LABELS[plan])}
             </Text>
             {expiryDate !== null && plan !== 'free' && (
-              <View>
+              <View style={styles.expiry}>
                 <StatusBadge tone="success" label={strings.activeUntil(expiryDate)} />
               </View>
             )}
@@ -72,6 +72,7 @@ export function PlanSummary({ workspace }: { workspace: Workspace }): ReactNode 
 const useStyles = createThemedStyles((colors) => ({
   plan: { gap: spacing.sm, padding: spacing.lg },
   line: { justifyContent: 'space-between' },
+  expiry: { maxWidth: '100%' },
   balance: {
     minWidth: 64,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AssetFieldInput } from '@/components/asset-form/AssetFieldInput';
 import { isScannableField, ScanFieldButton } from '@/components/asset-form/ScanFieldButton';
@@ -15,7 +15,7 @@ import { Card } from '@/ui/Card';
 import { useFontScale } from '@/ui/fontScaling';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { createThemedStyles, sizes, spacing } from '@/ui/theme';
+import { createThemedStyles, sizes, spacing, useIsLargeText } from '@/ui/theme';
 
 import { MarkedInput } from './MarkedInput';
 import { SourceCrop } from './SourceCrop';
@@ -25,8 +25,6 @@ import { ValueChoice } from './ValueChoice';
 /** Confirm moves below the input when the value, at this width per character, would not fit. */
 const CHARACTER_WIDTH = 12;
 const INPUT_PADDING_WIDTH = 30;
-
-const MIN_FULL_TITLE_WIDTH = 360;
 
 interface ProposalCardProps {
   review: Review;
@@ -103,13 +101,13 @@ function CardTitle({
   isUnconfirmed,
 }: CardTitleProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width / useFontScale() < MIN_FULL_TITLE_WIDTH;
+  const isLargeText = useIsLargeText();
   if (isUnconfirmed) {
     return (
       <>
-        <Icon icon={TriangleAlert} size={18} color="warning" />
+        {!isLargeText && <Icon icon={TriangleAlert} size={18} color="warning" />}
         <Text role="alert" variant="label" color="warning" style={styles.title}>
-          {isNarrow ? reviewStrings.shortCheck(field.label) : reviewStrings.check(field.label)}
+          {reviewStrings.shortCheck(field.label)}
         </Text>
       </>
     );

@@ -8,12 +8,13 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ZoomableView } from '@/components/photos/ZoomableView';
 import { reviewStrings } from '@/i18n/review';
-import { radii, sizes, spacing } from '@/ui/theme';
+import { radii, sizes, spacing, useIsLargeText } from '@/ui/theme';
 
 import { PhotoCanvas } from './PhotoCanvas';
 import type { Review } from './useReview';
 
 const WINDOW_HEIGHT_FRACTION = 0.25;
+const LARGE_TEXT_WINDOW_HEIGHT_FRACTION = 0.18;
 /** What the header, one flagged field and the action bar need above the keyboard. */
 const MIN_FORM_HEIGHT = 400;
 const MIN_PHOTO_HEIGHT = 80;
@@ -27,10 +28,8 @@ interface ReviewPhotoProps {
 export function ReviewPhoto({ review, textLines }: ReviewPhotoProps): ReactNode {
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const height = Math.min(
-    windowHeight * WINDOW_HEIGHT_FRACTION,
-    windowHeight - keyboardHeight - MIN_FORM_HEIGHT,
-  );
+  const fraction = useIsLargeText() ? LARGE_TEXT_WINDOW_HEIGHT_FRACTION : WINDOW_HEIGHT_FRACTION;
+  const height = Math.min(windowHeight * fraction, windowHeight - keyboardHeight - MIN_FORM_HEIGHT);
   const photo = getReviewPhoto(review.form.context.asset.photos, textLines);
   if (!photo || height < MIN_PHOTO_HEIGHT) return null;
 

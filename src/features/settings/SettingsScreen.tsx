@@ -1,5 +1,4 @@
 import { PLAN_LABELS } from '@platemark/core/billing/plans';
-import { formatNumber } from '@platemark/core/format/counts';
 import { joinDetails } from '@platemark/core/format/details';
 import { listCurrentMembers } from '@platemark/core/members/memberAccess';
 import { ROLE_LABELS } from '@platemark/core/members/roles';
@@ -63,7 +62,7 @@ export function SettingsScreen(): ReactNode {
             href="/settings/members"
             icon={Users}
             title={membersStrings.title}
-            value={formatNumber(memberCount)}
+            subtitle={strings.memberCount(memberCount)}
           />
         )}
         {workspace && role && (

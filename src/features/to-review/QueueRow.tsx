@@ -21,7 +21,6 @@ import { toReviewStrings } from '@/i18n/toReview';
 import type { OpenAnalysis } from '@/store/queries/analyses';
 import { IconButton } from '@/ui/IconButton';
 import { StatusBadge, type StatusBadgeProps } from '@/ui/StatusBadge';
-import { spacing } from '@/ui/theme';
 
 const strings = toReviewStrings.status;
 
@@ -83,7 +82,7 @@ export function QueueRow({
       badges={<StatusBadge {...badge} />}
       isChecked={isChecked}
       hasChevron={!isSelectable}
-      action={
+      iconAction={
         isSelectable && (
           <IconButton
             icon={ChevronRight}
@@ -101,5 +100,5 @@ export function QueueRow({
 
 const styles = StyleSheet.create({
   // Aligns the icon with the chevrons of the other rows.
-  openButton: { marginHorizontal: -spacing.md },
+  openButton: { marginRight: -14 },
 });

@@ -1,10 +1,8 @@
 import { getAssetDisplayName } from '@platemark/core/assets/displayName';
 import { formatRelativeTime } from '@platemark/core/format/dates';
 import { joinDetails } from '@platemark/core/format/details';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AssetThumbnail } from '@/components/photos/AssetThumbnail';
 import { SITE_KIND_ICONS } from '@/components/siteKindIcons';
@@ -15,14 +13,11 @@ import { countAssets } from '@/store/queries/inventories';
 import { getRecord } from '@/store/queries/records';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
 import { IconTile } from '@/ui/IconTile';
 import { ListItem } from '@/ui/ListItem';
 import { sizes } from '@/ui/theme';
 
 import type { TrashItem } from './trashItems';
-
-const MIN_WIDTH_FOR_TEXT_BUTTON = 375;
 
 interface TrashRowProps {
   item: TrashItem;
@@ -70,31 +65,19 @@ function getRowContent(store: WorkspaceStore, item: TrashItem): RowContent {
 
 export function TrashRow({ item, onRestore }: TrashRowProps): ReactNode {
   const content = getRowContent(useWorkspaceStore(), item);
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_TEXT_BUTTON;
   const { deletedAt, updatedAt } = item.record;
-  const label = strings.restoreNamed(content.title);
-  const restoreItem = (): void => onRestore(item, content.title);
   return (
     <ListItem
       {...content}
       overline={strings.deletedAt(formatRelativeTime(deletedAt ?? updatedAt))}
       action={
-        isNarrow ? (
-          <IconButton
-            variant="outlined"
-            icon={ArchiveRestore}
-            label={label}
-            onPress={restoreItem}
-          />
-        ) : (
-          <Button
-            variant="outlined"
-            isCompact
-            label={strings.restore}
-            aria-label={label}
-            onPress={restoreItem}
-          />
-        )
+        <Button
+          variant="outlined"
+          isCompact
+          label={strings.restore}
+          aria-label={strings.restoreNamed(content.title)}
+          onPress={() => onRestore(item, content.title)}
+        />
       }
     />
   );

@@ -13,7 +13,6 @@ import { InlineAlert } from '@/ui/InlineAlert';
 import { ListItem } from '@/ui/ListItem';
 import { RowGroup } from '@/ui/RowGroup';
 import { SwitchRow } from '@/ui/SwitchRow';
-import { useIsNarrow } from '@/ui/theme';
 
 import { useAssetLabel } from './useAssetLabel';
 
@@ -21,7 +20,6 @@ const QR_SIZE = 68;
 
 export function LabelSection({ asset }: { asset: LocalAsset }): ReactNode {
   const { canEdit } = usePermissions();
-  const isNarrow = useIsNarrow();
   const updateAssets = useUpdateAssets();
   const { content, sharing } = useAssetLabel(asset);
   const { publicRecord } = strings;
@@ -41,7 +39,7 @@ export function LabelSection({ asset }: { asset: LocalAsset }): ReactNode {
             <Button
               variant="outlined"
               isCompact
-              icon={isNarrow ? undefined : Share}
+              icon={Share}
               label={strings.share}
               aria-label={strings.shareQr}
               isLoading={sharing.isPending}

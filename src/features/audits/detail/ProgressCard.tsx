@@ -12,7 +12,15 @@ import { Card } from '@/ui/Card';
 import { layoutStyles } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { createThemedStyles, radii, sizes, spacing, TONE_COLORS, useIsNarrow } from '@/ui/theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  TONE_COLORS,
+  useIsLargeText,
+  useIsNarrow,
+} from '@/ui/theme';
 
 import { useAuditEvaluation } from '../useAuditData';
 
@@ -61,6 +69,7 @@ interface OutcomeTileProps {
 function OutcomeTile({ label, tone, count, isSelected, onPress }: OutcomeTileProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const countColor = tone === 'neutral' ? 'textPrimary' : TONE_COLORS[tone].foreground;
   return (
     <Pressable
@@ -71,6 +80,7 @@ function OutcomeTile({ label, tone, count, isSelected, onPress }: OutcomeTilePro
       style={({ pressed }) => [
         styles.tile,
         isNarrow && styles.halfWidthTile,
+        isNarrow && isLargeText && styles.fullWidthTile,
         pressed && styles.pressed,
         isSelected && styles.selected,
       ]}
@@ -112,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     paddingHorizontal: 9,
   },
+  fullWidthTile: { width: '100%' },
   pressed: { backgroundColor: colors.surfaceMuted },
   selected: { borderColor: colors.controlBorder, backgroundColor: colors.surfaceSelected },
 }));

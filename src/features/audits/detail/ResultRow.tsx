@@ -36,7 +36,9 @@ export function ResultRow({ audit, subjectKey, currentPath, onOpen }: ResultRowP
       <SubjectItem
         subject={subject}
         badges={isMoved && <StatusBadge label={strings.moved} tone="success" icon={Check} />}
-        action={canTick && <TickButton audit={audit} subject={subject} nodePath={currentPath} />}
+        iconAction={
+          canTick && <TickButton audit={audit} subject={subject} nodePath={currentPath} />
+        }
         onPress={onOpen}
       />
       {moveAsset && (

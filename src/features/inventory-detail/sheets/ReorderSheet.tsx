@@ -54,7 +54,7 @@ export function ReorderSheet({ scope, onClose }: ScopeSheetProps): ReactNode {
         <ListItem
           icon={NODE_ICONS[getNodeKind(node)]}
           title={node.name}
-          action={
+          iconAction={
             <>
               <IconButton
                 icon={ArrowUp}

@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMemoizedQuery, useOpenWorkspace } from '@/hooks/useWorkspaceStore';
@@ -27,6 +28,7 @@ function SyncNowButton(): ReactNode {
       label={syncStrings.status.syncNow}
       isLoading={isPending}
       onPress={run}
+      style={styles.syncButton}
     />
   );
 }
@@ -72,3 +74,8 @@ export function SyncStatusScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the label with the screen's gutter.
+  syncButton: { marginRight: -14 },
+});
