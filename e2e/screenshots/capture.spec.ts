@@ -15,6 +15,9 @@ test('capture with the camera', async ({ page, context }) => {
   const nameplateImage = await drawNameplate(PUMP_NAMEPLATE);
   await openCapture(page);
   await takeAppScreenshots(page, 'capture-empty');
+  await page.getByRole('combobox', { name: 'Asset type' }).click();
+  await takeAppScreenshots(page, 'capture-type-list');
+  await page.getByRole('radio', { name: 'Motor' }).click();
 
   await page.getByRole('button', { name: 'Add equipment photo' }).click();
   await takePhoto(page, await drawEquipment('motor', '#1f4f7a'));
@@ -67,6 +70,12 @@ test('edit an asset and view its photos', async ({ page, owner }) => {
   await page.goto(`/asset/${asset.id}/photo?slot=nameplate`);
   await page.getByRole('img', { name: 'Nameplate photo' }).waitFor();
   await takeAppScreenshots(page, 'photo-viewer');
+  await page.goto(`/asset/${asset.id}`);
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await takeAppScreenshots(page, 'asset-menu');
+  await page.goto(`/asset/${asset.id}/review`);
+  await page.getByRole('button', { name: 'Analyse · 1 credit' }).waitFor();
+  await takeAppScreenshots(page, 'review-request');
   await page.goto(`/asset/${asset.id}/edit`);
   await addLibraryPhoto(page, 'Detail', await drawEquipment('motor', '#7a2f1f'));
   await takeAppScreenshots(page, 'edit-asset');

@@ -90,7 +90,6 @@ export function Button({
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

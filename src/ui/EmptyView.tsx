@@ -39,8 +39,10 @@ export function EmptyView({
       </Text>
       {(action || secondaryAction) && (
         <View style={[layoutStyles.wrappingRow, styles.actions]}>
-          {action && <Button {...action} />}
-          {secondaryAction && <Button variant="outlined" {...secondaryAction} />}
+          {action && <Button style={styles.button} {...action} />}
+          {secondaryAction && (
+            <Button variant="outlined" style={styles.button} {...secondaryAction} />
+          )}
         </View>
       )}
     </View>
@@ -61,5 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   errorCircle: { borderWidth: 0, backgroundColor: colors.dangerBackground },
+  button: { flexShrink: 1 },
   actions: { marginTop: spacing.md },
 }));

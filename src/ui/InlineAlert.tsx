@@ -63,8 +63,10 @@ export function InlineAlert({
         </View>
         {(action || secondaryAction) && (
           <View style={layoutStyles.wrappingRow}>
-            {action && <Button variant="outlined" isCompact {...action} />}
-            {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
+            {action && <Button variant="outlined" isCompact style={styles.button} {...action} />}
+            {secondaryAction && (
+              <Button variant="text" isCompact style={styles.button} {...secondaryAction} />
+            )}
           </View>
         )}
       </View>
@@ -74,5 +76,6 @@ export function InlineAlert({
 
 const styles = StyleSheet.create({
   alert: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.alert },
+  button: { flexShrink: 1 },
   content: { flex: 1, gap: spacing.sm },
 });

@@ -17,7 +17,7 @@ const FIXED_AREA_MAX_FONT_SCALE = 1.4;
 
 const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
-/** Limits the font scale in an area that cannot scroll, such as a header or the camera. */
+/** Limits the font scale in an area that cannot scroll or grow, such as a header or the camera. */
 export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
   return <MaxFontScaleContext value={FIXED_AREA_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }

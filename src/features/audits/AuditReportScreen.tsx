@@ -16,7 +16,7 @@ import { exportStrings } from '@/i18n/export';
 import { isAuditUploaded } from '@/store/queries/audits';
 import { ActionBar } from '@/ui/ActionBar';
 import { FormField } from '@/ui/FormField';
-import { ModalHeader } from '@/ui/Header';
+import { ModalHeader, ScreenTitle } from '@/ui/Header';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { OptionGroup } from '@/ui/OptionGroup';
 import { ScrollScreen } from '@/ui/ScrollScreen';
@@ -84,6 +84,7 @@ function AuditReport({ audit }: { audit: Audit }): ReactNode {
         />
       }
     >
+      <ScreenTitle title={audit.name} />
       <UnsentChangesAlert inventoryId={inventoryId} />
       {audit.finishedAt === null && <InlineAlert message={strings.interim} />}
       <FormField label={exportStrings.format}>

@@ -16,7 +16,7 @@ import { LoadingPlaceholder } from '../LoadingPlaceholder';
 import { ScrollScreen } from '../ScrollScreen';
 import { SelectField } from '../SelectField';
 import { TagBadge } from '../TagBadge';
-import { Text } from '../Text';
+import { FontScaleLimit, Text } from '../Text';
 import { TextField } from '../TextField';
 import { useSnackbar } from '../useSnackbar';
 
@@ -211,6 +211,27 @@ describe('a screen at font scale 2', () => {
     renderScreen();
 
     expect(screen.getByText('Content').props.maxFontSizeMultiplier).toBeUndefined();
+  });
+
+  it('limits the text size of the message in its action bar', () => {
+    renderComponent(
+      <ActionBar primary={{ label: 'Save', onPress: jest.fn() }} disabledReason="Add a photo" />,
+    );
+
+    expect(screen.getByText('Add a photo')).toHaveProp('maxFontSizeMultiplier', 1.4);
+  });
+
+  it.each([
+    ['heading', 1.4],
+    ['tabTitle', 1.15],
+  ])('gives a %s in a fixed area the lower of the two limits', (variant, expectedLimit) => {
+    renderComponent(
+      <FontScaleLimit>
+        <Text variant={variant}>Title</Text>
+      </FontScaleLimit>,
+    );
+
+    expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', expectedLimit);
   });
 
   it('leaves its footer behind the keyboard', () => {

@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/IconButton';
 import { InlineAlert } from '@/ui/InlineAlert';
 import { ListItem } from '@/ui/ListItem';
 import { GroupedRow } from '@/ui/RowGroup';
+import { useIsLargeText } from '@/ui/theme';
 
 import type { Scope } from '../scope';
 import type { ScopeSheetProps } from './sheet';
@@ -34,6 +35,7 @@ function sortByKindAndName(nodes: readonly NodeRecord[]): NodeRecord[] {
 /** Folders stay above locations. Buttons replace dragging, which is hard in gloves. */
 export function ReorderSheet({ scope, onClose }: ScopeSheetProps): ReactNode {
   const store = useWorkspaceStore();
+  const isLargeText = useIsLargeText();
   const [initialNodes] = useState(() => listChildren(scope));
   const [nodes, setNodes] = useState(initialNodes);
   const saving = useAsyncAction(async () => {
@@ -52,7 +54,7 @@ export function ReorderSheet({ scope, onClose }: ScopeSheetProps): ReactNode {
     return (
       <GroupedRow isFirst={index === 0} isLast={index === nodes.length - 1}>
         <ListItem
-          icon={NODE_ICONS[getNodeKind(node)]}
+          icon={isLargeText ? undefined : NODE_ICONS[getNodeKind(node)]}
           title={node.name}
           iconAction={
             <>
