@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import { saveAsset } from '@/store/commands/saveAsset';
 import { registerPartition } from '@/store/partitions';
+import { allocateOriginalPath } from '@/store/photoFiles';
 import { getStorageName } from '@/store/workspaceStore';
 import { buildAsset, buildLocalPhoto, WORKSPACE_ID } from '@/testing/builders';
 import { ProblemResponse } from '@/testing/fakeServer/FakeDatabase';
@@ -55,7 +56,8 @@ async function saveUnsentAsset({ dependencies, server, getWorkspace }: App) {
   server.interceptRequests(/photos/, () =>
     Promise.reject(new ProblemResponse(503, 'media_unavailable')),
   );
-  const { path } = await dependencies.photos.storePhoto('file:///cache/camera.jpg', 'nameplate');
+  const path = allocateOriginalPath(getWorkspace().store);
+  await dependencies.photos.storePhoto('file:///cache/camera.jpg', 'nameplate', path);
   const asset = buildAsset({ photos: [buildLocalPhoto({ localPath: path })] });
   await act(() => saveAsset(getWorkspace().store, asset, null));
   return path;
