@@ -7,6 +7,10 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
   gap: var(--space-sm);
+
+  @media (width < 600px) {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }
 
 .choice {
@@ -64,8 +68,12 @@
   }
 
   @media (width < 600px) {
+    width: 100%;
+
     > button {
-      padding-inline: 10px;
+      flex: auto;
+      padding-inline: 6px;
+      text-align: center;
     }
   }
 }

@@ -3,40 +3,6 @@
   flex: none;
 }
 
-.table {
-  composes: table from '../../ui/table.module.css';
-
-  /* On a phone each row is a card, and a cell with a data-label shows it above its value. */
-  @media (width < 600px) {
-    thead {
-      display: none;
-    }
-
-    tr {
-      display: grid;
-      gap: var(--space-sm);
-      padding: var(--space-md) var(--space-lg);
-      overflow-wrap: anywhere;
-    }
-
-    tr + tr {
-      border-top: var(--border);
-    }
-
-    :is(th, td) {
-      padding: 0;
-      border: 0;
-    }
-
-    td[data-label]::before {
-      display: block;
-      color: var(--color-text-secondary);
-      font: var(--font-caption);
-      content: attr(data-label);
-    }
-  }
-}
-
 .link {
   font: var(--font-label);
 

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 
 import { commonStrings } from '../../i18n/common';
 import { Button } from '../../ui/Button';
+import { joinClassNames } from '../../ui/classNames';
 import { ErrorAlert } from '../../ui/InlineAlert';
 import layout from '../../ui/layout.module.css';
 import { QueryBoundary } from '../../ui/StateViews';
+import table from '../../ui/table.module.css';
 import styles from './Audits.module.css';
 
 interface PagedTableProps<Item> {
@@ -30,7 +32,7 @@ export function PagedTable<Item>({
       {(items) => (
         <>
           <section aria-label={label} tabIndex={0} className={styles.frame}>
-            <table className={styles.table}>
+            <table className={joinClassNames(table.table, table.stacking)}>
               <thead>
                 <tr>
                   {headers.map((header) => (

@@ -4,18 +4,19 @@
 }
 
 .mapping {
+  composes: stacking from '../../ui/table.module.css';
   min-width: 44rem;
   table-layout: fixed;
 
-  th:nth-child(1) {
+  thead th:nth-child(1) {
     width: 23%;
   }
 
-  th:nth-child(3) {
+  thead th:nth-child(3) {
     width: 27%;
   }
 
-  th:nth-child(4) {
+  thead th:nth-child(4) {
     width: 19%;
   }
 
@@ -25,6 +26,21 @@
 
   tr > :last-child {
     padding-left: 0;
+  }
+}
+
+/* On a phone a column's name and samples lie above its target and options. */
+@media (width < 600px) {
+  .mapping {
+    min-width: 0;
+
+    tr {
+      grid-template-columns: minmax(0, 1fr) 7rem;
+    }
+
+    tr > :nth-child(-n + 2) {
+      grid-column: 1 / -1;
+    }
   }
 }
 

@@ -64,6 +64,11 @@
   flex-wrap: wrap;
 }
 
+/* A segmented control is as wide as the screen on a phone, which would hide more of the photo. */
+.toolbar > [role='group'] {
+  width: auto;
+}
+
 .zoomButton {
   margin-left: auto;
 }
