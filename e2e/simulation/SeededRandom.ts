@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+/** A sequence of pseudo-random values that depends only on `seed`. */
 export class SeededRandom {
   private counter = 0;
 
@@ -16,6 +17,10 @@ export class SeededRandom {
     return this.generateBytes(4).readUInt32BE() / 2 ** 32;
   }
 
+  generateNumber(min: number, max: number) {
+    return min + this.generateFraction() * (max - min);
+  }
+
   generateBoolean(probability = 0.5) {
     return this.generateFraction() < probability;
   }
@@ -27,5 +32,11 @@ export class SeededRandom {
 
   pickItem<Item>(items: readonly Item[]): Item | undefined {
     return items[Math.floor(this.generateFraction() * items.length)];
+  }
+
+  pickRequiredItem<Item>(items: readonly Item[]): Item {
+    const item = this.pickItem(items);
+    if (item === undefined) throw new Error('items is empty or holds undefined');
+    return item;
   }
 }
