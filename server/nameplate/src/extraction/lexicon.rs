@@ -9,11 +9,25 @@ use crate::folding::{count_digits, count_edits, fold_glyph, fold_glyphs, fold_te
 const MIN_DISTINCTIVE_LENGTH: usize = 5;
 const MIN_LENGTH_FOR_TWO_EDITS: usize = 11;
 const MAX_TERM_LENGTH: usize = 32;
+const MIN_SEPARATOR_PROBABILITY: f32 = 0.5;
 
 struct Entry<T> {
     value: T,
     digit_count: usize,
     last_word_length: usize,
+    folded_words: Vec<String>,
+}
+
+impl<T> Entry<T> {
+    /// The recognizer omits and inserts spaces, but does not move them. With as many words as the
+    /// term, `words` is compared word by word, so that "Mode in" differs from "Model N".
+    fn count_edits(&self, words: &[String]) -> usize {
+        if words.len() != self.folded_words.len() {
+            return count_edits(&self.folded_words.concat(), &words.concat());
+        }
+        let pairs = self.folded_words.iter().zip(words);
+        pairs.map(|(own, other)| count_edits(own, other)).sum()
+    }
 }
 
 pub struct Lexicon<T> {
@@ -44,6 +58,7 @@ impl<T: Copy> Lexicon<T> {
                     value,
                     digit_count: count_digits(term),
                     last_word_length,
+                    folded_words: fold_words(term),
                 });
             }
         }
@@ -103,7 +118,9 @@ impl<T: Copy> Lexicon<T> {
             let span = Span { end, ..text };
             // An edit must not extend a complete term by the first word of its value.
             let extends_term = best_match.is_some_and(|found| {
-                found.is_delimited && end - found.span.end <= MIN_DISTINCTIVE_LENGTH
+                found.is_exact
+                    && found.is_delimited
+                    && end - found.span.end <= MIN_DISTINCTIVE_LENGTH
             });
             let found = self
                 .match_exactly(span, &key)
@@ -134,10 +151,9 @@ impl<T: Copy> Lexicon<T> {
         let splits_word = self
             .get_entry(key)
             .is_some_and(|entry| letters.len() < entry.last_word_length);
-        let is_detached = extension
-            .glyphs()
-            .iter()
-            .any(|glyph| !glyph.value.is_alphanumeric() && glyph.probability >= 0.5);
+        let is_detached = extension.glyphs().iter().any(|glyph| {
+            !glyph.value.is_alphanumeric() && glyph.probability >= MIN_SEPARATOR_PROBABILITY
+        });
         // Few values start with the letter O, and "Modelo" ends with it.
         let is_attached_to_value = key.len() > MIN_DISTINCTIVE_LENGTH
             && !is_delimited(longer)
@@ -160,6 +176,7 @@ impl<T: Copy> Lexicon<T> {
         let has_valid_end =
             is_delimited || (entry.last_word_length != 1 && can_precede_value(span, key));
         let is_valid = has_valid_end
+            && entry.count_edits(&fold_span_words(span)) == 0
             && misread_digit_count <= (key.len() + usize::from(text.contains('/'))) / 3;
         is_valid.then_some(TermMatch {
             span,
@@ -184,6 +201,7 @@ impl<T: Copy> Lexicon<T> {
             1
         };
         let lengths = (key.len() - 1).max(MIN_DISTINCTIVE_LENGTH)..=key.len() + 1;
+        let words = fold_span_words(span);
         let (_, entry) = lengths
             .filter_map(|length| self.entries.get(length))
             .flatten()
@@ -191,9 +209,11 @@ impl<T: Copy> Lexicon<T> {
                 term.bytes().next() == key.bytes().next()
                     || term.bytes().next_back() == key.bytes().next_back()
             })
-            .map(|(term, entry)| (count_edits(term, key), entry))
+            .map(|(_, entry)| (entry.count_edits(&words), entry))
             .filter(|(edit_count, _)| *edit_count <= max_edit_count)
-            .min_by_key(|(edit_count, _)| *edit_count)?;
+            .min_by_key(|(edit_count, entry)| {
+                (*edit_count, entry.folded_words.len().abs_diff(words.len()))
+            })?;
         Some(TermMatch {
             span,
             value: entry.value,
@@ -205,6 +225,21 @@ impl<T: Copy> Lexicon<T> {
     fn get_entry(&self, key: &str) -> Option<&Entry<T>> {
         self.entries.get(key.len())?.get(key)
     }
+}
+
+fn fold_words(text: &str) -> Vec<String> {
+    text.split(|value| fold_glyph(value).is_none())
+        .filter(|word| !word.is_empty())
+        .map(fold_glyphs)
+        .collect()
+}
+
+/// Like `fold_words`, and ignores an improbable space or punctuation mark.
+fn fold_span_words(span: Span) -> Vec<String> {
+    let glyphs = span.glyphs().iter().filter(|glyph| {
+        fold_glyph(glyph.value).is_some() || glyph.probability >= MIN_SEPARATOR_PROBABILITY
+    });
+    fold_words(&glyphs.map(|glyph| glyph.value).collect::<String>())
 }
 
 fn is_word_start(glyphs: &[Glyph], index: usize) -> bool {

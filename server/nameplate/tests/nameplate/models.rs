@@ -120,3 +120,8 @@ fn keeps_the_letter_o_of_a_word() {
 fn misread_country_of_origin_is_not_a_model_caption() {
     assert_values(MODEL, &[("Mode in Italy B200\nType KX-200", "KX-200")]);
 }
+
+#[test]
+fn space_in_another_position_does_not_match_a_caption() {
+    assert_values(MODEL, &[("Model N 200", "200"), ("MODE IN 200", "")]);
+}

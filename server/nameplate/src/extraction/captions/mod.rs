@@ -67,9 +67,7 @@ pub fn find_captions<'a>(
     let mut matches = Vec::from_iter(find_stacked_caption(line, lines));
     matches.extend(custom_captions.find_terms(line.to_span()));
     matches.extend(CAPTIONS.find_terms(line.to_span()));
-    matches.retain(|found| {
-        !is_inside_code(found) && !is_code_prefix(found) && !is_misread_origin(found)
-    });
+    matches.retain(|found| !is_inside_code(found) && !is_code_prefix(found));
     matches.sort_by_key(|found| (found.span.start, std::cmp::Reverse(found.span.end)));
 
     let mut captions: Vec<Caption> = Vec::new();
@@ -164,12 +162,6 @@ fn is_code_prefix(found: &TermMatch<Meaning>) -> bool {
     is_attached
         && is_abbreviation(found.span)
         && ![keys::SERIAL_NUMBER, keys::MODEL].contains(&found.value.topic)
-}
-
-/// Whether `found` is "Made in" with a misread a, which folds to the same glyphs as "Model N".
-fn is_misread_origin(found: &TermMatch<Meaning>) -> bool {
-    let text = found.span.text() + &found.span.suffix().text();
-    text.to_lowercase().starts_with("mode in ")
 }
 
 fn is_abbreviation(span: Span) -> bool {
