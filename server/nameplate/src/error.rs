@@ -31,12 +31,8 @@ pub enum LoadError {
 pub enum AnalysisError {
     #[error("cannot decode the photo")]
     Decode(#[from] platemark_imaging::DecodeError),
-    #[error("cannot reduce the photo to the maximum size")]
-    ScaleDown(#[from] platemark_imaging::EncodeError),
-    #[error("cannot resize a crop for the model")]
-    Resize(#[from] fast_image_resize::ResizeError),
-    #[error("the pixel buffer does not match the size of the photo")]
-    PixelBuffer(#[from] fast_image_resize::ImageBufferError),
+    #[error("cannot resize the photo or a crop of it")]
+    Resize(#[from] platemark_imaging::ResizeError),
     #[error("model inference failed")]
     Inference(#[from] rten::RunError),
     #[error("the model output has an unexpected type or rank")]

@@ -7,12 +7,13 @@ use std::sync::Arc;
 use image::RgbImage;
 use imageproc::geometry::convex_hull;
 use imageproc::point::Point as HullPoint;
+use platemark_imaging::resize_image;
 use rten_imageproc::{Point, PointF, RetrievalMode, find_contours, min_area_rect};
 use rten_tensor::NdTensorView;
 use rten_tensor::prelude::*;
 
 use super::inference::{OnnxModel, ThreadPool};
-use super::pixels::{build_tensor, resize_image, to_pixel_count};
+use super::pixels::{INPUT_FILTER, build_tensor, to_pixel_count};
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;
 
@@ -58,7 +59,7 @@ impl Detector {
         let [width, height] = [image.width(), image.height()]
             .map(|side| to_pixel_count(side as f32 * scale / SIDE_MULTIPLE as f32) * SIDE_MULTIPLE);
         let input = build_tensor(
-            &resize_image(image, width, height)?,
+            &resize_image(image, width, height, INPUT_FILTER)?,
             IMAGENET_MEAN,
             IMAGENET_DEVIATION,
         );

@@ -1,11 +1,8 @@
-//! Decoding, cropping and resizing of images.
+//! Decoding and cropping of images, and their conversion to tensors.
 
-use fast_image_resize::images::{TypedImage, TypedImageRef};
-use fast_image_resize::pixels::U8x3;
-use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::RgbImage;
 use imageproc::geometric_transformations::{Border, Interpolation, Projection, warp_into};
-use platemark_imaging::{decode_photo, scale_down};
+use platemark_imaging::{FilterType, decode_photo, scale_down};
 use rten_tensor::NdTensor;
 
 use crate::error::AnalysisError;
@@ -13,20 +10,12 @@ use crate::geometry::RotatedBox;
 
 /// Bounds the memory and the barcode search time for one photo.
 const MAX_PHOTO_SIDE: u32 = 2560;
+/// The filter with which an image is resized for a model.
+pub const INPUT_FILTER: FilterType = FilterType::CatmullRom;
 
 /// Decodes a JPEG or PNG file, applies its EXIF orientation and limits its size.
 pub fn load_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
     Ok(scale_down(decode_photo(bytes)?, MAX_PHOTO_SIDE)?)
-}
-
-pub fn resize_image(image: &RgbImage, width: u32, height: u32) -> Result<RgbImage, AnalysisError> {
-    let mut resized = RgbImage::new(width, height);
-    let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
-    // The untyped `resize` compiles its kernels for every pixel type, which takes a minute.
-    let source = TypedImageRef::<U8x3>::from_buffer(image.width(), image.height(), image)?;
-    let mut destination = TypedImage::<U8x3>::from_buffer(width, height, &mut resized)?;
-    Resizer::new().resize_typed(&source, &mut destination, &options)?;
-    Ok(resized)
 }
 
 /// Copies `region` at its natural size, rotated so that the region's x axis is horizontal.

@@ -6,12 +6,13 @@ use std::sync::Arc;
 
 use image::{Rgb, RgbImage, imageops};
 use imageproc::geometric_transformations::Interpolation;
+use platemark_imaging::resize_image;
 use rten_tensor::NdTensor;
 use rten_tensor::prelude::*;
 
 use super::ctc::Alphabet;
 use super::inference::{OnnxModel, ThreadPool};
-use super::pixels::{build_tensor, crop_region, resize_image, to_pixel_count};
+use super::pixels::{INPUT_FILTER, build_tensor, crop_region, to_pixel_count};
 use super::result::RecognizedLine;
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;
@@ -82,7 +83,7 @@ impl Recognizer {
             to_pixel_count(natural_width * width_scale).clamp(MIN_INPUT_WIDTH, MAX_INPUT_WIDTH);
         let crop = crop_region(photo, bounds, Interpolation::Bicubic);
         let probabilities =
-            self.compute_probabilities(&resize_image(&crop, width, INPUT_HEIGHT)?)?;
+            self.compute_probabilities(&resize_image(&crop, width, INPUT_HEIGHT, INPUT_FILTER)?)?;
         let step_width = PIXELS_PER_STEP / width as f32;
         let characters = self
             .alphabet
