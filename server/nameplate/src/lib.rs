@@ -18,7 +18,7 @@ pub use folding::fold_identifier;
 pub use geometry::RotatedBox;
 pub use reader::NameplateReader;
 pub use recognition::{
-    BarcodeKind, RecognizedBarcode, RecognizedCharacter, RecognizedLine, RecognizedPhoto,
-    merge_readings,
+    BarcodeKind, DecodedPhoto, DigitShape, RecognizedBarcode, RecognizedCharacter, RecognizedLine,
+    RecognizedPhoto, merge_readings,
 };
 pub use types::*;

@@ -2,7 +2,7 @@ use std::path::Path;
 
 use crate::error::{AnalysisError, LoadError};
 use crate::extraction::{extract_fields, find_identifier_lines};
-use crate::recognition::{RecognitionEngine, RecognizedPhoto};
+use crate::recognition::{DecodedPhoto, RecognitionEngine, RecognizedPhoto};
 use crate::types::{AnalysisInput, AnalysisOutput};
 
 /// The loaded models and their thread pool.
@@ -21,30 +21,37 @@ impl NameplateReader {
 
     /// Proposes field values from all photos of `input`. Blocks for seconds per photo.
     pub fn analyze(&self, input: &AnalysisInput) -> Result<AnalysisOutput, AnalysisError> {
-        self.propose_fields(input, &mut self.recognize_photos(input)?)
+        let decoded_photos = Self::decode_photos(input)?;
+        let mut photos = self.recognize_photos(&decoded_photos)?;
+        self.propose_fields(input, &decoded_photos, &mut photos)
     }
 
-    /// The first stage of `analyze`, which takes nearly all of its time.
+    /// The first stage of `analyze`.
+    pub fn decode_photos(input: &AnalysisInput) -> Result<Vec<DecodedPhoto>, AnalysisError> {
+        input.photos.iter().map(DecodedPhoto::decode).collect()
+    }
+
+    /// The second stage of `analyze`, which takes nearly all of its time.
     pub fn recognize_photos(
         &self,
-        input: &AnalysisInput,
+        decoded_photos: &[DecodedPhoto],
     ) -> Result<Vec<RecognizedPhoto>, AnalysisError> {
-        input
-            .photos
+        decoded_photos
             .iter()
             .map(|photo| self.engine.recognize_photo(photo))
             .collect()
     }
 
-    /// The second stage of `analyze`. `photos` is the result of `recognize_photos` for `input`,
+    /// The last stage of `analyze`. `photos` is the result of `recognize_photos`,
     /// and receives the verified readings of the lines that hold an identifier.
     pub fn propose_fields(
         &self,
         input: &AnalysisInput,
+        decoded_photos: &[DecodedPhoto],
         photos: &mut [RecognizedPhoto],
     ) -> Result<AnalysisOutput, AnalysisError> {
         // A verified reading can make another line the best candidate.
-        while self.verify_identifier_lines(input, photos)? > 0 {}
+        while self.verify_identifier_lines(input, decoded_photos, photos)? > 0 {}
         Ok(extract_fields(
             photos,
             &input.asset_type_name,
@@ -56,22 +63,21 @@ impl NameplateReader {
     fn verify_identifier_lines(
         &self,
         input: &AnalysisInput,
+        decoded_photos: &[DecodedPhoto],
         photos: &mut [RecognizedPhoto],
     ) -> Result<usize, AnalysisError> {
         let identifier_lines = find_identifier_lines(photos, &input.field_definitions);
         let mut line_count = 0;
-        for (photo_index, (photo, recognized)) in input.photos.iter().zip(photos).enumerate() {
-            let lines: Vec<_> = (0..)
-                .zip(&mut recognized.lines)
-                .filter(|(line_index, line)| {
-                    !line.is_verified && identifier_lines.contains(&(photo_index, *line_index))
+        for (photo_index, (decoded, photo)) in decoded_photos.iter().zip(photos).enumerate() {
+            let line_indexes: Vec<_> = (0..photo.lines.len())
+                .filter(|index| {
+                    !photo.lines[*index].is_verified
+                        && identifier_lines.contains(&(photo_index, *index))
                 })
-                .map(|(_, line)| line)
                 .collect();
-            line_count += lines.len();
-            if !lines.is_empty() {
-                self.engine.verify_lines(photo, lines)?;
-            }
+            line_count += line_indexes.len();
+            self.engine
+                .verify_lines(decoded, &mut photo.lines, &line_indexes)?;
         }
         Ok(line_count)
     }

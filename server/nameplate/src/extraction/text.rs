@@ -3,7 +3,7 @@
 use regex::Regex;
 
 use crate::geometry::RotatedBox;
-use crate::recognition::{RecognizedLine, RecognizedPhoto};
+use crate::recognition::{DigitShape, RecognizedLine, RecognizedPhoto};
 use crate::types::ProposalSource;
 
 /// The recognizer omits most spaces, so even this probability marks a word boundary.
@@ -21,6 +21,17 @@ const MAX_NOISE_PROBABILITY: f32 = 0.5;
 pub struct Glyph {
     pub value: char,
     pub probability: f32,
+    pub shape: DigitShape,
+}
+
+impl Glyph {
+    pub fn new(value: char, probability: f32) -> Self {
+        Self {
+            value,
+            probability,
+            shape: DigitShape::Undecided,
+        }
+    }
 }
 
 pub struct Line<'a> {
@@ -74,10 +85,7 @@ fn insert_spaces(line: &RecognizedLine) -> Vec<(Glyph, f32)> {
             };
             if probability >= MIN_BOUNDARY_PROBABILITY {
                 glyphs.push((
-                    Glyph {
-                        value: ' ',
-                        probability,
-                    },
+                    Glyph::new(' ', probability),
                     previous_position.midpoint(character.position),
                 ));
             }
@@ -85,7 +93,8 @@ fn insert_spaces(line: &RecognizedLine) -> Vec<(Glyph, f32)> {
         glyphs.push((
             Glyph {
                 value: character.value,
-                probability: character.probability,
+                probability: character.resolve_probability(),
+                shape: character.shape,
             },
             character.position,
         ));

@@ -2,7 +2,7 @@
 
 use unicode_normalization::UnicodeNormalization;
 
-use super::result::RecognizedCharacter;
+use super::result::{DigitShape, RecognizedCharacter};
 
 const BLANK_CLASS: usize = 0;
 const UNIT_SYMBOLS: &str = "℃ΩΔΦφμ№";
@@ -39,15 +39,20 @@ impl Alphabet {
             let best_value = self.find_best_value(step).filter(|value| *value != ' ');
             if let Some(value) = best_value {
                 let probability = self.sum_probability(step, value);
+                let oval_probability =
+                    (self.sum_probability(step, '0') + self.sum_probability(step, 'O')).min(1.0);
                 match characters.last_mut() {
                     Some(last) if best_value == previous_value => {
                         last.probability = last.probability.max(probability);
+                        last.oval_probability = last.oval_probability.max(oval_probability);
                     }
                     _ => characters.push(RecognizedCharacter {
                         value,
                         probability,
+                        oval_probability,
                         position: ((step_index as f32 + 0.5) * step_width).min(1.0),
                         space_probability,
+                        shape: DigitShape::Undecided,
                     }),
                 }
                 space_probability = 0.0;
@@ -55,6 +60,14 @@ impl Alphabet {
             previous_value = best_value;
         }
         characters
+    }
+
+    /// Returns the highest probability of `value` in any time step of `probabilities`.
+    pub fn find_peak_probability(&self, probabilities: &[f32], value: char) -> f32 {
+        probabilities
+            .chunks_exact(self.class_count)
+            .map(|step| self.sum_probability(step, value))
+            .fold(0.0, f32::max)
     }
 
     fn find_best_value(&self, step: &[f32]) -> Option<char> {

@@ -1,6 +1,7 @@
 //! Turns a photo into text lines and barcodes.
 
 mod barcodes;
+mod consensus;
 mod ctc;
 mod detector;
 mod inference;
@@ -9,6 +10,7 @@ mod pixels;
 mod recognizer;
 mod regions;
 mod result;
+mod shapes;
 mod verification;
 
 use std::path::Path;
@@ -19,18 +21,18 @@ use imageproc::geometric_transformations::Interpolation;
 use rayon::prelude::*;
 
 use self::barcodes::decode_barcodes;
+pub use self::consensus::merge_readings;
 use self::detector::Detector;
 use self::inference::ThreadPool;
 use self::orientation::{find_text_angle, score_legibility};
-use self::pixels::{crop_region, load_photo};
+pub use self::pixels::DecodedPhoto;
+use self::pixels::crop_region;
 use self::recognizer::Recognizer;
 use self::regions::{DETECTION_LONG_SIDE, DetectionRegion, find_small_plate, find_text_region};
 pub use self::result::*;
-pub use self::verification::merge_readings;
 use self::verification::verify_line;
 use crate::error::{AnalysisError, LoadError};
 use crate::geometry::RotatedBox;
-use crate::types::Photo;
 
 const ORIENTATION_LONG_SIDE: f32 = 640.0;
 /// A box whose height exceeds its width by this factor holds vertical text.
@@ -55,13 +57,13 @@ impl RecognitionEngine {
         })
     }
 
-    pub fn recognize_photo(&self, photo: &Photo) -> Result<RecognizedPhoto, AnalysisError> {
+    pub fn recognize_photo(&self, photo: &DecodedPhoto) -> Result<RecognizedPhoto, AnalysisError> {
         self.thread_pool.run(|| {
-            let image = load_photo(&photo.bytes)?;
-            let region = self.locate_text(&image)?;
-            let crop = crop_region(&image, region.bounds, Interpolation::Bilinear);
+            let image = &photo.image;
+            let region = self.locate_text(image)?;
+            let crop = crop_region(image, region.bounds, Interpolation::Bilinear);
             let (lines, barcodes) = rayon::join(
-                || self.read_lines(&image, &self.detect_lines(&image, &crop, region)?),
+                || self.read_lines(image, &self.detect_lines(image, &crop, region)?),
                 || decode_barcodes(&crop, region.bounds),
             );
             Ok(RecognizedPhoto {
@@ -74,20 +76,24 @@ impl RecognitionEngine {
         })
     }
 
-    /// Replaces each of `lines`, which were recognized in `photo`, by the consensus of several
-    /// readings.
+    /// Replaces each of `lines` at `line_indexes` by the consensus of several readings. `lines`
+    /// holds all lines of `photo`.
     pub fn verify_lines(
         &self,
-        photo: &Photo,
-        lines: Vec<&mut RecognizedLine>,
+        photo: &DecodedPhoto,
+        lines: &mut [RecognizedLine],
+        line_indexes: &[usize],
     ) -> Result<(), AnalysisError> {
-        let image = load_photo(&photo.bytes)?;
-        self.thread_pool.run(|| {
-            lines.into_par_iter().try_for_each(|line| {
-                *line = verify_line(&self.recognizer, &image, line)?;
-                Ok(())
-            })
-        })
+        let verified_lines: Vec<_> = self.thread_pool.run(|| {
+            line_indexes
+                .par_iter()
+                .map(|index| verify_line(&self.recognizer, &photo.image, &lines[*index], lines))
+                .collect::<Result<_, _>>()
+        })?;
+        for (index, line) in line_indexes.iter().zip(verified_lines) {
+            lines[*index] = line;
+        }
+        Ok(())
     }
 
     /// Finds the extent and the reading direction of the text, at low resolution.

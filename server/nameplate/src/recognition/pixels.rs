@@ -7,15 +7,26 @@ use rten_tensor::NdTensor;
 
 use crate::error::AnalysisError;
 use crate::geometry::RotatedBox;
+use crate::types::{Photo, PhotoSlot};
 
 /// Bounds the memory and the barcode search time for one photo.
 const MAX_PHOTO_SIDE: u32 = 2560;
 /// The filter with which an image is resized for a model.
 pub const INPUT_FILTER: FilterType = FilterType::CatmullRom;
 
-/// Decodes a JPEG or PNG file, applies its EXIF orientation and limits its size.
-pub fn load_photo(bytes: &[u8]) -> Result<RgbImage, AnalysisError> {
-    Ok(scale_down(decode_photo(bytes)?, MAX_PHOTO_SIDE)?)
+pub struct DecodedPhoto {
+    pub(super) slot: PhotoSlot,
+    pub(super) image: RgbImage,
+}
+
+impl DecodedPhoto {
+    /// Decodes a JPEG or PNG file, applies its EXIF orientation and limits its size.
+    pub fn decode(photo: &Photo) -> Result<Self, AnalysisError> {
+        Ok(Self {
+            slot: photo.slot,
+            image: scale_down(decode_photo(&photo.bytes)?, MAX_PHOTO_SIDE)?,
+        })
+    }
 }
 
 /// Copies `region` at its natural size, rotated so that the region's x axis is horizontal.

@@ -19,7 +19,7 @@ use crate::geometry::RotatedBox;
 
 const MODEL_FILE_NAME: &str = "ch_PP-OCRv4_rec_infer.onnx";
 const KEY_FILE_NAME: &str = "ppocr_keys_v1.txt";
-const INPUT_HEIGHT: u32 = 48;
+pub const INPUT_HEIGHT: u32 = 48;
 const MIN_INPUT_WIDTH: u32 = 16;
 const MAX_INPUT_WIDTH: u32 = 2400;
 const PADDING_WIDTH: u32 = 8;
@@ -78,13 +78,9 @@ impl Recognizer {
         bounds: RotatedBox,
         width_scale: f32,
     ) -> Result<RecognizedLine, AnalysisError> {
-        let natural_width = INPUT_HEIGHT as f32 * bounds.width / bounds.height;
-        let width =
-            to_pixel_count(natural_width * width_scale).clamp(MIN_INPUT_WIDTH, MAX_INPUT_WIDTH);
-        let crop = crop_region(photo, bounds, Interpolation::Bicubic);
-        let probabilities =
-            self.compute_probabilities(&resize_image(&crop, width, INPUT_HEIGHT, INPUT_FILTER)?)?;
-        let step_width = PIXELS_PER_STEP / width as f32;
+        let line_image = crop_line(photo, bounds, width_scale)?;
+        let probabilities = self.compute_probabilities(&line_image)?;
+        let step_width = PIXELS_PER_STEP / line_image.width() as f32;
         let characters = self
             .alphabet
             .decode_steps(&probabilities.into_data(), step_width);
@@ -93,6 +89,19 @@ impl Recognizer {
             bounds,
             is_verified: false,
         })
+    }
+
+    /// Returns the probability that `glyph_image` shows one of `letters`, divided by the
+    /// probability that it shows `digit`.
+    pub fn measure_odds(
+        &self,
+        glyph_image: &RgbImage,
+        letters: &[char],
+        digit: char,
+    ) -> Result<f32, AnalysisError> {
+        let probabilities = self.compute_probabilities(glyph_image)?.into_data();
+        let find_peak = |value: &char| self.alphabet.find_peak_probability(&probabilities, *value);
+        Ok(letters.iter().map(find_peak).sum::<f32>() / find_peak(&digit).max(f32::MIN_POSITIVE))
     }
 
     fn compute_probabilities(
@@ -107,4 +116,16 @@ impl Recognizer {
         imageops::replace(&mut padded, line_image, 0, 0);
         self.model.run(build_tensor(&padded, [0.5; 3], [0.5; 3]))
     }
+}
+
+/// Copies the line in `bounds` at `INPUT_HEIGHT`, and at `width_scale` times its natural width.
+pub fn crop_line(
+    photo: &RgbImage,
+    bounds: RotatedBox,
+    width_scale: f32,
+) -> Result<RgbImage, AnalysisError> {
+    let natural_width = INPUT_HEIGHT as f32 * bounds.width / bounds.height;
+    let width = to_pixel_count(natural_width * width_scale).clamp(MIN_INPUT_WIDTH, MAX_INPUT_WIDTH);
+    let crop = crop_region(photo, bounds, Interpolation::Bicubic);
+    Ok(resize_image(&crop, width, INPUT_HEIGHT, INPUT_FILTER)?)
 }

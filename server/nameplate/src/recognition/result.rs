@@ -5,15 +5,38 @@ use serde::{Deserialize, Serialize};
 use crate::geometry::RotatedBox;
 use crate::types::{PhotoSlot, ProposalSource};
 
+/// What the glyph of a digit shows when it is examined without its context.
+#[derive(Clone, Copy, Debug, Deserialize, Eq, PartialEq, Serialize)]
+pub enum DigitShape {
+    /// Also the shape of every character that was not examined.
+    Undecided,
+    /// An oval that is too narrow for an O of its font.
+    CertainZero,
+    PossibleLetter,
+}
+
 /// A character other than a space.
 #[derive(Clone, Copy, Debug, Deserialize, Serialize)]
 pub struct RecognizedCharacter {
     pub value: char,
     pub probability: f32,
+    /// The probability that the character is a 0 or an O.
+    pub oval_probability: f32,
     /// The character's center, as a fraction of the line's width.
     pub position: f32,
     /// The probability that a space precedes the character.
     pub space_probability: f32,
+    pub shape: DigitShape,
+}
+
+impl RecognizedCharacter {
+    /// Returns `probability`, plus that of the letter O when the shape rules it out.
+    pub(crate) fn resolve_probability(&self) -> f32 {
+        match self.shape {
+            DigitShape::CertainZero => self.oval_probability,
+            DigitShape::Undecided | DigitShape::PossibleLetter => self.probability,
+        }
+    }
 }
 
 #[derive(Clone, Debug, Deserialize, Serialize)]

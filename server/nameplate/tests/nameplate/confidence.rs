@@ -1,5 +1,5 @@
-use platemark_nameplate::keys::SERIAL_NUMBER;
-use platemark_nameplate::{PhotoSlot, Proposal, REVIEW_THRESHOLD, extract_fields};
+use platemark_nameplate::keys::{MODEL, SERIAL_NUMBER};
+use platemark_nameplate::{DigitShape, PhotoSlot, Proposal, REVIEW_THRESHOLD, extract_fields};
 
 use crate::support::{TestPlate, find_proposal};
 
@@ -67,6 +67,22 @@ fn glyph_that_can_be_a_letter_or_a_digit_flags_the_value() {
     for value in ["48O13377", "KI482133", "F0C48213", "L40J83T4"] {
         assert!(is_flagged(&[&format!("S/N {value}")]), "{value}");
     }
+}
+
+#[test]
+fn digit_with_the_shape_of_a_letter_flags_a_model() {
+    let plate = TestPlate::new(&["Model KX-7043"]).with_shape('0', DigitShape::PossibleLetter);
+
+    assert!(plate.is_flagged(MODEL));
+}
+
+#[test]
+fn certain_zero_gains_the_probability_of_the_letter_o() {
+    let plate = TestPlate::new(&["S/N 48210337"])
+        .with_probability('0', 0.6)
+        .with_shape('0', DigitShape::CertainZero);
+
+    assert!(!plate.is_flagged(SERIAL_NUMBER));
 }
 
 #[test]

@@ -53,6 +53,17 @@ fn locate_serial_number(bytes: &[u8]) -> BoundingPolygon {
     proposal.source.unwrap().bounding_polygon
 }
 
+/// Asserts that the serial number is flagged exactly when `expected_indexes` is not empty.
+#[track_caller]
+fn assert_doubtful_indexes(bytes: &[u8], expected_indexes: &[usize]) {
+    let proposal = find_proposal(&analyze_photo(bytes).unwrap(), SERIAL_NUMBER).unwrap();
+    assert_eq!(proposal.low_confidence_indexes, expected_indexes);
+    assert_eq!(
+        proposal.confidence < REVIEW_THRESHOLD,
+        !expected_indexes.is_empty()
+    );
+}
+
 #[test]
 fn reads_a_clear_plate_and_its_barcode_with_confidence() {
     let output = analyze_photo(include_bytes!("fixtures/barcode.jpg")).unwrap();
@@ -99,6 +110,36 @@ fn reads_a_tilted_plate_that_is_small_in_the_frame() {
             .all(|[x, y]| (0.6..0.8).contains(x) && (0.2..0.4).contains(y)),
         "{polygon:?}"
     );
+}
+
+#[test]
+fn wide_oval_among_digits_is_flagged() {
+    assert_doubtful_indexes(include_bytes!("fixtures/letter-o.jpg"), &[4]);
+}
+
+#[test]
+fn empty_oval_is_flagged_when_the_other_zeros_have_a_dot() {
+    assert_doubtful_indexes(include_bytes!("fixtures/letter-o-monospaced.jpg"), &[4]);
+}
+
+#[test]
+fn letter_i_among_digits_is_flagged() {
+    assert_doubtful_indexes(include_bytes!("fixtures/letter-i.jpg"), &[4]);
+}
+
+#[test]
+fn digits_that_resemble_letters_are_not_flagged() {
+    assert_doubtful_indexes(include_bytes!("fixtures/only-digits.jpg"), &[]);
+}
+
+#[test]
+fn dotted_zeros_are_not_flagged() {
+    assert_doubtful_indexes(include_bytes!("fixtures/only-digits-monospaced.jpg"), &[]);
+}
+
+#[test]
+fn narrow_oval_after_wide_letters_is_not_flagged() {
+    assert_doubtful_indexes(include_bytes!("fixtures/zero-after-letters.jpg"), &[]);
 }
 
 #[test]

@@ -56,7 +56,16 @@ impl TestPlate {
     }
 
     /// Sets the probability of every occurrence of `value`.
-    pub fn with_probability(mut self, value: char, probability: f32) -> Self {
+    pub fn with_probability(self, value: char, probability: f32) -> Self {
+        self.update_characters(value, |character| character.probability = probability)
+    }
+
+    /// Sets the shape of every occurrence of `value`.
+    pub fn with_shape(self, value: char, shape: DigitShape) -> Self {
+        self.update_characters(value, |character| character.shape = shape)
+    }
+
+    fn update_characters(mut self, value: char, update: impl Fn(&mut RecognizedCharacter)) -> Self {
         let characters = self
             .photo
             .lines
@@ -64,7 +73,7 @@ impl TestPlate {
             .flat_map(|line| &mut line.characters);
         characters
             .filter(|character| character.value == value)
-            .for_each(|character| character.probability = probability);
+            .for_each(update);
         self
     }
 
@@ -130,8 +139,10 @@ fn build_line(text: &str, column_index: usize, row_index: usize) -> RecognizedLi
     let build_character = |index: usize| RecognizedCharacter {
         value: values[index],
         probability: 1.0,
+        oval_probability: f32::from("0O".contains(values[index])),
         position: (index as f32 + 0.5) / values.len() as f32,
         space_probability: f32::from(index > 0 && values[index - 1] == ' '),
+        shape: DigitShape::Undecided,
     };
     let characters = (0..values.len())
         .filter(|index| values[*index] != ' ')

@@ -50,6 +50,13 @@ fn reading_with_another_character_counts_as_zero_for_that_character() {
 }
 
 #[test]
+fn reading_with_the_letter_o_counts_as_an_oval_for_a_zero() {
+    let line = merge_texts("4021", ["4021", "4O21", "4D21"]);
+
+    assert_eq!(line.characters[1].oval_probability, 0.75);
+}
+
+#[test]
 fn character_in_only_one_reading_lowers_the_probability_of_its_neighbors() {
     let line = merge_texts("4821", ["4821", "48721", "4821"]);
 

@@ -87,11 +87,12 @@ fn analyze_photo(
     let input = build_input(fs::read(photo_path)?);
     let existing_cache_path = cache_path.filter(|path| path.exists());
     let start_time = Instant::now();
+    let decoded_photos = NameplateReader::decode_photos(&input)?;
     let mut photos = match existing_cache_path {
         Some(path) => serde_json::from_slice(&fs::read(path)?)?,
-        None => reader.recognize_photos(&input)?,
+        None => reader.recognize_photos(&decoded_photos)?,
     };
-    let output = reader.propose_fields(&input, &mut photos)?;
+    let output = reader.propose_fields(&input, &decoded_photos, &mut photos)?;
     let duration = existing_cache_path.is_none().then(|| start_time.elapsed());
     if let Some(path) = cache_path {
         fs::write(path, serde_json::to_vec(&photos)?)?;

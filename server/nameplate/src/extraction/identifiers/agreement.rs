@@ -91,10 +91,5 @@ pub fn build_barcode_candidate<'a>(field: &PayloadField) -> Option<Candidate<'a>
 }
 
 fn build_certain_glyphs(text: &str) -> Vec<Glyph> {
-    text.chars()
-        .map(|value| Glyph {
-            value,
-            probability: 1.0,
-        })
-        .collect()
+    text.chars().map(|value| Glyph::new(value, 1.0)).collect()
 }

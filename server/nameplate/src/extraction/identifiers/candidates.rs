@@ -206,10 +206,7 @@ fn build_candidate<'a>(
     let mut glyphs = span.to_display_glyphs();
     let mut bounds = span.bounds();
     if let Some(continuation) = continuation {
-        glyphs.push(Glyph {
-            value: ' ',
-            probability: 1.0,
-        });
+        glyphs.push(Glyph::new(' ', 1.0));
         glyphs.extend(continuation.to_display_glyphs());
         bounds = RotatedBox::from_points(
             [bounds.corners(), continuation.bounds().corners()].concat(),

@@ -3,6 +3,7 @@
 use super::IdentifierKind;
 use crate::extraction::text::{Glyph, join_glyphs};
 use crate::folding::count_letters;
+use crate::recognition::DigitShape;
 
 /// The probability of a glyph whose shape does not decide between a letter and a digit.
 const AMBIGUOUS_PROBABILITY: f32 = 0.8;
@@ -39,17 +40,22 @@ fn resolve_glyph(segment: &mut [Glyph], index: usize, has_digit: bool, kind: Ide
             .get(1..3)
             .is_some_and(|rest| rest.iter().all(|glyph| glyph.value.is_alphabetic()));
 
-    let resolved_value = match segment[index].value {
+    let Glyph {
+        value,
+        probability,
+        shape,
+    } = segment[index];
+    let resolved_value = match value {
         // Makers avoid the letters O and I beside digits.
         'O' | 'o' if ends_word(&segment[..=index]) && kind == IdentifierKind::Model => return,
         'O' | 'o' if touches_digit || (has_digit && next.is_none()) => '0',
         'I' | 'l' if touches_digit && !touches_letter => '1',
         '0' if kind == IdentifierKind::Model && starts_word => 'O',
-        value @ ('I' | 'l') if touches_digit => value,
-        value @ ('O' | 'o' | 'I' | 'l') if kind == IdentifierKind::SerialNumber => value,
-        value @ ('0' | '1')
-            if kind == IdentifierKind::SerialNumber && touches_letter && !touches_digit =>
-        {
+        _ if shape == DigitShape::PossibleLetter => value,
+        _ if shape == DigitShape::CertainZero => return,
+        'I' | 'l' if touches_digit => value,
+        'O' | 'o' | 'I' | 'l' if kind == IdentifierKind::SerialNumber => value,
+        '0' | '1' if kind == IdentifierKind::SerialNumber && touches_letter && !touches_digit => {
             value
         }
         '0' if kind == IdentifierKind::SerialNumber
@@ -62,7 +68,8 @@ fn resolve_glyph(segment: &mut [Glyph], index: usize, has_digit: bool, kind: Ide
     };
     segment[index] = Glyph {
         value: resolved_value,
-        probability: segment[index].probability.min(AMBIGUOUS_PROBABILITY),
+        probability: probability.min(AMBIGUOUS_PROBABILITY),
+        shape,
     };
 }
 
