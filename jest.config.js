@@ -12,7 +12,10 @@ function createScreenProject(displayName) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    setupFiles: ['<rootDir>/src/testing/mockNativeModules.ts'],
+    setupFiles: [
+      '<rootDir>/src/testing/limitStackTraces.ts',
+      '<rootDir>/src/testing/mockNativeModules.ts',
+    ],
   };
 }
 
