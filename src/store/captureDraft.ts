@@ -22,6 +22,8 @@ export interface CaptureDraft {
   photos: LocalPhoto[];
   /** What the user has typed, which may not be valid yet. */
   texts: FieldTexts;
+  /** The one that `texts` were typed with. Version 0.1.0 stored none. */
+  decimalSeparator?: string;
   /** When the first photo or text was added. */
   capturedAt: string | null;
 }
@@ -34,18 +36,20 @@ export function hasDraftContent({ photos, texts }: CaptureDraft): boolean {
   return photos.length > 0 || Object.keys(texts).length > 0;
 }
 
-/** Stores `settings`, and `photos` and `texts` unless they are omitted. */
+/** Stores `settings` and `changes`. The rest of the draft stays. */
 export function updateCaptureDraft(
   store: WorkspaceStore,
   settings: CaptureSettings,
-  { photos, texts }: Partial<Pick<CaptureDraft, 'photos' | 'texts'>> = {},
+  changes: Partial<Pick<CaptureDraft, 'photos' | 'texts' | 'decimalSeparator'>> = {},
 ): Promise<void> {
   return store.runTransaction((transaction) => {
     const previousDraft = getCaptureDraft(store);
     const draft: CaptureDraft = {
+      photos: [],
+      texts: {},
+      ...previousDraft,
+      ...changes,
       settings,
-      photos: photos ?? previousDraft?.photos ?? [],
-      texts: texts ?? previousDraft?.texts ?? {},
       capturedAt: null,
     };
     if (hasDraftContent(draft)) {

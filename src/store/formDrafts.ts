@@ -1,7 +1,9 @@
 import type { Analysis } from '@platemark/core/api/records';
-import type { FieldTexts } from '@platemark/core/fields/fieldTexts';
+import type { AssetValues } from '@platemark/core/fields/assetFields';
+import { type FieldTexts, getFieldTexts } from '@platemark/core/fields/fieldTexts';
 import type { ReviewProgress } from '@platemark/core/review/reviewFields';
 
+import { getCaptureDraft, hasDraftContent } from './captureDraft';
 import type { IncidentReport } from './commands/incidents';
 import type { LocalAsset, LocalPhoto } from './localRecords';
 import type { Transaction } from './storage/transaction';
@@ -57,6 +59,24 @@ export function listFormDrafts(store: WorkspaceStore): FormDraft[] {
     .map(([, draft]) => draft as FormDraft);
 }
 
+/** Counts the capture in progress too. */
+export function countDrafts(store: WorkspaceStore): number {
+  const captureDraft = getCaptureDraft(store);
+  return listFormDrafts(store).length + (captureDraft && hasDraftContent(captureDraft) ? 1 : 0);
+}
+
+function listAssetDrafts(store: WorkspaceStore, assetId: string): FormDraft[] {
+  return listFormDrafts(store).filter(({ base }) => base.id === assetId);
+}
+
+export function putFormDraft(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  draft: FormDraft,
+): void {
+  store.localValues.setValue(transaction, getFormDraftKey(draft.form, draft.base.id), draft);
+}
+
 /** Stores `input`, or removes the draft if it is undefined. Resolves to the previous draft. */
 export function setFormDraft<Form extends FormName>(
   store: WorkspaceStore,
@@ -85,8 +105,28 @@ export function setAcknowledgement(
   acknowledgement: Acknowledgement | undefined,
 ): void {
   transaction.setEntry(store.acknowledgements, recordId, acknowledgement);
-  for (const draft of listFormDrafts(store).filter(({ base }) => base.id === recordId)) {
-    const key = getFormDraftKey(draft.form, recordId);
-    store.localValues.setValue(transaction, key, { ...draft, acknowledgement });
+  for (const draft of listAssetDrafts(store, recordId)) {
+    putFormDraft(store, transaction, { ...draft, acknowledgement });
+  }
+}
+
+/** Copies a saved edit into the asset's drafts, whose older texts would otherwise undo it. */
+export function applyEditToDrafts(
+  store: WorkspaceStore,
+  transaction: Transaction,
+  base: LocalAsset,
+  values: AssetValues,
+): void {
+  for (const draft of listAssetDrafts(store, base.id)) {
+    const { input } = draft;
+    if ('texts' in input) {
+      const oldTexts = getFieldTexts(base, input.decimalSeparator);
+      const newTexts = getFieldTexts(values, input.decimalSeparator);
+      const changedEntries = Object.keys({ ...oldTexts, ...newTexts })
+        .filter((fieldId) => oldTexts[fieldId] !== newTexts[fieldId])
+        .map((fieldId) => [fieldId, newTexts[fieldId] ?? '']);
+      const texts = { ...input.texts, ...Object.fromEntries(changedEntries) };
+      putFormDraft(store, transaction, { ...draft, input: { ...input, texts } });
+    }
   }
 }

@@ -76,7 +76,7 @@ export interface WorkspaceStore extends Omit<WorkspaceStoreOptions, 'storage'> {
   noCreditAnalyses: StoredMap<NoCreditAnalysis>;
   /** By `storageKey`, or by `localPath` for a photo that was never uploaded. */
   releasedPhotos: StoredMap<ReleasedPhoto>;
-  /** By id, during a recovery: the records that a restored database holds in an older version. */
+  /** By id, during a recovery: the records that a restored database holds without their edits. */
   rolledBackRecords: StoredMap<LocalRecord>;
   /** Drafts and preferences, which are not synced. */
   localValues: StoredMap<unknown>;

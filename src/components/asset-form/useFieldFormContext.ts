@@ -7,9 +7,9 @@ import { useRecord } from '@/hooks/useRecords';
 export function useFieldFormContext<Values extends AssetValues>(
   asset: Values,
   typeId: string,
-  restoredInput?: Pick<FieldFormContext, 'decimalSeparator'>,
+  restoredInput?: { decimalSeparator?: string },
 ): FieldFormContext<Values> {
   const locale = useDependencies().getLocale();
-  const { decimalSeparator } = restoredInput ?? locale;
+  const decimalSeparator = restoredInput?.decimalSeparator ?? locale.decimalSeparator;
   return { asset, fields: getAssetFields(useRecord('assetTypes', typeId)), decimalSeparator };
 }

@@ -4,7 +4,7 @@ import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { useAsset } from '@/hooks/useAssets';
 import { useDraftRevision } from '@/hooks/useDraftRevision';
 import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
-import { useWorkspaceStore } from '@/hooks/useWorkspaceStore';
+import { useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { assetFormStrings } from '@/i18n/assetForm';
 import { getFormDraft, type FormName } from '@/store/formDrafts';
 import type { LocalAsset } from '@/store/localRecords';
@@ -29,10 +29,14 @@ interface AssetFormGateProps {
   children(props: AssetFormProps): ReactNode;
 }
 
-/** Renders `children` with an asset that is loaded, and is not deleted or has a draft. */
+/** Renders `children` with an asset that is loaded and not deleted, or that has a draft. */
 export function AssetFormGate({ assetId, forms, header, children }: AssetFormGateProps): ReactNode {
-  const store = useWorkspaceStore();
-  const { asset, ...loadState } = useAsset(assetId);
+  const { asset: storedAsset, ...loadState } = useAsset(assetId);
+  const draftBase = useStoreQuery(
+    (store) => forms.flatMap((form) => getFormDraft(store, form, assetId)?.base ?? [])[0],
+  );
+  // A draft outlives its asset's removal from this device, and the server decides on its save.
+  const asset = storedAsset ?? (loadState.isLoading || loadState.error ? undefined : draftBase);
   const isFirstPullComplete = useIsFirstPullComplete();
   const listInputs = useCallback(
     (store: WorkspaceStore) =>
@@ -42,8 +46,8 @@ export function AssetFormGate({ assetId, forms, header, children }: AssetFormGat
   const draftRevision = useDraftRevision(listInputs);
   const [resetCount, setResetCount] = useState(0);
   // A deletion elsewhere does not close an open form: saving it offers to restore the asset.
-  const [wasActive, setWasActive] = useState(() => listInputs(store).length > 0);
-  if (asset?.deletedAt === null && !wasActive) setWasActive(true);
+  const [wasActive, setWasActive] = useState(draftBase !== undefined);
+  if (storedAsset?.deletedAt === null && !wasActive) setWasActive(true);
 
   function resetForm(): void {
     setWasActive(false);

@@ -57,7 +57,7 @@ export function CaptureScreen({ target }: { target: CaptureTarget }): ReactNode 
 
 function CaptureSteps({ target }: { target: CaptureTarget }): ReactNode {
   const draft = useCaptureDraft(target);
-  const [isManual, setIsManual] = useState(() => Object.keys(draft.getStoredTexts()).length > 0);
+  const [isManual, setIsManual] = useState(() => draft.getTypedInput() !== undefined);
   return isManual ? (
     <ManualEntryStep
       key={draft.asset.id}

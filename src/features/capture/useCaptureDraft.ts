@@ -1,7 +1,6 @@
 import type { Asset } from '@platemark/core/api/records';
 import { createAsset } from '@platemark/core/assets/newAsset';
 import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
-import type { FieldTexts } from '@platemark/core/fields/fieldTexts';
 import { useRef, useState } from 'react';
 
 import { usePhotoEditor, type PhotoEditor } from '@/components/photos/usePhotoEditor';
@@ -26,6 +25,8 @@ interface SaveOptions {
   shouldAnalyze: boolean;
 }
 
+type TypedInput = Pick<CaptureDraft, 'texts' | 'decimalSeparator'>;
+
 export interface CaptureDraftEditor {
   settings: CaptureSettings;
   photoEditor: PhotoEditor;
@@ -38,8 +39,9 @@ export interface CaptureDraftEditor {
   isRestored: boolean;
   savedCount: number;
   updateSettings(changes: Partial<CaptureSettings>): void;
-  getStoredTexts(): FieldTexts;
-  storeTexts(texts: FieldTexts): void;
+  /** Returns undefined if nothing is typed. */
+  getTypedInput(): TypedInput | undefined;
+  storeTypedInput(input: TypedInput): void;
   /** Deletes the photos and texts, and returns to the position that Capture was opened for. */
   discardDraft(): Promise<void>;
   /** Saves `values` with the photos, and empties the stored draft in the same transaction. */
@@ -84,13 +86,18 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     updateCaptureDraft(store, settingsRef.current).catch(() => {});
   }
 
-  function storeTexts(texts: FieldTexts): void {
-    // The form still holds `texts` after a failure, and saving it reports one.
-    updateCaptureDraft(store, settingsRef.current, { texts }).catch(() => {});
+  function getTypedInput(): TypedInput | undefined {
+    const draft = getCaptureDraft(store);
+    return draft && Object.keys(draft.texts).length > 0 ? draft : undefined;
+  }
+
+  function storeTypedInput(input: TypedInput): void {
+    // The form still holds `input` after a failure, and saving it reports one.
+    updateCaptureDraft(store, settingsRef.current, input).catch(() => {});
   }
 
   async function discardDraft(): Promise<void> {
-    storeTexts({});
+    storeTypedInput({ texts: {} });
     await photoEditor.clearPhotos();
     setIdentity(generateAssetIdentity(store, random));
     setIsRestored(false);
@@ -135,8 +142,8 @@ export function useCaptureDraft(target: CaptureTarget): CaptureDraftEditor {
     isRestored,
     savedCount,
     updateSettings,
-    getStoredTexts: () => getCaptureDraft(store)?.texts ?? {},
-    storeTexts,
+    getTypedInput,
+    storeTypedInput,
     discardDraft,
     saveDraft,
     startNextDraft,

@@ -1,5 +1,6 @@
 import { hasAnalyzablePhoto } from '@platemark/core/assets/photos';
 
+import { applyEditToDrafts } from '../formDrafts';
 import type { LocalAsset, RecordValues } from '../localRecords';
 import { setLocalValues } from '../localValues';
 import type { SideEffect } from '../outbox/operation';
@@ -74,6 +75,9 @@ export async function saveAsset(
     }
     if (labelToken) {
       enqueueBinding(store, transaction, labelToken, asset);
+    }
+    if (base) {
+      applyEditToDrafts(store, transaction, base, values);
     }
     setLocalValues(store, transaction, localValues);
     return getRecord(store, 'assets', asset.id) ?? asset;

@@ -34,12 +34,17 @@ export interface Operation<C extends Collection = Collection> {
   record: LocalRecord<C>;
   sideEffects: SideEffect[];
   status: OperationStatus;
+  /**
+   * After a database restore, `record` does not descend from `base`. Its version is then 0, so the
+   * server answers 409.
+   */
+  isDiverged?: boolean;
   /** Why the status is `rejected`. */
   problem?: Pick<Problem, 'status'> & Partial<Pick<Problem, 'code' | 'field'>>;
 }
 
 export type NewOperation = Pick<Operation, 'action' | 'collection' | 'base' | 'record'> &
-  Partial<Pick<Operation, 'sideEffects' | 'status' | 'sequence' | 'createdAt'>>;
+  Partial<Pick<Operation, 'sideEffects' | 'status' | 'isDiverged' | 'sequence' | 'createdAt'>>;
 
 const REFERENCE_PROPERTIES = new Set([
   'inventoryId',
@@ -80,6 +85,11 @@ export function getSubjectId(operation: Operation): string {
     return operation.record.assetId ?? operation.record.id;
   }
   return isOperationOn(operation, 'auditChunks') ? operation.record.auditId : operation.record.id;
+}
+
+/** Returns what a conflict compares both sides with. With null, every difference needs a choice. */
+export function getCommonAncestor({ base, isDiverged }: Operation): LocalRecord | null {
+  return isDiverged ? null : base;
 }
 
 export function getReviewedAnalysisId({ sideEffects }: Operation): string | undefined {

@@ -3,7 +3,7 @@ import type { RecordVersions } from '@platemark/core/conflicts/merge';
 
 import type { LocalRecord } from '../localRecords';
 import { combineOperations } from '../outbox/combineOperations';
-import type { Operation } from '../outbox/operation';
+import { getCommonAncestor, type Operation } from '../outbox/operation';
 import type { WorkspaceStore } from '../workspaceStore';
 
 export interface Conflict<C extends Collection = Collection> extends RecordVersions<
@@ -22,7 +22,8 @@ export function getConflict(store: WorkspaceStore, recordId: string): Conflict |
   if (operation?.status !== 'conflict') {
     return undefined;
   }
-  const { base, collection } = operation;
+  const { collection } = operation;
+  const base = getCommonAncestor(operation);
   return store.revisions.memoize(`conflict/${recordId}`, [collection], () => {
     const server = store.cache.getRecord(collection, recordId);
     const local = combineOperations(operation, laterOperations);

@@ -1,8 +1,17 @@
+import { restoreRecords } from '@/store/commands/deleteRecords';
 import { discardOperations } from '@/store/commands/discard';
 import { bindLabel } from '@/store/commands/labels';
+import { keepMergedRecord } from '@/store/commands/resolveConflict';
 import { retryOperations } from '@/store/commands/retry';
 import { saveRecord } from '@/store/commands/saveRecords';
-import { buildAsset, buildInventory, buildLabel, buildLocation } from '@/testing/builders';
+import { getConflict } from '@/store/queries/conflicts';
+import {
+  buildAsset,
+  buildInventory,
+  buildLabel,
+  buildLocation,
+  TIMESTAMP,
+} from '@/testing/builders';
 import { startSyncDevice, waitUntilIdle } from '@/testing/startSyncDevice';
 
 jest.useFakeTimers();
@@ -83,13 +92,45 @@ describe('an edit that the backup lacks', () => {
     expect(getServerAsset(device)).toMatchObject({ name: 'In the backup', brand: 'Mycom' });
   });
 
-  it('is not offered over a change that was made after the restore', async () => {
+  it.each([
+    ['an edit', { name: 'After the restore' }],
+    ['a deletion', { deletedAt: TIMESTAMP }],
+  ])('conflicts with %s that was made after the restore', async (_name, changes) => {
     const device = await loseUploadedEdit();
-    device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
-
+    device.server.updateRecord('assets', asset.id, changes);
     await device.setIsOnline(true);
 
-    expect((await device.getAsset(asset.id)).name).toBe('After the restore');
+    await uploadOfferedRecords(device);
+
+    expect(getConflict(device.store, asset.id)).toMatchObject({
+      base: null,
+      local: { name: 'After the backup' },
+      server: changes,
+    });
+  });
+
+  it('replaces a change that was made after the restore if the user chooses it', async () => {
+    const device = await loseUploadedEdit();
+    device.server.updateRecord('assets', asset.id, { name: 'After the restore', brand: 'Mycom' });
+    await device.setIsOnline(true);
+    await uploadOfferedRecords(device);
+
+    const choices = { name: 'local', brand: 'server' };
+    await keepMergedRecord(device.store, getConflict(device.store, asset.id), choices);
+    await waitUntilIdle();
+
+    expect(getServerAsset(device)).toMatchObject({ name: 'After the backup', brand: 'Mycom' });
+  });
+
+  it('gives way to a change that was made after the restore when it is discarded', async () => {
+    const device = await loseUploadedEdit();
+    device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
+    await device.setIsOnline(true);
+    await device.editAsset(asset.id, { brand: 'Mycom' });
+
+    await discardOffers(device);
+
+    expect(getServerAsset(device)).toMatchObject({ name: 'After the restore', brand: 'Mycom' });
   });
 
   it('conflicts with a change that was made after it was offered', async () => {
@@ -118,6 +159,44 @@ describe('an edit that the backup lacks', () => {
       { name: 'Line 2', note: 'Badge needed' },
     ]);
   });
+});
+
+it('offers nothing for an asset that the backup has and a colleague has edited since', async () => {
+  const asset = buildAsset({ version: 2 });
+  const device = await startSyncDevice({ assets: [asset], isOnline: false });
+  device.server.createBackup()();
+  device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
+
+  await device.setIsOnline(true);
+
+  expect(device.store.outbox.operationCount).toBe(0);
+});
+
+it('asks before it restores an asset that the backup holds as deleted', async () => {
+  const asset = buildAsset({ deletedAt: TIMESTAMP });
+  const device = await startSyncDevice({ assets: [asset] });
+  const restoreBackup = device.server.createBackup();
+  await restoreRecords(device.store, 'assets', [asset]);
+  await waitUntilIdle();
+  restoreBackup();
+  await device.engine.pullChanges();
+
+  await uploadOfferedRecords(device);
+
+  expect(getConflict(device.store, asset.id)).toMatchObject({ local: { deletedAt: null } });
+});
+
+it('offers a lost asset whose inventory the backup holds as deleted', async () => {
+  const inventory = buildInventory({ deletedAt: TIMESTAMP });
+  const device = await startSyncDevice({ inventories: [inventory] });
+  const restoreBackup = device.server.createBackup();
+  device.server.updateRecord('inventories', inventory.id, { deletedAt: null });
+  const asset = await device.createAsset();
+  restoreBackup();
+
+  await device.engine.pullChanges();
+
+  expect(device.store.outbox.listRecordOperations(asset.id)).toMatchObject([{ status: 'offered' }]);
 });
 
 it("keeps the replacement of a lost asset's label as its current one", async () => {

@@ -1,3 +1,5 @@
+import type { Collection } from '@platemark/core/api/records';
+
 import { enqueueOperation } from '@/store/commands/enqueue';
 import { rebaseChanges } from '@/store/commands/rebase';
 import { getInventoryId, type LocalRecord } from '@/store/localRecords';
@@ -6,14 +8,24 @@ import type { Transaction } from '@/store/storage/transaction';
 import type { WorkspaceStore } from '@/store/workspaceStore';
 
 /** A record as this device has it. `base` is the restored database's version, if it has one. */
-export type Offer = Pick<Operation, 'collection' | 'base' | 'record'>;
+export type Offer = Pick<Operation, 'collection' | 'base' | 'record' | 'isDiverged'>;
 
 /** Only the server creates these. */
 const UNOFFERED_COLLECTIONS: Offer['collection'][] = ['analyses', 'members'];
 
-function isOfferable(store: WorkspaceStore, { collection, base, record }: Offer): boolean {
+/** Returns the record as this device had it before the restore. */
+function getPreviousRecord<C extends Collection>(
+  store: WorkspaceStore,
+  collection: C,
+  id: string,
+): LocalRecord<C> | undefined {
+  const rolledBackRecord = store.rolledBackRecords.entries.get(id) as LocalRecord<C> | undefined;
+  return rolledBackRecord ?? store.cache.getRecord(collection, id);
+}
+
+function isOfferable(store: WorkspaceStore, { collection, record }: Offer): boolean {
   const inventoryId = getInventoryId(collection, record);
-  const inventory = inventoryId ? store.cache.getRecord('inventories', inventoryId) : undefined;
+  const inventory = inventoryId ? getPreviousRecord(store, 'inventories', inventoryId) : undefined;
   const isQueuedForCreation = store.outbox.listRecordOperations(record.id)[0]?.base === null;
   // The server attributes an observation to whoever uploads it.
   const isOtherUsersObservation = 'observedBy' in record && record.observedBy !== store.userId;
@@ -21,22 +33,18 @@ function isOfferable(store: WorkspaceStore, { collection, base, record }: Offer)
     !UNOFFERED_COLLECTIONS.includes(collection) &&
     !isOtherUsersObservation &&
     !record.deletedAt &&
-    !base?.deletedAt &&
     !inventory?.deletedAt &&
     !isQueuedForCreation
   );
 }
 
-/** Returns the asset of a bound label as this device had it before the restore. */
 function findLabelAsset(
   store: WorkspaceStore,
   record: LocalRecord,
 ): LocalRecord<'assets'> | undefined {
-  if (!('token' in record) || !record.assetId) {
-    return undefined;
-  }
-  const rolledBack = store.rolledBackRecords.entries.get(record.assetId);
-  return (rolledBack as LocalRecord<'assets'>) ?? store.cache.getRecord('assets', record.assetId);
+  return 'token' in record && record.assetId
+    ? getPreviousRecord(store, 'assets', record.assetId)
+    : undefined;
 }
 
 /**

@@ -3,7 +3,7 @@ import { getConflictOutcome } from '@platemark/core/conflicts/outcome';
 
 import { discardOperations } from '@/store/commands/discard';
 import { rebaseChanges } from '@/store/commands/rebase';
-import type { Operation } from '@/store/outbox/operation';
+import { getCommonAncestor, type Operation } from '@/store/outbox/operation';
 
 import { cacheRecords, prepareRecord } from '../cacheRecords';
 import { acknowledgeOperation, advanceVersion } from './acknowledgeOperation';
@@ -44,7 +44,8 @@ export async function handleVersionConflict(
     if (!operation) {
       return;
     }
-    const { base, record: local } = operation;
+    const base = getCommonAncestor(operation);
+    const local = operation.record;
     switch (getConflictOutcome(collection, { base, local, server })) {
       case 'unchanged':
         return advanceVersion(store, transaction, local.version, server);

@@ -1,13 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { listFormDrafts } from '@/store/formDrafts';
+import { getConflict } from '@/store/queries/conflicts';
+import { getStorageName } from '@/store/workspaceStore';
 import {
   buildAnalysis,
   buildAsset,
   buildAssetType,
   buildFieldDefinition,
   buildPhoto,
+  TIMESTAMP,
 } from '@/testing/builders';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 import { chooseOption, fillField, pressButton } from '@/testing/userActions';
@@ -124,6 +128,65 @@ describe('an edit that a restart interrupted', () => {
     await pressButton('Discard');
 
     expect(screen.getByLabelText('Brand')).toHaveDisplayValue('');
+  });
+});
+
+describe('the draft of an edit', () => {
+  it('reads a number with the decimal separator that it was typed with', async () => {
+    const locale = { languageTag: 'de-DE', decimalSeparator: ',', regionCode: 'DE' };
+    const { asset, restartApp, saveForm } = await renderEditAsset({
+      field: { key: 'mass', label: 'Mass', kind: 'number' },
+      dependencies: { getLocale: () => locale },
+    });
+    await fillField('Mass', '1,500');
+    locale.decimalSeparator = '.';
+
+    await restartApp(`/asset/${asset.id}/edit`);
+
+    expect((await saveForm()).customFields).toEqual({ mass: 1.5 });
+  });
+
+  it('warns when it cannot be stored', async () => {
+    const { dependencies, session } = await renderEditAsset();
+    const storage = dependencies.openStorage(getStorageName(session));
+    jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('disk full'));
+
+    await fillField('Brand', 'ABB');
+
+    expect(await screen.findByText(/would be lost if the app closed/)).toBeOnTheScreen();
+  });
+
+  it('reaches the form beneath a second one for the same asset', async () => {
+    const { asset } = await renderEditAsset();
+    await fillField('Brand', 'ABB');
+    act(() => router.push(`/asset/${asset.id}/edit`));
+    await fillField('Brand', 'Siemens');
+
+    await pressButton('Save');
+    await advanceTime();
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Siemens');
+  });
+
+  it('becomes a conflict if its asset was deleted', async () => {
+    const { asset, restartApp, saveForm, server } = await renderEditAsset();
+    await fillField('Brand', 'ABB');
+    server.updateRecord('assets', asset.id, { deletedAt: TIMESTAMP });
+    const { getWorkspace } = await restartApp(`/asset/${asset.id}/edit`);
+
+    await saveForm();
+
+    expect(getConflict(getWorkspace().store, asset.id).local.brand).toBe('ABB');
+  });
+
+  it('still opens if access to its asset was revoked', async () => {
+    const { asset, restartApp, server } = await renderEditAsset({ role: 'editor' });
+    await fillField('Brand', 'ABB');
+    server.currentMember.inventoryIds = [];
+
+    await restartApp(`/asset/${asset.id}/edit`);
+
+    expect(screen.getByLabelText('Brand')).toHaveDisplayValue('ABB');
   });
 });
 

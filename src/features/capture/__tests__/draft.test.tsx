@@ -4,7 +4,14 @@ import { router } from 'expo-router';
 import { getCaptureDraft, updateCaptureDraft } from '@/store/captureDraft';
 import { listRecords } from '@/store/queries/records';
 import { openWorkspace } from '@/sync/openWorkspace';
-import { ASSET_TYPE_ID, buildLocalPhoto, buildLocation, INVENTORY_ID } from '@/testing/builders';
+import {
+  ASSET_TYPE_ID,
+  buildAssetType,
+  buildFieldDefinition,
+  buildLocalPhoto,
+  buildLocation,
+  INVENTORY_ID,
+} from '@/testing/builders';
 import { fillField, pressButton } from '@/testing/userActions';
 
 import { renderCapture, takePhoto } from './renderCapture';
@@ -67,6 +74,24 @@ describe('typed text', () => {
     await typeAndRestart();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Forklift');
+  });
+
+  it('is read with the decimal separator that it was typed with', async () => {
+    const locale = { languageTag: 'de-DE', decimalSeparator: ',', regionCode: 'DE' };
+    const fieldDefs = [buildFieldDefinition({ key: 'mass', label: 'Mass', kind: 'number' })];
+    const { restartApp } = await renderCapture({
+      assetTypes: [buildAssetType({ fieldDefs })],
+      dependencies: { getLocale: () => locale },
+    });
+    await pressButton('Enter manually');
+    await fillField('Name', 'Forklift');
+    await fillField('Mass', '1,500');
+    locale.decimalSeparator = '.';
+    const { getWorkspace } = await restartApp('/capture');
+
+    await pressButton('Save and next');
+
+    expect(listRecords(getWorkspace().store, 'assets')[0].customFields).toEqual({ mass: 1.5 });
   });
 
   it('is cleared by Start over', async () => {
