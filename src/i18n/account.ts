@@ -14,6 +14,8 @@ export const accountStrings = {
   email: 'E-mail',
   unsentLoss: (count: number): string =>
     `${formatCount(count, 'change')} on this phone ${count === 1 ? 'is' : 'are'} not uploaded and will be lost.`,
+  draftLoss: (count: number): string =>
+    `${formatCount(count, 'unfinished form')} on this phone will be lost.`,
   leave: {
     action: 'Leave workspace',
     title: 'Leave this workspace?',
@@ -48,6 +50,8 @@ export const accountStrings = {
     hint: (email: string): string => `Invitations to ${email} appear here.`,
     unsent: (count: number): string =>
       `${formatCount(count, 'change is', 'changes are')} not uploaded yet. If you switch, uploading continues when you switch back.`,
+    drafts: (count: number): string =>
+      `${formatCount(count, 'unfinished form is', 'unfinished forms are')} not saved. If you switch, you can continue when you switch back.`,
     opened: (name: string): string => `You are now in ${name}.`,
     decline: 'Decline',
     declineNamed: (name: string): string => `Decline invitation to ${name}`,

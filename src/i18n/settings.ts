@@ -21,6 +21,10 @@ export const settingsStrings = {
       `${formatCount(count, 'change is', 'changes are')} not uploaded yet`,
     unsentMessage: (email: string): string =>
       `Your work stays on this phone and uploads when you sign in again as ${email}. Until then your team can’t see it.`,
+    draftsTitle: (count: number): string =>
+      `${formatCount(count, 'unfinished form is', 'unfinished forms are')} not saved`,
+    draftsMessage: (email: string): string =>
+      `What you entered stays on this phone. Sign in again as ${email} to finish and save it.`,
     confirmUnsent: 'Sign out anyway',
     cancel: 'Stay signed in',
   },

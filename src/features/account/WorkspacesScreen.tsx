@@ -11,8 +11,9 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServerQuery } from '@/hooks/useServerQuery';
 import { useSession } from '@/hooks/useSession';
 import { useSyncSummary } from '@/hooks/useSyncStatus';
-import { useApiClient } from '@/hooks/useWorkspaceStore';
+import { useApiClient, useStoreQuery } from '@/hooks/useWorkspaceStore';
 import { accountStrings } from '@/i18n/account';
+import { countDrafts } from '@/store/formDrafts';
 import { Button } from '@/ui/Button';
 import { BackHeader, ScreenTitle } from '@/ui/Header';
 import { IconTile } from '@/ui/IconTile';
@@ -50,6 +51,7 @@ function WorkspaceChoices({ details, onDeclined }: WorkspaceChoicesProps): React
   const client = useApiClient();
   const { switchWorkspace } = useSession();
   const { unsentCount } = useSyncSummary();
+  const draftCount = useStoreQuery(countDrafts);
   const showSnackbar = useSnackbar();
   const [chosenWorkspaceId, setChosenWorkspaceId] = useState<string>();
 
@@ -68,6 +70,7 @@ function WorkspaceChoices({ details, onDeclined }: WorkspaceChoicesProps): React
     <>
       <InlineAlert tone="danger" message={opening.errorMessage ?? declining.errorMessage} />
       {unsentCount > 0 && <InlineAlert tone="warning" message={strings.unsent(unsentCount)} />}
+      {draftCount > 0 && <InlineAlert message={strings.drafts(draftCount)} />}
       {invitations.length > 0 && (
         <SectionHeading title={strings.invitations} count={invitations.length} />
       )}

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { useOpenAnalyses } from '@/hooks/useAnalyses';
 import { useIncidents } from '@/hooks/useIncidents';
+import { useIsFirstPullComplete } from '@/hooks/useSyncStatus';
 import { usePermissions } from '@/hooks/useWorkspace';
 import { navigationStrings } from '@/i18n/navigation';
 import type { IconComponent } from '@/ui/Icon';
@@ -26,7 +27,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { openAnalyses } = useOpenAnalyses();
   const reviewCount = openAnalyses.filter(({ analysis }) => !isUnfinishedAnalysis(analysis)).length;
   const incidentCount = useIncidents().incidents.filter(({ status }) => status === 'open').length;
+  const isFirstPullComplete = useIsFirstPullComplete();
   const { tabs } = navigationStrings;
+  // The role decides the number of tabs, so an earlier bar would rearrange under the user's finger.
+  if (role === null && !isFirstPullComplete) return null;
 
   function renderTab(routeName: string, label: string, icon: IconComponent, count = 0): ReactNode {
     const route = state.routes.find(({ name }) => name === routeName);

@@ -2,6 +2,7 @@ import type { SessionDetails } from '@platemark/core/api/auth';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { updateCaptureDraft } from '@/store/captureDraft';
 import { saveAsset } from '@/store/commands/saveAsset';
 import { registerPartition } from '@/store/partitions';
 import { allocateOriginalPath } from '@/store/photoFiles';
@@ -121,6 +122,15 @@ describe('Account', () => {
 
     expect(screen.getByText(/first make another member an owner/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Leave workspace' })).toBeNull();
+  });
+
+  it('warns that leaving deletes a capture in progress', async () => {
+    const { getWorkspace } = await openScreen('/settings/account', {}, { role: 'editor' });
+    await act(() => updateCaptureDraft(getWorkspace().store, {}, { photos: [buildLocalPhoto()] }));
+
+    await pressButton('Leave workspace');
+
+    expect(screen.getByText(/1 unfinished form on this phone will be lost/)).toBeOnTheScreen();
   });
 
   it('signs out a member who leaves their only workspace', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { saveRecord } from '@/store/commands/saveRecords';
+import { setFormDraft } from '@/store/formDrafts';
 import { buildAnalysis, buildAsset, buildFolder, INVENTORY_ID } from '@/testing/builders';
 import { ProblemResponse } from '@/testing/fakeServer/FakeDatabase';
 import { renderApp } from '@/testing/renderApp';
@@ -60,6 +61,12 @@ describe('tab bar', () => {
     expect(screen.getByRole('tab', { name: 'To review, 1' })).toBeOnTheScreen();
   });
 
+  it('is hidden until the first pull delivers the role', async () => {
+    await renderApp({ hasPulled: false, isOnline: false });
+
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
   it('offers a viewer neither Capture nor To review', async () => {
     await renderApp({ role: 'viewer' });
 
@@ -88,5 +95,14 @@ describe('signing out', () => {
     await pressButton('Sign out');
 
     expect(screen.getByText('1 change is not uploaded yet')).toBeOnTheScreen();
+  });
+
+  it('does not claim that everything is uploaded while a draft exists', async () => {
+    const { store } = (await renderApp(settings)).getWorkspace();
+    await act(() => setFormDraft(store, { form: 'retake', base: buildAsset() }, { photos: [] }));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('1 unfinished form is not saved')).toBeOnTheScreen();
   });
 });
