@@ -17,6 +17,14 @@ const IDENTIFIER_PROPS: TextInputProps = {
   spellCheck: false,
 };
 
+/** A single-line input cannot wrap, so a longer placeholder would be clipped at font scale 2. */
+const SHORT_PLACEHOLDER_LENGTH = 14;
+const LONG_PLACEHOLDER_MAX_FONT_SCALE = 1.2;
+
+function hasLongPlaceholder({ multiline, placeholder = '', value }: TextInputProps): boolean {
+  return !value && !multiline && placeholder.length > SHORT_PLACEHOLDER_LENGTH;
+}
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconComponent;
@@ -57,6 +65,9 @@ export function Input({
       <PlatformInput
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={
+          hasLongPlaceholder(inputProps) ? LONG_PLACEHOLDER_MAX_FONT_SCALE : undefined
+        }
         {...(isIdentifier && IDENTIFIER_PROPS)}
         {...inputProps}
         onFocus={(event) => {

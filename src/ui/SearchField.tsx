@@ -61,7 +61,7 @@ export function SearchButton({ label, placeholder, onPress }: SearchButtonProps)
       style={({ pressed }) => [inputStyles.box, inputStyles.padded, pressed && inputStyles.pressed]}
     >
       <Icon icon={Search} size={20} color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1} style={layoutStyles.fill}>
+      <Text color="textSecondary" style={layoutStyles.fill}>
         {placeholder}
       </Text>
     </Pressable>
