@@ -11,5 +11,5 @@ function listIncidents({ incidents }: SyncPage): Incident[] {
 
 /** Most urgent first. Includes the incidents of deleted assets and inventories. */
 export function useIncidents(): UseQueryResult<Incident[]> {
-  return useSnapshot({ collections: ['incidents'] }, listIncidents);
+  return useSnapshot(['incidents'], listIncidents);
 }

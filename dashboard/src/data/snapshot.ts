@@ -8,12 +8,6 @@ import { LIVE_QUERY_KEY } from './queryClient';
 /** Notices a revocation or a lost connection, neither of which sends a change notice. */
 const REFETCH_INTERVAL_MS = 30_000;
 
-interface SnapshotFilter {
-  collections: Collection[];
-  /** Omits the records of other inventories. */
-  inventoryId?: string;
-}
-
 /** A cursor is valid only while this stays the same. Another tab can switch the workspace. */
 function getCursorScope({ workspace, syncEpoch, accessibleInventoryIds }: SyncPage): string {
   return [workspace.id, syncEpoch, ...accessibleInventoryIds.toSorted()].join();
@@ -27,29 +21,24 @@ function mergePage(snapshot: SyncPage, page: SyncPage, collections: Collection[]
   return { ...page, ...Object.fromEntries(entries) };
 }
 
-async function pullSnapshot(filter: SnapshotFilter, previous?: SyncPage): Promise<SyncPage> {
-  const { collections, inventoryId } = filter;
+async function pullSnapshot(collections: Collection[], previous?: SyncPage): Promise<SyncPage> {
   const since = previous?.nextCursor ?? null;
-  const page = await getSyncPage(apiClient, {
-    since,
-    inventoryId,
-    collections: collections.join(),
-  });
+  const page = await getSyncPage(apiClient, { since, collections: collections.join() });
   if (previous && getCursorScope(previous) !== getCursorScope(page)) {
-    return pullSnapshot(filter);
+    return pullSnapshot(collections);
   }
   const snapshot = previous ? mergePage(previous, page, collections) : page;
-  return page.hasMore ? pullSnapshot(filter, snapshot) : snapshot;
+  return page.hasMore ? pullSnapshot(collections, snapshot) : snapshot;
 }
 
-/** Holds every record that `filter` selects, deleted ones included. A refetch pulls only the changes. */
+/** Holds every record of `collections`, deleted ones included. A refetch pulls only the changes. */
 export function useSnapshot<Data>(
-  filter: SnapshotFilter,
+  collections: Collection[],
   select: (snapshot: SyncPage) => Data,
 ): UseQueryResult<Data> {
   return useQuery({
-    queryKey: [LIVE_QUERY_KEY, 'snapshot', filter],
-    queryFn: ({ client, queryKey }) => pullSnapshot(filter, client.getQueryData(queryKey)),
+    queryKey: [LIVE_QUERY_KEY, 'snapshot', collections],
+    queryFn: ({ client, queryKey }) => pullSnapshot(collections, client.getQueryData(queryKey)),
     refetchInterval: REFETCH_INTERVAL_MS,
     select,
   });

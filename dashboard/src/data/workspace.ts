@@ -95,10 +95,7 @@ function buildWorkspaceData(snapshot: SyncPage): WorkspaceData {
 }
 
 export function useWorkspaceQuery(): UseQueryResult<WorkspaceData> {
-  return useSnapshot(
-    { collections: ['inventories', 'folders', 'locations', 'assetTypes'] },
-    buildWorkspaceData,
-  );
+  return useSnapshot(['inventories', 'folders', 'locations', 'assetTypes'], buildWorkspaceData);
 }
 
 export const WorkspaceContext = createContext<WorkspaceData | undefined>(undefined);

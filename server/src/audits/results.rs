@@ -2,7 +2,10 @@
 
 use anyhow::Context;
 use chrono::{DateTime, Utc};
-use platemark_entity::{audit, audit_observation::ObservationKind};
+use platemark_entity::{
+    audit,
+    audit_observation::{self, ObservationKind},
+};
 use sea_orm::{ActiveEnum, ConnectionTrait, FromQueryResult};
 use uuid::Uuid;
 
@@ -12,6 +15,15 @@ use super::{
 };
 use crate::{database::build_statement, error::ApiResult};
 
+/// The scans and ticks that nobody has undone.
+const ACTIVE_OBSERVATIONS_CTE: &str = "
+    active_observations AS (
+        SELECT * FROM audit_observations AS observation
+        WHERE kind <> 'undo' AND NOT EXISTS (
+            SELECT FROM audit_observations WHERE undone_observation_id = observation.id
+        )
+    )";
+
 /// One row for each asset or code of audit `$1`. Two paths agree if either ends in a node of the
 /// other. One agreeing observation makes an asset found, so no outcome depends on a device's clock.
 const RESULTS_SQL: &str = r#"
@@ -20,13 +32,11 @@ const RESULTS_SQL: &str = r#"
         FROM audit_chunks,
             jsonb_to_recordset(asset_groups) AS asset_group("nodePath" uuid[], "assetIds" uuid[])
         WHERE audit_id = $1
-    ), active_observations AS (
+    ), observations AS (
         SELECT id AS observation_id, asset_id, code, node_path AS observed_path,
             kind AS observation_kind, observed_at, observed_by, is_late
-        FROM audit_observations AS observation
-        WHERE audit_id = $1 AND kind <> 'undo' AND NOT EXISTS (
-            SELECT FROM audit_observations WHERE undone_observation_id = observation.id
-        )
+        FROM active_observations
+        WHERE audit_id = $1
     ), candidates AS (
         SELECT *,
             CASE
@@ -37,7 +47,7 @@ const RESULTS_SQL: &str = r#"
                     OR observed_path[cardinality(observed_path)] = ANY(expected_path) THEN 'found'
                 ELSE 'misplaced'
             END AS outcome
-        FROM expectations FULL JOIN active_observations USING (asset_id)
+        FROM expectations FULL JOIN observations USING (asset_id)
     )
     SELECT DISTINCT ON (asset_id, code) *
     FROM candidates
@@ -82,7 +92,7 @@ pub async fn count_results(
     connection: &impl ConnectionTrait,
     audit_id: Uuid,
 ) -> ApiResult<AuditCounts> {
-    let sql = format!("WITH results AS ({RESULTS_SQL}) {COUNTS_SQL}");
+    let sql = format!("WITH {ACTIVE_OBSERVATIONS_CTE}, results AS ({RESULTS_SQL}) {COUNTS_SQL}");
     let counts = AuditCounts::find_by_statement(build_statement(sql, [audit_id.into()]))
         .one(connection)
         .await?;
@@ -98,7 +108,7 @@ pub async fn list_results(
 ) -> ApiResult<Vec<AuditResult>> {
     // A chunk's asset ids are not checked when it is stored, so the join requires the inventory.
     let sql = format!(
-        "WITH results AS ({RESULTS_SQL})
+        "WITH {ACTIVE_OBSERVATIONS_CTE}, results AS ({RESULTS_SQL})
         SELECT results.*, {ASSET_NAME_SQL} AS asset_name, assets.tag, assets.serial_number,
             assets.deleted_at IS NOT NULL AS is_asset_deleted, users.email AS observer_email
         FROM results
@@ -124,6 +134,25 @@ pub async fn list_results(
         .into_iter()
         .map(|record| convert_result(record, node_names))
         .collect())
+}
+
+/// Returns the asset's latest active observation in any audit that is not deleted.
+pub async fn find_last_observation(
+    connection: &impl ConnectionTrait,
+    asset_id: Uuid,
+) -> ApiResult<Option<audit_observation::Model>> {
+    let sql = format!(
+        "WITH {ACTIVE_OBSERVATIONS_CTE}
+        SELECT observation.*
+        FROM active_observations AS observation JOIN audits ON audits.id = audit_id
+        WHERE asset_id = $1 AND audits.deleted_at IS NULL
+        ORDER BY observed_at DESC, observation.id
+        LIMIT 1"
+    );
+    let query = build_statement(sql, [asset_id.into()]);
+    Ok(audit_observation::Model::find_by_statement(query)
+        .one(connection)
+        .await?)
 }
 
 fn convert_result(record: ResultRecord, node_names: &NodeNames) -> AuditResult {

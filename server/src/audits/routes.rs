@@ -1,16 +1,17 @@
 use std::slice;
 
 use axum::{extract::State, response::Response};
-use platemark_entity::audit;
+use platemark_entity::{asset, audit};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
     dto::{
         Audit, AuditChunk, AuditChunkInput, AuditInput, AuditObservation, AuditObservationInput,
-        AuditPage, AuditQuery, AuditResultPage, AuditResultQuery, AuditSummary,
+        AuditPage, AuditQuery, AuditResultPage, AuditResultQuery, AuditSummary, LastObservation,
     },
     observations::{add_observer_emails, append_observation},
+    results::find_last_observation,
     save::{append_chunk, delete_unfinished_audit, save_audit},
     summaries::{get_active_audit, load_audit_page, load_result_page, summarize_audit},
 };
@@ -19,7 +20,7 @@ use crate::{
     error::ApiResult,
     http::extract::{Json, Path, Query},
     inventories::get_editable_record,
-    records::{VersionQuery, restore_record},
+    records::{VersionQuery, get_record, restore_record},
     state::AppState,
     write_request::WriteRequest,
 };
@@ -32,6 +33,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(list_audit_results))
         .routes(routes!(put_audit_chunk))
         .routes(routes!(put_audit_observation))
+        .routes(routes!(get_last_observation))
 }
 
 /// Lists audits with their counts, newest first.
@@ -142,4 +144,22 @@ async fn put_audit_observation(
     let mut observation = AuditObservation::from(stored);
     add_observer_emails(&transaction, slice::from_mut(&mut observation)).await?;
     request.commit(transaction, observation).await
+}
+
+/// Returns an asset's latest scan or tick, leaving out undone ones and deleted audits.
+#[utoipa::path(
+    get,
+    path = "/assets/{id}/last-observation",
+    responses((status = OK, body = LastObservation))
+)]
+async fn get_last_observation(
+    State(state): State<AppState>,
+    access: Access,
+    Path(id): Path<Uuid>,
+) -> ApiResult<Json<LastObservation>> {
+    let asset = get_record::<asset::Entity>(&state.database, &access, id).await?;
+    let stored = find_last_observation(&state.database, asset.id).await?;
+    let mut observation = stored.map(AuditObservation::from);
+    add_observer_emails(&state.database, observation.as_mut_slice()).await?;
+    Ok(Json(LastObservation { observation }))
 }

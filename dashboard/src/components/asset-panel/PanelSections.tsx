@@ -11,7 +11,7 @@ import { Link } from 'react-router';
 
 import { apiClient } from '../../data/apiClient';
 import { useIncidents } from '../../data/incidents';
-import { useLastObservations } from '../../data/observations';
+import { useLastObservation } from '../../data/observations';
 import { LIVE_QUERY_KEY } from '../../data/queryClient';
 import { useWorkspace } from '../../data/workspace';
 import { assetDetailStrings as strings } from '../../i18n/assets';
@@ -26,7 +26,7 @@ import styles from './AssetPanel.module.css';
 /** Renders nothing for an asset that no audit has observed. */
 export function LastSeenSection({ asset }: { asset: Asset }): ReactNode {
   const { currentMember, getFormatContext } = useWorkspace();
-  const observation = useLastObservations(asset.inventoryId).data?.get(asset.id);
+  const { data: observation } = useLastObservation(asset.id);
   if (!observation) return null;
 
   const { auditId, nodePath, observedAt, observedBy, observerEmail } = observation;

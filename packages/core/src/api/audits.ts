@@ -1,5 +1,5 @@
 import type { ApiClient } from './client';
-import type { Schemas } from './records';
+import type { AuditObservation, Schemas } from './records';
 
 export type AuditOutcome = Schemas['AuditOutcome'];
 export type AuditCounts = Schemas['AuditCounts'];
@@ -23,4 +23,13 @@ export async function listAuditResults(
   params: { outcome?: AuditOutcome; offset: number },
 ): Promise<Schemas['AuditResultPage']> {
   return (await client.get(`/audits/${auditId}/results`, { params })).data;
+}
+
+/** Resolves to null if no audit has seen the asset. */
+export async function getLastObservation(
+  client: ApiClient,
+  assetId: string,
+): Promise<AuditObservation | null> {
+  const path = `/assets/${assetId}/last-observation`;
+  return (await client.get<Schemas['LastObservation']>(path)).data.observation;
 }

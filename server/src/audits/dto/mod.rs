@@ -6,7 +6,7 @@ mod results;
 pub use self::{
     audit::{Audit, AuditInput},
     chunk::{AuditChunk, AuditChunkInput},
-    observation::{AuditObservation, AuditObservationInput},
+    observation::{AuditObservation, AuditObservationInput, LastObservation},
     results::{
         AuditCounts, AuditOutcome, AuditPage, AuditQuery, AuditResult, AuditResultPage,
         AuditResultQuery, AuditSummary,

@@ -62,6 +62,13 @@ impl From<audit_observation::Model> for AuditObservation {
     }
 }
 
+#[derive(Debug, Serialize, ToSchema)]
+pub struct LastObservation {
+    /// Null if no audit has seen the asset.
+    #[schema(required)]
+    pub observation: Option<AuditObservation>,
+}
+
 #[derive(Debug, Deserialize, ToSchema, Validate)]
 #[garde(allow_unvalidated)]
 #[serde(rename_all = "camelCase")]

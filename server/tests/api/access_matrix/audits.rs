@@ -27,6 +27,12 @@ pub fn list_operations() -> Vec<Operation> {
             let id = get_id(&create_audit(case).await);
             case.caller.get(&format!("/audits/{id}/results")).await
         }),
+        Operation::new("GET /assets/{id}/last-observation", READ, async |case| {
+            let id = get_id(&case.create_asset().await);
+            case.caller
+                .get(&format!("/assets/{id}/last-observation"))
+                .await
+        }),
     ]
 }
 

@@ -1,5 +1,6 @@
 mod examples;
 mod expected_list;
+mod last_observation;
 mod lifecycle;
 mod observations;
 mod report;
