@@ -10,6 +10,11 @@ pub fn format_date(date: NaiveDate) -> String {
     date.format("%-d %B %Y").to_string()
 }
 
+/// `9 January 2027, 14:05`
+pub fn format_long_date_time(time: NaiveDateTime) -> String {
+    format!("{}, {}", format_date(time.date()), time.format("%H:%M"))
+}
+
 /// `9 Jan 2027, 14:05`
 pub fn format_date_time(time: NaiveDateTime) -> String {
     time.format("%-d %b %Y, %H:%M").to_string()
@@ -33,6 +38,19 @@ pub fn format_amount(amount: f64) -> String {
     let digits = format!("{:.2}", amount.abs());
     let (integer, fraction) = digits.split_at(digits.len() - ".00".len());
     format!("{sign}{}{fraction}", group_thousands(integer))
+}
+
+/// `€1,234.50` or `€1,234`. Most currencies print their code: `1,234 SEK`.
+pub fn format_money(amount: f64, currency: &str) -> String {
+    let digits = format_amount(amount.abs());
+    let digits = digits.strip_suffix(".00").unwrap_or(&digits);
+    let sign = if amount < 0.0 { "-" } else { "" };
+    match currency {
+        "EUR" => format!("{sign}€{digits}"),
+        "GBP" => format!("{sign}£{digits}"),
+        "USD" => format!("{sign}${digits}"),
+        _ => format!("{sign}{digits} {currency}"),
+    }
 }
 
 pub fn join_non_empty(parts: &[&str], separator: &str) -> String {

@@ -7,8 +7,8 @@ use url::form_urlencoded::byte_serialize;
 const MAX_TITLE_BYTE_COUNT: usize = 150;
 const FALLBACK_TITLE: &str = "Report";
 
-/// `Plant A 2027-01-09.xlsx`
-pub fn build_file_name(title: &str, date: NaiveDate, extension: &str) -> String {
+/// `Plant A 2027-01-09.xlsx` or `Plant A with photos 2027-01-09.pdf`
+pub fn build_file_name(title: &str, has_photos: bool, date: NaiveDate, extension: &str) -> String {
     let words: Vec<&str> = title
         .split(|character| !is_safe_in_file_name(character))
         .filter(|word| !word.is_empty())
@@ -21,7 +21,8 @@ pub fn build_file_name(title: &str, date: NaiveDate, extension: &str) -> String 
     } else {
         title
     };
-    format!("{title} {date}.{extension}")
+    let suffix = if has_photos { " with photos" } else { "" };
+    format!("{title}{suffix} {date}.{extension}")
 }
 
 /// Expects a result of `build_file_name`. `filename` serves clients that ignore `filename*`.

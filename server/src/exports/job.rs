@@ -116,7 +116,12 @@ impl WriteExportJob {
         let path = get_export_path(export);
         let byte_count = context.state.media.upload_file(&path, file).await?;
         let date = export.get_local_date(export.created_at);
-        let file_name = build_file_name(&report.title, date, report.file_type.extension);
+        let file_name = build_file_name(
+            &report.title,
+            export.include_photos,
+            date,
+            report.file_type.extension,
+        );
         let changes = export_job::ActiveModel {
             status: Set(ExportStatus::Ready),
             progress: Set(1.0),

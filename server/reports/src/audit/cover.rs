@@ -2,7 +2,7 @@ use std::cmp::Reverse;
 use std::collections::BTreeMap;
 
 use super::{Attribution, AuditReport, Outcome};
-use crate::format::{format_count, format_date, format_date_time, format_utc_offset};
+use crate::format::{format_count, format_date, format_long_date_time, format_utc_offset};
 use crate::pdf::{Breakdown, Cover, Figure};
 
 /// More bars would not fit on the cover.
@@ -32,7 +32,7 @@ pub(super) fn build_cover(report: &AuditReport) -> Cover {
 
 fn list_byline_lines(report: &AuditReport) -> Vec<String> {
     let describe_event = |verb: &str, Attribution { person, time }: &Attribution| {
-        format!("{verb} {} by {person}", format_date_time(*time))
+        format!("{verb} {} by {person}", format_long_date_time(*time))
     };
     let mut lines = vec![describe_event("Started", &report.start)];
     lines.extend(

@@ -94,7 +94,8 @@ fn build_logo(shaper: &mut TextShaper) -> Result<Block, ReportError> {
     Ok(logo)
 }
 
-/// Each tile is as wide as its text plus an equal share of the remaining width.
+/// The tiles are equally wide if every text fits. Otherwise each is as wide as its text plus an
+/// equal share of the remaining width.
 fn build_tiles(shaper: &mut TextShaper, figures: &[Figure]) -> Result<Block, ReportError> {
     let max_width = CONTENT_WIDTH * 0.42;
     let mut texts = Vec::new();
@@ -108,6 +109,10 @@ fn build_tiles(shaper: &mut TextShaper, figures: &[Figure]) -> Result<Block, Rep
     }
     let used_width: f32 = texts.iter().map(|(_, width)| width + TILE_GAP).sum();
     let extra_width = (CONTENT_WIDTH + TILE_GAP - used_width) / figures.len() as f32;
+    let equal_width = (CONTENT_WIDTH + TILE_GAP) / figures.len() as f32 - TILE_GAP;
+    let has_equal_widths = texts
+        .iter()
+        .all(|(_, width)| width + 2.0 * TILE_PADDING <= equal_width);
     let text_height = texts
         .iter()
         .map(|(text, _)| text.height)
@@ -117,7 +122,12 @@ fn build_tiles(shaper: &mut TextShaper, figures: &[Figure]) -> Result<Block, Rep
     let mut tiles = Block::default();
     let mut x = 0.0;
     for (text, text_width) in texts {
-        let bounds = Bounds::new(x, 0.0, text_width + extra_width, tile_height);
+        let tile_width = if has_equal_widths {
+            equal_width
+        } else {
+            text_width + extra_width
+        };
+        let bounds = Bounds::new(x, 0.0, tile_width, tile_height);
         tiles.add_rounded_rectangle(bounds, SURFACE_MUTED, 4.0);
         tiles.add_block(x + TILE_PADDING, TILE_PADDING, text);
         x += bounds.width + TILE_GAP;

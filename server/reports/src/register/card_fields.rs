@@ -6,9 +6,10 @@ use crate::pdf::theme::{BODY, CAPTION, CONTENT_WIDTH};
 use crate::pdf::{Block, TextShaper};
 
 const FIELD_GAP: f32 = 3.5;
-const GRID_COLUMN_COUNT: usize = 8;
+const GRID_COLUMN_COUNT: usize = 4;
 const GRID_GUTTER: f32 = 6.0;
-const GRID_COLUMN_WIDTH: f32 = (CONTENT_WIDTH + GRID_GUTTER) / GRID_COLUMN_COUNT as f32;
+/// The photos start at multiples of it, so that the fields below line up with them.
+pub(super) const GRID_COLUMN_WIDTH: f32 = (CONTENT_WIDTH + GRID_GUTTER) / GRID_COLUMN_COUNT as f32;
 
 /// A label and its value.
 pub(super) type Field = (String, String);

@@ -2,16 +2,18 @@ use std::collections::HashMap;
 
 use krilla::image::Image;
 
+use super::card_fields::GRID_COLUMN_WIDTH;
 use super::{PhotoKeys, PhotoRequest, PhotoSize};
 use crate::ReportError;
 use crate::pdf::theme::{CAPTION, CONTENT_WIDTH, SURFACE_MUTED};
 use crate::pdf::{Block, Bounds, TextShaper};
 
-pub(super) const PHOTO_AREA_LEFT: f32 = 132.0;
+pub(super) const PHOTO_AREA_LEFT: f32 = GRID_COLUMN_WIDTH;
 const PHOTO_GAP: f32 = 4.0;
-const NAMEPLATE_LEFT: f32 = 256.0;
+const NAMEPLATE_LEFT: f32 = 2.0 * GRID_COLUMN_WIDTH;
+/// Its height lets a page hold two headings and three cards with two rows of further fields each.
 const NAMEPLATE_BOUNDS: Bounds =
-    Bounds::new(NAMEPLATE_LEFT, 0.0, CONTENT_WIDTH - NAMEPLATE_LEFT, 184.0);
+    Bounds::new(NAMEPLATE_LEFT, 0.0, CONTENT_WIDTH - NAMEPLATE_LEFT, 174.0);
 const HEIGHT_WITHOUT_NAMEPLATE: f32 = 144.0;
 
 pub(super) struct PhotoFrame<'a> {

@@ -2,7 +2,7 @@ use std::cmp::Reverse;
 use std::collections::BTreeMap;
 
 use super::Register;
-use crate::format::{format_amount, format_count, format_date};
+use crate::format::{format_count, format_date, format_money};
 use crate::pdf::{Breakdown, Cover, Figure};
 
 pub(super) fn build_cover(register: &Register) -> Cover {
@@ -31,7 +31,7 @@ fn list_figures(register: &Register) -> Vec<Figure> {
         }
     }
     let asset_count = register.count_assets();
-    let total_cost = format!("{} {}", format_amount(total_cost), register.currency);
+    let total_cost = format_money(total_cost, &register.currency);
     [
         ("Assets", format_count(asset_count)),
         ("Total purchase cost", total_cost),

@@ -39,8 +39,8 @@ pub(super) fn write_asset_table(
         TableColumn::new("Tag", 62.0),
         TableColumn::new("Name", 112.0),
         TableColumn::new("Type", 56.0),
-        TableColumn::new("Brand and model", 90.0),
-        TableColumn::new("Serial number", 90.0),
+        TableColumn::new("Brand and model", 98.0),
+        TableColumn::new("Serial number", 82.0),
         TableColumn::new("Condition", 57.0),
         TableColumn::new(format!("Cost ({})", register.currency), 57.0).align_right(),
     ]);
@@ -85,9 +85,9 @@ pub(super) fn write_open_incidents(
     let table = Table::new(vec![
         TableColumn::new("Priority", 42.0),
         TableColumn::new("Asset", 96.0),
-        TableColumn::new("Location", 86.0),
-        TableColumn::new("Description", 172.0),
-        TableColumn::new("Status", 48.0),
+        TableColumn::new("Location", 98.0),
+        TableColumn::new("Description", 156.0),
+        TableColumn::new("Status", 52.0),
         TableColumn::new("Reported", 80.0),
     ]);
     table.start_section(pages, "Open incidents")?;

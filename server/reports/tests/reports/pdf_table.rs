@@ -33,8 +33,18 @@ fn cover_totals_cost_and_counts_unpriced_and_unreviewed_assets() {
 
     assert_contains(
         &pages[0],
-        "4 1,200,034.50 EUR 2 1 Assets Total purchase cost Without a price Not yet reviewed",
+        "4 €1,200,034.50 2 1 Assets Total purchase cost Without a price Not yet reviewed",
     );
+}
+
+#[test]
+fn cover_prints_the_code_of_a_currency_without_a_symbol() {
+    let mut fixture = Fixture::new([build_asset_with_fields(json!({"purchaseCost": 1500}))]);
+    fixture.register.currency = "SEK".into();
+
+    let pages = render_pages(&fixture);
+
+    assert_contains(&pages[0], "1,500 SEK");
 }
 
 #[test]
@@ -67,7 +77,7 @@ fn empty_register_has_only_a_cover() {
     let pages = render_pages(&Fixture::new([]));
 
     assert_eq!(pages.len(), 1);
-    assert_contains(&pages[0], "0 0.00 EUR 0 0");
+    assert_contains(&pages[0], "0 €0 0 0");
 }
 
 #[test]
@@ -85,6 +95,40 @@ fn row_lists_identifiers_condition_and_cost() {
         &pages[1],
         "7K2M-9QXD Feed pump Pump Grundfos CR 5-9 SN-0042 Good 1,524.00",
     );
+}
+
+#[test]
+fn model_number_moves_to_the_next_line_whole() {
+    let asset = AssetRow {
+        brand: "Mitsubishi".into(),
+        model: "PUMY-P112YKM4".into(),
+        ..build_asset("Condenser")
+    };
+
+    let pages = render_pages(&Fixture::new([asset]));
+
+    assert_contains(&pages[1], "PUMY-P112YKM4");
+}
+
+#[test]
+fn tag_wider_than_its_column_breaks_at_a_hyphen() {
+    let asset = AssetRow {
+        tag: "HARBOUR-RIVERSIDE".into(),
+        ..build_asset("Feed pump")
+    };
+
+    let pages = render_pages(&Fixture::new([asset]));
+
+    assert_contains(&pages[1], "HARBOUR- Feed pump");
+}
+
+#[test]
+fn email_address_wider_than_its_column_breaks_before_the_at_sign() {
+    let pages = render_pages(&Fixture::new([build_asset(
+        "maintenance.office@example.com",
+    )]));
+
+    assert_contains(&pages[1], "maintenance.office Pump");
 }
 
 #[test]

@@ -6,12 +6,13 @@ use uuid::Uuid;
 
 use super::source::SnapshotSource;
 
+/// Assets without a folder or location have the index 0 and come last.
 pub const ASSETS_SQL: &str = "
     SELECT tag, name, type_id, placement_index, brand, model, serial_number, barcode, condition,
         description, custom_fields, photos, is_unreviewed,
         coalesce(captured_at, CASE WHEN photos <> '[]' THEN created_at END) AS captured_at
     FROM scoped_assets
-    ORDER BY placement_index,
+    ORDER BY placement_index = 0, placement_index,
         (SELECT ARRAY[name_key, tag_key] FROM search_entries WHERE asset_id = scoped_assets.id),
         id";
 

@@ -52,13 +52,13 @@ async fn assets_are_grouped_by_folder_path_and_location() {
 
     assert_eq!(
         sheet.get_column("Name"),
-        ["Spare", "Crane", "Press", "Gate"]
+        ["Crane", "Press", "Gate", "Spare"]
     );
     assert_eq!(
-        sheet.get_column("Folder")[1..],
+        sheet.get_column("Folder")[..3],
         ["Hall", "Hall › Line 1", "Yard"]
     );
-    assert_eq!(sheet.get_column("Location")[2], "Bay");
+    assert_eq!(sheet.get_column("Location")[1], "Bay");
 }
 
 #[tokio::test]
@@ -178,7 +178,7 @@ async fn pdf_cover_totals_cost_and_counts_unpriced_and_unreviewed_assets() {
     let file = export_file(&server.owner, &inventory, json!({ "format": "pdf" })).await;
 
     let text = run_poppler("pdftotext", &file, &["-layout", "-"]);
-    assert!(text.contains("4 1,000.30 EUR 2 1 Assets"), "{text}");
+    assert!(text.contains("4 €1,000.30 2 1 Assets"), "{text}");
 }
 
 /// Returns the program's output with every run of whitespace as one space.

@@ -210,3 +210,17 @@ async fn cleanup_removes_only_expired_exports_and_their_files() {
         StatusCode::OK
     );
 }
+
+#[tokio::test]
+async fn file_name_says_that_the_export_has_photos() {
+    let (server, inventory) = start_with_inventory().await;
+
+    let export = run_export(&server.owner, &inventory, json!({ "includePhotos": true })).await;
+
+    let date = parse_timestamp(&export["createdAt"]).date_naive();
+    let name = inventory["name"].as_str().unwrap();
+    assert_eq!(
+        export["fileName"],
+        format!("{name} with photos {date}.xlsx")
+    );
+}
