@@ -101,6 +101,10 @@ async function visitListDialogs(page: Page, owner: WorkspaceClient, inspectState
   await inspectAndClose(page, inspectState, 'account-menu');
   await page.getByRole('button', { name: 'Location' }).first().click();
   await inspectAndClose(page, inspectState, 'location-picker');
+  await chooseMenuItem(page, 'Organise', 'Add folder');
+  await inspectAndClose(page, inspectState, 'new-folder');
+  await chooseMenuItem(page, 'Organise', 'Rename folder');
+  await inspectAndClose(page, inspectState, 'rename-folder');
   await chooseMenuItem(page, 'Organise', 'Add location');
   await inspectAndClose(page, inspectState, 'new-location');
   await chooseMenuItem(page, 'Organise', 'Delete folder');
@@ -150,6 +154,14 @@ async function visitFailures(page: Page, owner: WorkspaceClient, inspectState: I
   await inspectState('no-permission');
   await openDashboard(page, viewer, '/missing');
   await inspectState('not-found');
+  // An audit without counts makes the page throw while it renders.
+  await page.route(
+    ({ pathname }) => pathname === '/audits',
+    (route) => route.fulfill({ json: { items: [{}] } }),
+  );
+  await openDashboard(page, viewer, '/audits');
+  await page.getByText('This page couldn’t be shown').waitFor();
+  await inspectState('crash');
   await owner.setPlan('free', 10);
   await openDashboard(page, viewer);
   await inspectState('no-access');

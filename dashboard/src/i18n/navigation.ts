@@ -13,7 +13,12 @@ export const navigationStrings = {
   viewOnly: 'View only',
   disconnected: 'The server can’t be reached. What you see may be out of date.',
   openOverview: 'Open Overview',
-  crashTitle: 'This page couldn’t be shown',
+  reload: 'Reload page',
+  crash: {
+    pageTitle: 'This page couldn’t be shown',
+    title: 'Something went wrong',
+    message: 'Everything you saved is safe. Reload the page to continue.',
+  },
   notFound: {
     pageTitle: 'Page not found',
     title: 'There is nothing at this address',

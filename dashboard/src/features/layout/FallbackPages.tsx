@@ -1,11 +1,10 @@
-import { Compass } from 'lucide-react';
+import { Compass, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useRouteError } from 'react-router';
 
 import { navigationStrings as strings } from '../../i18n/navigation';
-import { ButtonLink } from '../../ui/Button';
+import { Button, ButtonLink } from '../../ui/Button';
 import { Page } from '../../ui/Page';
-import { EmptyView, ErrorView } from '../../ui/StateViews';
+import { EmptyView } from '../../ui/StateViews';
 
 export function NotFoundPage(): ReactNode {
   return (
@@ -21,8 +20,14 @@ export function NotFoundPage(): ReactNode {
 
 export function CrashPage(): ReactNode {
   return (
-    <Page title={strings.crashTitle}>
-      <ErrorView error={useRouteError()} onRetry={() => window.location.reload()} />
+    <Page title={strings.crash.pageTitle}>
+      <div role="alert">
+        <EmptyView icon={TriangleAlert} {...strings.crash}>
+          <Button variant="filled" onClick={() => window.location.reload()}>
+            {strings.reload}
+          </Button>
+        </EmptyView>
+      </div>
     </Page>
   );
 }
