@@ -62,8 +62,9 @@ export function enqueueSave<C extends Collection>(
   enqueueOperation(store, transaction, { action: 'save', collection, base, record, sideEffects });
 
   // This edit may correct what the server rejected, so it must not wait behind the rejection.
+  // A diverged operation stays, because its replacement would overwrite `base` without a conflict.
   const [oldest, ...laterOperations] = store.outbox.listRecordOperations(record.id);
-  if (oldest?.status === 'rejected') {
+  if (oldest?.status === 'rejected' && !oldest.isDiverged) {
     replaceOperations(store, transaction, oldest, {
       base: oldest.base,
       record: combineOperations(oldest, laterOperations),

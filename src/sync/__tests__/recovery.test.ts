@@ -122,6 +122,20 @@ describe('an edit that the backup lacks', () => {
     expect(getServerAsset(device)).toMatchObject({ name: 'After the backup', brand: 'Mycom' });
   });
 
+  it('still conflicts with such a change after a rejection and another edit', async () => {
+    const device = await loseUploadedEdit();
+    device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
+    await device.setIsOnline(true);
+    device.server.updateRecord('inventories', asset.inventoryId, { deletedAt: TIMESTAMP });
+    await uploadOfferedRecords(device);
+    device.server.updateRecord('inventories', asset.inventoryId, { deletedAt: null });
+    await device.editAsset(asset.id, { brand: 'Mycom' });
+
+    await uploadOfferedRecords(device);
+
+    expect(getConflict(device.store, asset.id)?.server.name).toBe('After the restore');
+  });
+
   it('gives way to a change that was made after the restore when it is discarded', async () => {
     const device = await loseUploadedEdit();
     device.server.updateRecord('assets', asset.id, { name: 'After the restore' });
