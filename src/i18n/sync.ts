@@ -53,6 +53,8 @@ export const syncStrings = {
     unsentCount: (count: number): string => formatCount(count, 'unsent change'),
     offeredTitle: (count: number): string => `${formatCount(count, 'change')} only on this phone`,
     offeredBadge: 'Missing on the server',
+    offeredChanges: 'Changes',
+    moreChanges: (count: number): string => `And ${formatNumber(count)} more.`,
     offeredMessage:
       'The server was restored from a backup that doesn’t have these additions and edits. This phone still has them, so you can upload them again.',
   },

@@ -45,6 +45,19 @@ describe('Sync status', () => {
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 
+  it('names the records that a restored database lacks', async () => {
+    const app = await renderApp({ url: '/sync', routes: ROUTES });
+    const restoreBackup = app.server.createBackup();
+    app.server.setRecord('assets', asset);
+    await advanceTime();
+    restoreBackup();
+    await act(() => app.getWorkspace().engine.pullChanges());
+
+    await pressButton(/only on this phone/);
+
+    expect(screen.getByText('Screw compressor 2')).toBeOnTheScreen();
+  });
+
   it('describes a capture that waits while offline', async () => {
     const app = await renderOffline();
 

@@ -24,6 +24,7 @@ import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
 import { RowGroup } from '@/ui/RowGroup';
 import { useSnackbar } from '@/ui/useSnackbar';
 
+import { OfferedChangeList } from './OfferedChangeList';
 import { countSubjects, getOperationInventoryId, type SyncItem } from './syncItems';
 import { describeItemProblem, useItemAppearance } from './useItemAppearance';
 
@@ -137,6 +138,7 @@ export function ProblemSheet({ item, onClose }: ProblemSheetProps): ReactNode {
           onPress={() => setStep('discard')}
         />
       </RowGroup>
+      {kind === 'offered' && <OfferedChangeList item={item} />}
     </BottomSheet>
   );
 }

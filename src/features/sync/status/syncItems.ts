@@ -45,6 +45,16 @@ function getSubjectKey(operation: Operation): string {
   return isBlankLabelOperation(operation) ? 'blankLabels' : getSubjectId(operation);
 }
 
+/** Returns the rows that the operations of `item` would have while waiting for upload. */
+export function splitBySubject({ operations }: SyncItem): SyncItem[] {
+  return [...groupOperations(operations, getSubjectKey)].map(([key, group]) => ({
+    key,
+    kind: 'pending',
+    operations: group,
+    cause: group[0],
+  }));
+}
+
 function listUnsentItems(operations: readonly Operation[]): SyncItem[] {
   const refusedInventoryIds = new Set(
     operations.filter(isInventoryRefusal).map(getOperationInventoryId),
