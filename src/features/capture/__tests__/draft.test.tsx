@@ -12,6 +12,7 @@ import {
   buildLocation,
   INVENTORY_ID,
 } from '@/testing/builders';
+import { advanceTime } from '@/testing/renderApp';
 import { fillField, pressButton } from '@/testing/userActions';
 
 import { renderCapture, takePhoto } from './renderCapture';
@@ -134,6 +135,16 @@ describe('a restart behind the system camera', () => {
     expect(listRecords(getWorkspace().store, 'assets')).toMatchObject([
       { locationId: location.id, photos: [{ slot: 'nameplate' }] },
     ]);
+  });
+
+  it("keeps the shot's file through the clean-up after the launch", async () => {
+    const { dependencies, getWorkspace } = await restartBehindSystemCamera('file:///cache/1.jpg');
+    await screen.findByRole('button', { name: 'Replace nameplate photo' });
+
+    await advanceTime(60_000);
+
+    const [{ localPath }] = getCaptureDraft(getWorkspace().store).photos;
+    expect(dependencies.files.hasFile(localPath)).toBe(true);
   });
 
   it('stays on Inventories if the user took no shot', async () => {
