@@ -4,7 +4,7 @@ import { drawEquipment } from '../../dev/demo/drawEquipment';
 import { drawNameplate } from '../../dev/demo/drawNameplate';
 import { pressButton, signIn } from '../support/app';
 import { takeAppScreenshots } from '../support/appScreenshots';
-import { addLibraryPhoto, PUMP_NAMEPLATE } from '../support/capture';
+import { addLibraryPhoto, getCamera, PUMP_NAMEPLATE, takePhoto } from '../support/capture';
 import { test } from '../support/fixtures';
 
 /** A form shows its input at once, while the photo is encoded and the draft is written. */
@@ -47,4 +47,41 @@ test('forms that a restart interrupted', async ({ page, owner }) => {
   await restartApp(page, page.url());
   await page.getByRole('button', { name: 'Discard changes' }).waitFor();
   await takeAppScreenshots(page, 'draft-review');
+});
+
+test('the notices and the date picker of Edit asset', async ({ page, owner }) => {
+  const { id: inventoryId } = await owner.createInventory();
+  const fieldDefs = [{ key: 'installed', label: 'Installed', kind: 'date', required: false }];
+  const values = { name: 'Dated pump', icon: 'pump', fieldDefs };
+  const { id: typeId } = await owner.createRecord<{ id: string }>('/asset-types', values);
+  const asset = await owner.createAsset({ inventoryId, typeId });
+  const nameplate = await drawNameplate(PUMP_NAMEPLATE);
+  await owner.setPhotos(asset, { nameplate });
+  await owner.requestAnalysis(asset.id);
+  await signIn(page, owner);
+
+  await page.goto(`/asset/${asset.id}/edit`);
+  await page.getByLabel('Installed').first().click();
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+  await takeAppScreenshots(page, 'date-picker');
+
+  await page.reload();
+  await pressButton(page, 'Replace nameplate photo');
+  await pressButton(page, 'Retake');
+  await takePhoto(page, nameplate);
+  await getCamera(page).getByRole('button', { name: 'Done' }).click();
+  await page.getByText('The analysis is of the old photos').waitFor();
+  await takeAppScreenshots(page, 'edit-asset-retake');
+});
+
+test('retaken photos that a restart interrupted', async ({ page, owner }) => {
+  const { id: inventoryId } = await owner.createInventory();
+  const asset = await owner.createAsset({ inventoryId });
+  await signIn(page, owner);
+  await page.goto(`/asset/${asset.id}/review`);
+  await addLibraryPhoto(page, 'Nameplate', await drawNameplate(PUMP_NAMEPLATE));
+
+  await restartApp(page, page.url());
+  await page.getByRole('button', { name: 'Discard changes' }).waitFor();
+  await takeAppScreenshots(page, 'draft-retake');
 });

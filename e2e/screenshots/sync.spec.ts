@@ -6,7 +6,7 @@ import { signIn } from '../support/app';
 import { takeAppScreenshots } from '../support/appScreenshots';
 import { addLibraryPhoto } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { blockApi, editAssetFields, unblockApi } from '../support/sync';
+import { blockApi, editAssetFields, rewriteSyncPages, unblockApi } from '../support/sync';
 
 async function createAssetWithPhoto(
   owner: WorkspaceClient,
@@ -120,4 +120,25 @@ test('conflict with a deletion and a photo', async ({ page, owner }) => {
   await takeAppScreenshots(page, 'conflict-deleted');
   await page.getByRole('button', { name: /Equipment photo/ }).click();
   await takeAppScreenshots(page, 'conflict-photo');
+});
+
+test('the offer after a database restore', async ({ page, owner }) => {
+  const { id: inventoryId } = await owner.createInventory();
+  await createAssetWithPhoto(owner, inventoryId, 'Hopper gearmotor', 'motor');
+  await createAssetWithPhoto(owner, inventoryId, 'Screw compressor 2', 'compressor');
+  await signIn(page, owner);
+  await expect(page.getByRole('button', { name: 'Plant A' })).toContainText('2 assets');
+  await rewriteSyncPages(page, owner.apiUrl, (syncPage) => ({
+    ...syncPage,
+    syncEpoch: 'restored',
+    assets: [],
+  }));
+
+  await page.goto('/sync');
+  await page.getByText('2 changes only on this phone').waitFor();
+  await takeAppScreenshots(page, 'sync-offered');
+  await page.getByText('2 changes only on this phone').click();
+  await expect(page.getByText('Upload again', { exact: true })).toBeInViewport();
+  await expect(page.getByText('Hopper gearmotor')).toBeVisible();
+  await takeAppScreenshots(page, 'sync-offered-sheet');
 });

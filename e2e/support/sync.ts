@@ -1,3 +1,4 @@
+import type { SyncPage } from '@platemark/core/api/sync';
 import type { Page } from '@playwright/test';
 
 /** Drops every API request while the device still reports a network. Pages can still be loaded. */
@@ -8,6 +9,21 @@ export async function blockApi(page: Page, apiUrl: string) {
 export async function unblockApi(page: Page) {
   await page.unrouteAll();
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
+}
+
+/** Shows the app a server state that a test cannot arrange or that would not last. */
+export async function rewriteSyncPages(
+  page: Page,
+  apiUrl: string,
+  rewritePage: (syncPage: SyncPage) => SyncPage,
+) {
+  await page.route(
+    ({ href }) => href.startsWith(`${apiUrl}/sync`),
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: rewritePage(await response.json()) });
+    },
+  );
 }
 
 /** Fills text fields, by label, in the asset's form and saves it. */
