@@ -23,7 +23,7 @@ CREATE STATISTICS search_text_size ON (octet_length(search_text)) FROM search_en
 -- That scan still reads each page of the table that has changed since the last vacuum.
 ALTER TABLE search_entries SET (autovacuum_vacuum_scale_factor = 0.01);
 
--- The server merges the pending list every second, which keeps that work out of writes. The limit
+-- The server merges the pending list periodically, which keeps that work out of writes. The limit
 -- leaves room for several seconds of an import.
 ALTER INDEX search_text_index SET (gin_pending_list_limit = 32768);
 

@@ -2,6 +2,7 @@
 
 use anyhow::Context;
 use platemark_entity::{asset, label};
+use sea_orm::ConnectionTrait;
 use uuid::Uuid;
 
 use super::history::record_history;
@@ -9,7 +10,7 @@ use crate::{
     analyses::{cancel_asset_analyses, close_outdated_analyses, mark_analysis_reviewed},
     error::ApiResult,
     media::uploads::claim_uploads,
-    search::update_search_entries,
+    search::build_entry_statements,
     write_transaction::WriteTransaction,
 };
 
@@ -93,13 +94,18 @@ pub async fn store_asset_changes(
         .collect();
 
     transaction.save_records(&mut assets).await?;
-    transaction.save_records(&mut labels).await?;
-    // The search entries are computed while the database stores the history.
-    let (history_result, search_result) = tokio::join!(
-        record_history(transaction, user_id, &changes),
-        update_search_entries(transaction, &assets),
-    );
-    history_result.and(search_result)?;
+    let store_labels_and_history = async {
+        transaction.save_records(&mut labels).await?;
+        record_history(transaction, user_id, &changes).await
+    };
+    // The search entries are computed while the database works.
+    let (result, entry_statements) = tokio::join!(store_labels_and_history, async {
+        build_entry_statements(&assets)
+    });
+    result?;
+    for statement in entry_statements {
+        transaction.execute_raw(statement).await?;
+    }
     claim_uploads(transaction, storage_keys).await?;
     cancel_asset_analyses(transaction, deleted_asset_ids).await?;
     for change in &changes {

@@ -2,50 +2,46 @@
 
 use chrono::SecondsFormat;
 use platemark_entity::{asset, custom_fields::FieldValue, search_entry};
-use sea_orm::{ColumnTrait, EntityTrait, Iterable, QueryFilter, sea_query::OnConflict};
+use sea_orm::{
+    ColumnTrait, DbBackend, EntityTrait, Iterable, QueryFilter, QueryTrait, Statement,
+    sea_query::OnConflict,
+};
 use serde_json::Value;
 
 use super::{
     normalization::normalize_text,
     sort_keys::{BLANK_KEY, build_number_key, build_text_key},
 };
-use crate::{
-    error::ApiResult,
-    write_transaction::{BATCH_SIZE, WriteTransaction},
-};
+use crate::write_transaction::BATCH_SIZE;
 
 pub fn format_custom_key_name(field_key: &str) -> String {
     format!("customFields.{field_key}")
 }
 
-/// Stores the entries of `assets`, and removes those of the deleted ones.
-pub async fn update_search_entries(
-    transaction: &WriteTransaction,
-    assets: &[asset::Model],
-) -> ApiResult<()> {
+/// Returns the statements that store the entries of `assets`, and remove those of the deleted ones.
+pub fn build_entry_statements(assets: &[asset::Model]) -> Vec<Statement> {
     let (active_assets, deleted_assets): (Vec<_>, Vec<_>) =
         assets.iter().partition(|asset| asset.deleted_at.is_none());
-    for batch in active_assets.chunks(BATCH_SIZE) {
-        let rows: Vec<search_entry::ActiveModel> = batch
-            .iter()
-            .map(|asset| build_entry(asset).into())
-            .collect();
-        let on_conflict = OnConflict::column(search_entry::Column::AssetId)
-            .update_columns(search_entry::Column::iter())
-            .to_owned();
-        search_entry::Entity::insert_many(rows)
-            .on_conflict(on_conflict)
-            .exec_without_returning(transaction)
-            .await?;
-    }
+    let mut statements: Vec<_> = active_assets.chunks(BATCH_SIZE).map(build_upsert).collect();
     if !deleted_assets.is_empty() {
         let deleted_ids: Vec<_> = deleted_assets.iter().map(|asset| asset.id).collect();
-        search_entry::Entity::delete_many()
-            .filter(search_entry::Column::AssetId.eq_any(deleted_ids))
-            .exec(transaction)
-            .await?;
+        let delete = search_entry::Entity::delete_many()
+            .filter(search_entry::Column::AssetId.eq_any(deleted_ids));
+        statements.push(delete.build(DbBackend::Postgres));
     }
-    Ok(())
+    statements
+}
+
+fn build_upsert(assets: &[&asset::Model]) -> Statement {
+    let rows = assets
+        .iter()
+        .map(|asset| search_entry::ActiveModel::from(build_entry(asset)));
+    let on_conflict = OnConflict::column(search_entry::Column::AssetId)
+        .update_columns(search_entry::Column::iter())
+        .to_owned();
+    search_entry::Entity::insert_many(rows)
+        .on_conflict(on_conflict)
+        .build(DbBackend::Postgres)
 }
 
 fn build_entry(asset: &asset::Model) -> search_entry::Model {

@@ -14,7 +14,7 @@ mod segment;
 mod sort_keys;
 
 pub use self::{
-    entries::update_search_entries,
+    entries::build_entry_statements,
     filter::{build_to_review_condition, list_inventory_ids},
     index_maintenance::{INDEX_MERGE_INTERVAL, merge_search_index},
     normalization::normalize_text,

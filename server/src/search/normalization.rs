@@ -4,6 +4,12 @@ use unicode_normalization::{UnicodeNormalization, char::is_combining_mark};
 
 /// Reduces `text` to lower-case letters and numbers, without accents or separators.
 pub fn normalize_text(text: &str) -> String {
+    // ASCII text needs none of the table look-ups below.
+    if text.is_ascii() {
+        let mut normalized = text.to_ascii_lowercase();
+        normalized.retain(|character| character.is_ascii_alphanumeric());
+        return normalized;
+    }
     let mut normalized = String::with_capacity(text.len());
     for character in text.nfkd().flat_map(char::to_lowercase) {
         if let Some(replacement) = find_replacement(character) {
