@@ -28,6 +28,7 @@ export async function getExport(client: ApiClient, exportId: string): Promise<Ex
 
 interface WaitOptions {
   signal?: AbortSignal;
+  pollIntervalMs?: number;
   /** Receives a fraction from 0 to 1. */
   onProgress?(fraction: number): void;
 }
@@ -36,12 +37,12 @@ interface WaitOptions {
 export async function waitForExport(
   client: ApiClient,
   exportId: string,
-  { signal, onProgress }: WaitOptions = {},
+  { signal, pollIntervalMs = POLL_INTERVAL_MS, onProgress }: WaitOptions = {},
 ): Promise<ExportJob> {
   let job = await getExport(client, exportId);
   while (job.status === 'queued' && !signal?.aborted) {
     onProgress?.(job.progress);
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
     job = await getExport(client, exportId);
   }
   return job;
