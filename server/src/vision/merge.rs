@@ -54,14 +54,28 @@ fn propose_summary(key: &str, value: String) -> Proposal {
 /// Returns `None` where the built-in proposal stands.
 fn propose_value(output: &AnalysisOutput, key: &str, value: String) -> Option<Proposal> {
     let source = find_agreeing_source(output, &value);
+    // The model confuses O and 0 as the recognizer does, so its agreement proves no character.
+    let is_identifier = [keys::SERIAL_NUMBER, keys::MODEL].contains(&key);
     let Some(built_in) = output.proposals.iter().find(|proposal| proposal.key == key) else {
-        return Some(build_proposal(key, value, source.is_some(), source));
+        let is_doubtful = is_identifier && is_in_doubtful_line(output, &value);
+        let is_confirmed = source.is_some() && !is_doubtful;
+        return Some(build_proposal(key, value, is_confirmed, source));
     };
     if built_in.confidence >= REVIEW_THRESHOLD || source.is_none() {
         return None;
     }
     let is_same_choice = fold_identifier(&built_in.value) == fold_identifier(&value);
+    if is_identifier && is_same_choice && !built_in.low_confidence_indexes.is_empty() {
+        return None;
+    }
     Some(build_proposal(key, value, is_same_choice, source))
+}
+
+fn is_in_doubtful_line(output: &AnalysisOutput, value: &str) -> bool {
+    output
+        .text_lines
+        .iter()
+        .any(|line| shows_value(line, value) && !line.low_confidence_indexes.is_empty())
 }
 
 fn find_agreeing_source(output: &AnalysisOutput, value: &str) -> Option<ProposalSource> {

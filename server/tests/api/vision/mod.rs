@@ -117,6 +117,43 @@ async fn serial_number_stays_flagged_when_the_two_analyses_choose_different_line
 }
 
 #[tokio::test]
+async fn agreement_confirms_a_serial_number_whose_characters_are_certain() {
+    let built_in = build_output(&[("serialNumber", "K48213", 0.4)], &["K48213"]);
+
+    let output = analyze_with_answer(&built_in, json!({ "serialNumber": "K48213" })).await;
+
+    assert_eq!(
+        get_value_and_flag(&output, "serialNumber"),
+        ("K48213", false)
+    );
+}
+
+#[tokio::test]
+async fn agreement_does_not_confirm_an_identifier_with_a_doubtful_character() {
+    for key in ["serialNumber", "model"] {
+        let mut built_in = build_output(&[(key, "K48013", 0.4)], &["K48013"]);
+        built_in.proposals[0].low_confidence_indexes = vec![3];
+
+        let output = analyze_with_answer(&built_in, json!({ key: "K48013" })).await;
+
+        assert_eq!(output.proposals, built_in.proposals);
+    }
+}
+
+#[tokio::test]
+async fn serial_number_in_a_line_with_a_doubtful_character_is_flagged() {
+    let mut built_in = build_output(&[], &["K48013"]);
+    built_in.text_lines[0].low_confidence_indexes = vec![3];
+
+    let output = analyze_with_answer(&built_in, json!({ "serialNumber": "K48013" })).await;
+
+    assert_eq!(
+        get_value_and_flag(&output, "serialNumber"),
+        ("K48013", true)
+    );
+}
+
+#[tokio::test]
 async fn confident_built_in_value_is_not_replaced() {
     let built_in = build_output(&[("serialNumber", "7700215", 0.9)], &["7700215", "K48213"]);
 
