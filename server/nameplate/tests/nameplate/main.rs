@@ -8,6 +8,7 @@ mod barcodes;
 mod brands;
 mod confidence;
 mod custom_fields;
+mod evaluation;
 mod layouts;
 mod models;
 mod ratings;

@@ -16,6 +16,10 @@ use platemark_nameplate::{
 
 use crate::scoring::{RATINGS, score_photo};
 
+/// Part of each cache file's name, so that the files of another version are ignored. Increment it
+/// with every change to the format or the results of recognition.
+const CACHE_VERSION: u32 = 2;
+
 /// The server's allocator, so that time and memory are measured as they are there.
 #[global_allocator]
 static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
@@ -54,7 +58,7 @@ fn main() -> Result<()> {
         let cache_path = arguments
             .cache_directory
             .as_ref()
-            .map(|directory| directory.join(format!("{}.json", label.file)));
+            .map(|directory| directory.join(format!("{}.v{CACHE_VERSION}.json", label.file)));
         let (output, duration) = analyze_photo(&reader, &photo_path, cache_path.as_deref())
             .with_context(|| format!("cannot analyze {}", photo_path.display()))?;
         if arguments.verbose {
@@ -89,7 +93,8 @@ fn analyze_photo(
     let start_time = Instant::now();
     let decoded_photos = NameplateReader::decode_photos(&input)?;
     let mut photos = match existing_cache_path {
-        Some(path) => serde_json::from_slice(&fs::read(path)?)?,
+        Some(path) => serde_json::from_slice(&fs::read(path)?)
+            .with_context(|| format!("cache file {} is invalid; delete it", path.display()))?,
         None => reader.recognize_photos(&decoded_photos)?,
     };
     let output = reader.propose_fields(&input, &decoded_photos, &mut photos)?;
