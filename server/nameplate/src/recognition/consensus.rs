@@ -5,7 +5,7 @@ use crate::folding::count_edits;
 
 /// Returns the reading among `first_reading` and `other_readings` that is most similar to the rest.
 /// The probabilities of each of its characters are the means over all readings, with 0 for a
-/// reading that disagrees.
+/// reading that disagrees. They are at most the probability that no neighbor was omitted.
 pub fn merge_readings(
     first_reading: &RecognizedLine,
     other_readings: Vec<RecognizedLine>,
@@ -17,11 +17,16 @@ pub fn merge_readings(
     let probabilities = average_support(consensus, &readings);
     let folded_readings: Vec<_> = readings.iter().map(fold_ovals).collect();
     let folded_probabilities = average_support(&fold_ovals(consensus), &folded_readings);
+    let omission_probabilities = average_aligned_values(consensus, &readings, |_, character| {
+        character.omission_probability
+    });
     let mut characters = consensus.characters.clone();
     for (index, character) in characters.iter_mut().enumerate() {
-        character.probability = probabilities[index];
+        character.omission_probability = omission_probabilities[index];
+        let max_probability = 1.0 - character.omission_probability;
+        character.probability = probabilities[index].min(max_probability);
         if is_oval(character) {
-            character.oval_probability = folded_probabilities[index];
+            character.oval_probability = folded_probabilities[index].min(max_probability);
         }
     }
     RecognizedLine {
@@ -68,19 +73,34 @@ pub fn average_positions(
     consensus: &RecognizedLine,
     readings: &[RecognizedLine],
 ) -> RecognizedLine {
-    let mut offsets = vec![Vec::new(); consensus.characters.len()];
-    for reading in readings {
-        let width_ratio = reading.bounds.width / consensus.bounds.width;
-        for (consensus_index, index) in align_characters(&consensus.characters, &reading.characters)
-        {
-            offsets[consensus_index].push((reading.characters[index].position - 0.5) * width_ratio);
-        }
-    }
+    let offsets = average_aligned_values(consensus, readings, |reading, character| {
+        (character.position - 0.5) * (reading.bounds.width / consensus.bounds.width)
+    });
     let mut located_line = consensus.clone();
-    for (character, offsets) in located_line.characters.iter_mut().zip(offsets) {
-        character.position = 0.5 + offsets.iter().sum::<f32>() / offsets.len() as f32;
+    for (character, offset) in located_line.characters.iter_mut().zip(offsets) {
+        character.position = 0.5 + offset;
     }
     located_line
+}
+
+/// Returns, for each character of `consensus`, the mean of `get_value` over the `readings` that have
+/// that character. `readings` includes the source of `consensus`.
+fn average_aligned_values(
+    consensus: &RecognizedLine,
+    readings: &[RecognizedLine],
+    get_value: impl Fn(&RecognizedLine, &RecognizedCharacter) -> f32,
+) -> Vec<f32> {
+    let mut samples = vec![Vec::new(); consensus.characters.len()];
+    for reading in readings {
+        for (consensus_index, index) in align_characters(&consensus.characters, &reading.characters)
+        {
+            samples[consensus_index].push(get_value(reading, &reading.characters[index]));
+        }
+    }
+    samples
+        .iter()
+        .map(|values| values.iter().sum::<f32>() / values.len() as f32)
+        .collect()
 }
 
 fn select_consensus(readings: &[RecognizedLine]) -> Option<&RecognizedLine> {

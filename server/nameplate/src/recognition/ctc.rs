@@ -34,9 +34,15 @@ impl Alphabet {
         let mut characters: Vec<RecognizedCharacter> = Vec::new();
         let mut previous_value = None;
         let mut space_probability = 0.0_f32;
-        for (step_index, step) in probabilities.chunks_exact(self.class_count).enumerate() {
+        let mut omission_probability = 0.0_f32;
+        let steps = probabilities.chunks_exact(self.class_count);
+        let best_values: Vec<_> = steps
+            .clone()
+            .map(|step| self.find_best_value(step).filter(|value| *value != ' '))
+            .collect();
+        for (step_index, step) in steps.enumerate() {
             space_probability = space_probability.max(step[self.class_count - 1]);
-            let best_value = self.find_best_value(step).filter(|value| *value != ' ');
+            let best_value = best_values[step_index];
             if let Some(value) = best_value {
                 let probability = self.sum_probability(step, value);
                 let oval_probability =
@@ -52,10 +58,19 @@ impl Alphabet {
                         oval_probability,
                         position: ((step_index as f32 + 0.5) * step_width).min(1.0),
                         space_probability,
+                        omission_probability,
                         shape: DigitShape::Undecided,
                     }),
                 }
                 space_probability = 0.0;
+                omission_probability = 0.0;
+            } else {
+                let next_value = best_values.get(step_index + 1).copied().flatten();
+                let probability = self.sum_other_alphanumerics(step, [previous_value, next_value]);
+                omission_probability = omission_probability.max(probability);
+                if let Some(last) = characters.last_mut() {
+                    last.omission_probability = last.omission_probability.max(probability);
+                }
             }
             previous_value = best_value;
         }
@@ -76,6 +91,21 @@ impl Alphabet {
             .iter()
             .max_by(|a, b| step[a.0].total_cmp(&step[b.0]))?;
         (step[*class] > step[BLANK_CLASS]).then_some(*value)
+    }
+
+    /// Adds up the letters and digits of a blank `step`. A glyph that resembles several classes, as
+    /// a narrow J does, splits its probability among them and loses to the blank. The characters
+    /// of the adjacent steps, `adjacent_values`, extend into `step` and do not count.
+    fn sum_other_alphanumerics(&self, step: &[f32], adjacent_values: [Option<char>; 2]) -> f32 {
+        let is_adjacent = |value: &char| {
+            let mut values = adjacent_values.iter().flatten();
+            values.any(|adjacent_value| adjacent_value.eq_ignore_ascii_case(value))
+        };
+        self.allowed_classes
+            .iter()
+            .filter(|(_, value)| value.is_ascii_alphanumeric() && !is_adjacent(value))
+            .map(|(class, _)| step[*class])
+            .sum()
     }
 
     /// Adds up the classes that differ from `value` only in case or width.

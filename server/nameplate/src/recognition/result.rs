@@ -26,6 +26,8 @@ pub struct RecognizedCharacter {
     pub position: f32,
     /// The probability that a space precedes the character.
     pub space_probability: f32,
+    /// The probability that a letter or a digit on either side of the character was not decoded.
+    pub omission_probability: f32,
     pub shape: DigitShape,
 }
 

@@ -1,5 +1,5 @@
-//! Reads a line several times. A dropped or merged character leaves no trace in the probabilities
-//! of one reading, but it rarely repeats when the crop changes.
+//! Reads a line several times. A dropped or merged character can leave no trace in the
+//! probabilities of one reading, but it rarely repeats when the crop changes.
 
 use image::RgbImage;
 use rayon::prelude::*;

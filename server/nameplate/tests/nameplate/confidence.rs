@@ -33,6 +33,28 @@ fn one_uncertain_character_flags_the_value_and_is_marked() {
 }
 
 #[test]
+fn closing_bracket_that_can_be_a_letter_j_flags_the_value_and_is_marked() {
+    for (text, expected_value, expected_index) in [
+        ("Model HK-1248]", "HK-1248", 6),
+        ("Model HK-1248)", "HK-1248", 6),
+        ("Model: ]K-1248", "K-1248", 0),
+        ("Model HK)248", "HK)248", 2),
+    ] {
+        let proposal = TestPlate::new(&[text]).find_proposal(MODEL).unwrap();
+
+        assert_eq!(proposal.value, expected_value);
+        assert_eq!(proposal.low_confidence_indexes, [expected_index], "{text}");
+        assert!(proposal.confidence < REVIEW_THRESHOLD, "{text}");
+    }
+}
+
+#[test]
+fn paired_parentheses_do_not_flag_a_value() {
+    assert!(!is_flagged(&["(S/N 48213377)"]));
+    assert!(!TestPlate::new(&["Model HK-1248(T)"]).is_flagged(MODEL));
+}
+
+#[test]
 fn value_without_a_caption_is_flagged() {
     assert!(is_flagged(&["Model KX-200", "48213377"]));
 }

@@ -128,6 +128,12 @@ fn letter_i_among_digits_is_flagged() {
 }
 
 #[test]
+fn digits_on_both_sides_of_an_omitted_letter_are_flagged() {
+    // The plate shows 0004J17090, and every reading is 000417090.
+    assert_doubtful_indexes(include_bytes!("fixtures/omitted-letter-j.jpg"), &[3, 4]);
+}
+
+#[test]
 fn digits_that_resemble_letters_are_not_flagged() {
     assert_doubtful_indexes(include_bytes!("fixtures/only-digits.jpg"), &[]);
 }

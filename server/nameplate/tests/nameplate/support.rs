@@ -142,6 +142,7 @@ fn build_line(text: &str, column_index: usize, row_index: usize) -> RecognizedLi
         oval_probability: f32::from("0O".contains(values[index])),
         position: (index as f32 + 0.5) / values.len() as f32,
         space_probability: f32::from(index > 0 && values[index - 1] == ' '),
+        omission_probability: 0.0,
         shape: DigitShape::Undecided,
     };
     let characters = (0..values.len())

@@ -64,6 +64,26 @@ fn character_in_only_one_reading_lowers_the_probability_of_its_neighbors() {
 }
 
 #[test]
+fn mean_omission_probability_limits_the_probability_of_a_character() {
+    let mut first_reading = build_reading("482");
+    first_reading.characters[2].omission_probability = 0.5;
+
+    let line = merge_readings(&first_reading, vec![build_reading("482"); 3]);
+
+    assert_eq!(get_probabilities(&line), [1.0, 1.0, 0.875]);
+}
+
+#[test]
+fn mean_omission_probability_limits_the_oval_probability_of_a_zero() {
+    let mut first_reading = build_reading("480");
+    first_reading.characters[2].omission_probability = 0.5;
+
+    let line = merge_readings(&first_reading, vec![build_reading("480"); 3]);
+
+    assert_eq!(line.characters[2].oval_probability, 0.875);
+}
+
+#[test]
 fn separate_word_in_one_reading_does_not_lower_a_probability() {
     let line = merge_texts("4821", ["4821 V", "4821", "4821"]);
 

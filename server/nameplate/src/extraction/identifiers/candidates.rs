@@ -5,7 +5,7 @@ use super::extent::{
     cut_identifier, find_continuation, is_single_complete_word, may_have_detached_suffix,
     skip_leading_date, touches_next_caption,
 };
-use super::glyphs::resolve_confusable_glyphs;
+use super::glyphs::{mark_possible_letter_j, resolve_confusable_glyphs};
 use super::shape::{is_street_address, score_captioned_shape, score_uncaptioned_shape};
 use super::trailing_captions::apply_trailing_captions;
 use crate::extraction::layout::{Direction, measure_link};
@@ -203,11 +203,11 @@ fn build_candidate<'a>(
     continuation: Option<Span>,
     kind: IdentifierKind,
 ) -> Candidate<'a> {
-    let mut glyphs = span.to_display_glyphs();
+    let mut glyphs = mark_possible_letter_j(span);
     let mut bounds = span.bounds();
     if let Some(continuation) = continuation {
         glyphs.push(Glyph::new(' ', 1.0));
-        glyphs.extend(continuation.to_display_glyphs());
+        glyphs.extend(mark_possible_letter_j(continuation));
         bounds = RotatedBox::from_points(
             [bounds.corners(), continuation.bounds().corners()].concat(),
             bounds.angle,

@@ -1,7 +1,7 @@
 //! Glyphs that the recognizer confuses while it reports a high probability.
 
 use super::IdentifierKind;
-use crate::extraction::text::{Glyph, join_glyphs};
+use crate::extraction::text::{Glyph, Span, join_glyphs};
 use crate::folding::count_letters;
 use crate::recognition::DigitShape;
 
@@ -11,6 +11,42 @@ const AMBIGUOUS_PROBABILITY: f32 = 0.8;
 const WORDS_ENDING_IN_O: [&str; 10] = [
     "PRO", "ECO", "EVO", "NEO", "DUO", "ISO", "AUTO", "NANO", "MICRO", "TURBO",
 ];
+
+/// Returns the display glyphs of `span`, and lowers the probability of each bracket that can be a
+/// narrow J. Such a bracket outside `span` is charged to the glyph beside it.
+pub fn mark_possible_letter_j(span: Span) -> Vec<Glyph> {
+    let line_glyphs = &span.line.glyphs;
+    let is_printed = |index: &usize| line_glyphs[*index].value != ' ';
+    let previous_index = (0..span.start).rfind(is_printed);
+    let next_index = (span.end..line_glyphs.len()).find(is_printed);
+    let is_suspect = |index: usize| resembles_letter_j(line_glyphs, index);
+
+    let mut glyphs = span.to_display_glyphs();
+    let line_indexes = (span.start..span.end).filter(is_printed);
+    let printed_glyphs = glyphs.iter_mut().filter(|glyph| glyph.value != ' ');
+    for (index, glyph) in line_indexes.zip(printed_glyphs) {
+        if is_suspect(index)
+            || (index == span.start && previous_index.is_some_and(is_suspect))
+            || (index + 1 == span.end && next_index.is_some_and(is_suspect))
+        {
+            glyph.probability = glyph.probability.min(AMBIGUOUS_PROBABILITY);
+        }
+    }
+    glyphs
+}
+
+/// An opening parenthesis explains a closing one. A "[" explains nothing, because a scratch or a
+/// border is often read as one.
+fn resembles_letter_j(glyphs: &[Glyph], index: usize) -> bool {
+    match glyphs[index].value {
+        ']' | '}' => true,
+        ')' => {
+            let mut earlier_values = glyphs[..index].iter().map(|glyph| glyph.value);
+            earlier_values.rfind(|value| "()".contains(*value)) != Some('(')
+        }
+        _ => false,
+    }
+}
 
 /// Corrects the letters that are more probably digits, and lowers the probability of each glyph
 /// that could be either.
