@@ -1,6 +1,6 @@
 use std::path::Path;
 
-use fontique::Collection;
+use fontique::{Collection, SourceCache};
 use parley::{FontContext, FontFamily, FontFamilyName};
 
 use crate::ReportError;
@@ -45,7 +45,9 @@ impl Fonts {
     pub(super) fn create_context(&self) -> FontContext {
         FontContext {
             collection: self.collection.clone(),
-            source_cache: Default::default(),
+            // An unshared cache forgets a font after 128 layouts without it, and then maps its file
+            // again while the document still holds the earlier mapping.
+            source_cache: SourceCache::new_shared(),
         }
     }
 }
