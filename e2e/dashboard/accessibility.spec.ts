@@ -2,6 +2,7 @@ import { expectAccessible, test } from '../support/dashboard';
 import { SCENARIOS } from './scenarios';
 
 test.use({ analyzer: 'real' });
+test.describe.configure({ mode: 'parallel' });
 
 for (const [name, runScenario] of Object.entries(SCENARIOS)) {
   test(`axe finds no violation in ${name}`, async ({ page, owner, server }) => {
